@@ -1,0 +1,4 @@
+<resources>
+    <color name="primary">#9AA8FF</color>
+    <color name="background">#0E1016</color>
+</resources>
