@@ -1,0 +1,75 @@
+import type { ComponentType, Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface WebViewHandle {
+  /** Dispatches a `message` event with `data` on the page's `window`. */
+  postMessage(data: string): void;
+}
+
+export interface WebViewProps {
+  ref?: Ref<WebViewHandle>;
+  /** A complete document. It has an opaque origin and cannot navigate away. */
+  html: string;
+  /** Receives what the page passes to `window.ReactNativeWebView.postMessage`. */
+  onMessage?(data: string): void;
+  /** Called when the system ends the page's process. Remount with a new `key` to recover. */
+  onProcessTerminated?(): void;
+  accessibilityLabel?: string;
+  scrollEnabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+/** The theme values that a system control is drawn with. */
+export interface ControlAppearance {
+  colorScheme: 'light' | 'dark';
+  accentColor: string;
+  textColor: string;
+}
+
+/**
+ * Mount the picker to open it. Android shows dialogs and then calls `onClose`.
+ * iOS shows an inline calendar, which stays until the caller unmounts it.
+ */
+export interface DatePickerProps {
+  mode: 'date' | 'datetime';
+  /** In `date` mode only the local year, month and day are meaningful. */
+  value: Date;
+  onChange(value: Date): void;
+  onClose(): void;
+  accessibilityLabel: string;
+  appearance: ControlAppearance;
+}
+
+export interface SelectOption {
+  label: string;
+  value: string;
+}
+
+export interface SelectProps {
+  options: SelectOption[];
+  value: string;
+  onChange(value: string): void;
+  accessibilityLabel: string;
+  appearance: ControlAppearance;
+  disabled?: boolean;
+}
+
+export interface SliderProps {
+  min: number;
+  max: number;
+  step: number;
+  value: number;
+  /** `value` can carry floating-point error; round it to `step` before storing it. */
+  onChange(value: number): void;
+  accessibilityLabel: string;
+  appearance: ControlAppearance;
+  disabled?: boolean;
+}
+
+export interface DeviceControls {
+  WebView: ComponentType<WebViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  Select: ComponentType<SelectProps>;
+  Slider: ComponentType<SliderProps>;
+}
