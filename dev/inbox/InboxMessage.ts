@@ -1,0 +1,5 @@
+export interface InboxMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
