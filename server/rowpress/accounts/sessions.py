@@ -1,0 +1,50 @@
+"""Session tokens: simplejwt sliding tokens, each linked to one Device."""
+
+from datetime import timedelta
+
+from django.db import transaction
+from django.db.models import QuerySet
+from django.utils import timezone
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.token_blacklist.models import OutstandingToken
+from rest_framework_simplejwt.tokens import SlidingToken, UntypedToken
+from rest_framework_simplejwt.utils import datetime_from_epoch
+
+from rowpress.accounts.models import Device, User
+from rowpress.core.errors import UnauthenticatedError
+
+LAST_USED_RESOLUTION = timedelta(minutes=10)
+
+
+@transaction.atomic
+def create_session_token(user: User, device_name: str = "") -> str:
+    # SlidingToken.for_user would store the signed token, a usable credential, in PostgreSQL.
+    token = SlidingToken()
+    token["user_id"] = str(user.id)
+    outstanding_token = OutstandingToken.objects.create(
+        user=user,
+        jti=token["jti"],
+        created_at=token.current_time,
+        expires_at=datetime_from_epoch(token["exp"]),
+    )
+    Device.objects.create(user=user, token=outstanding_token, name=device_name)
+    return str(token)
+
+
+def get_signed_in_devices() -> QuerySet[Device]:
+    return Device.objects.filter(token__blacklistedtoken__isnull=True)
+
+
+def authenticate_token(encoded_token: str) -> Device:
+    """Return the Device of `encoded_token` with its user, or raise UnauthenticatedError."""
+    try:
+        # UntypedToken checks the signature and expiry; the query below checks the blacklist.
+        token = UntypedToken(encoded_token)  # type: ignore[arg-type]  # simplejwt annotates the encoded string as Token.
+        device = get_signed_in_devices().select_related("user").get(token__jti=token["jti"])
+    except (TokenError, Device.DoesNotExist) as error:
+        raise UnauthenticatedError("Your session has ended. Sign in again.") from error
+
+    now = timezone.now()
+    if now - device.last_used_at > LAST_USED_RESOLUTION:
+        Device.objects.filter(id=device.id).update(last_used_at=now)
+    return device

@@ -1,0 +1,34 @@
+"""Access to the shared cache. A Redis error is a cache miss."""
+
+import functools
+import logging
+from typing import Any
+
+from django.core.cache import BaseCache, caches
+from redis import RedisError
+
+logger = logging.getLogger(__name__)
+
+
+@functools.cache
+def get_cache_backend() -> BaseCache:
+    """Return the process's one backend.
+
+    Under ASGI, `django.core.cache.cache` creates a backend, and so a connection, per request.
+    """
+    return caches.create_connection("default")
+
+
+def get_cached(key: str) -> Any:
+    try:
+        return get_cache_backend().get(key)
+    except RedisError as error:
+        logger.warning("Cache read failed: %s", error)
+        return None
+
+
+def set_cached(key: str, value: Any, timeout_seconds: int) -> None:
+    try:
+        get_cache_backend().set(key, value, timeout_seconds)
+    except RedisError as error:
+        logger.warning("Cache write failed: %s", error)

@@ -1,0 +1,31 @@
+from collections.abc import Awaitable, Callable
+
+from asgiref.sync import sync_to_async
+from django.http import HttpRequest, HttpResponse, HttpResponseBase
+from django.middleware.gzip import GZipMiddleware
+from django.utils.decorators import async_only_middleware
+
+AsyncHandler = Callable[[HttpRequest], Awaitable[HttpResponseBase]]
+
+TEXT_CONTENT_TYPES = ("text/", "application/json", "application/javascript", "image/svg+xml")
+# Up to this size, compressing on the event loop takes less time than a thread switch.
+MAX_INLINE_COMPRESSION_BYTES = 32 * 1024
+
+
+@async_only_middleware
+def compress_text_responses(get_response: AsyncHandler) -> AsyncHandler:
+    """Apply Django's gzip compression, except to streamed and binary responses."""
+    compress_response = GZipMiddleware(get_response).process_response
+
+    async def handle_request(request: HttpRequest) -> HttpResponseBase:
+        response = await get_response(request)
+        content_type = response.get("Content-Type", "")
+        if not isinstance(response, HttpResponse) or not content_type.startswith(
+            TEXT_CONTENT_TYPES
+        ):
+            return response
+        if len(response.content) <= MAX_INLINE_COMPRESSION_BYTES:
+            return compress_response(request, response)
+        return await sync_to_async(compress_response)(request, response)
+
+    return handle_request
