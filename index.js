@@ -1,9 +1,14 @@
-/**
- * @format
- */
-
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';
+import { createNativeServices } from './src/services/native/createNativeServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+function NativeApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,0 +1,84 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import { DownloadError } from '../DeviceError';
+import type {
+  DownloadRequest,
+  FileAccess,
+  LocalFile,
+  TextDocument,
+} from '../DeviceServices';
+import { saveFile } from './documentDialogs';
+import {
+  convertUriToPath,
+  createTemporaryFile,
+  deleteTemporaryFile,
+  moveToTemporaryFile,
+} from './temporaryFiles';
+
+const { fs } = ReactNativeBlobUtil;
+
+const JPEG_QUALITY_PERCENT = 80;
+
+function createTextFile(document: TextDocument): Promise<LocalFile> {
+  return createTemporaryFile(document.fileName, document.mimeType, path =>
+    fs.writeFile(path, document.text, 'utf8'),
+  );
+}
+
+function downloadFile(request: DownloadRequest): Promise<LocalFile> {
+  const { fileName, mimeType, url, headers } = request;
+  return createTemporaryFile(fileName, mimeType, async path => {
+    const downloader = ReactNativeBlobUtil.config({ path });
+    const response = await downloader.fetch('GET', url, headers);
+    const { status } = response.info();
+    // The library resolves, and writes the body, whatever the status.
+    if (status !== 200) {
+      throw new DownloadError(status, await fs.readFile(path, 'utf8'));
+    }
+  });
+}
+
+async function saveAndDeleteFile(file: LocalFile): Promise<boolean> {
+  try {
+    return await saveFile(file);
+  } finally {
+    await deleteTemporaryFile(file);
+  }
+}
+
+async function resizeImage(
+  file: LocalFile,
+  maxDimension: number,
+): Promise<LocalFile> {
+  const rotation = 0;
+  const outputDirectory = null;
+  const keepsMetadata = false;
+  const { uri } = await ImageResizer.createResizedImage(
+    file.uri,
+    maxDimension,
+    maxDimension,
+    'JPEG',
+    JPEG_QUALITY_PERCENT,
+    rotation,
+    outputDirectory,
+    keepsMetadata,
+    { mode: 'contain', onlyScaleDown: true },
+  );
+  const fileName = file.name.replace(/(\.\w+)?$/, '.jpg');
+  return moveToTemporaryFile(uri, fileName, 'image/jpeg');
+}
+
+export const nativeFiles: FileAccess = {
+  readText: file => fs.readFile(convertUriToPath(file.uri), 'utf8'),
+  createTextFile,
+  resizeImage,
+  createUploadPart: ({ uri, name, mimeType }) => ({
+    uri,
+    name,
+    type: mimeType,
+  }),
+  saveFile,
+  saveText: document => createTextFile(document).then(saveAndDeleteFile),
+  saveDownload: request => downloadFile(request).then(saveAndDeleteFile),
+  deleteFile: deleteTemporaryFile,
+};
