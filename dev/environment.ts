@@ -1,8 +1,7 @@
 import path from 'node:path';
 import dotenv from 'dotenv';
 
-/** npm scripts, Vite and Playwright all start in the repository root. */
-export const ROOT_DIRECTORY = process.cwd();
+export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 export const LOOPBACK_HOST = '127.0.0.1';
 

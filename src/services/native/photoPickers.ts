@@ -35,7 +35,11 @@ async function convertAsset(asset: Asset): Promise<LocalFile> {
     throw new DeviceError('file_unreadable', `${fileName} has no URI.`);
   }
   const mimeType = type === 'image/jpg' ? 'image/jpeg' : type;
-  return moveToTemporaryFile(uri, createPhotoName(fileName, mimeType), mimeType);
+  return moveToTemporaryFile(
+    uri,
+    createPhotoName(fileName, mimeType),
+    mimeType,
+  );
 }
 
 function convertResponse(response: ImagePickerResponse): Promise<LocalFile[]> {

@@ -1,0 +1,32 @@
+import { test as base, type BrowserContext, type Page } from '@playwright/test';
+import { signIn } from './appActions';
+import { TestApi } from './TestApi';
+
+interface Fixtures {
+  /** The API as a new user. */
+  api: TestApi;
+  /** Signs `page` in as `user`, by default the user of `api`. */
+  openApp(user?: TestApi): Promise<void>;
+  /** Returns a page with storage of its own: a second device or a signed-out visitor. */
+  openBrowser(): Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
+  api: async ({}, provide) => provide(await TestApi.signIn()),
+
+  openApp: ({ page, api }, provide) =>
+    provide((user = api) => signIn(page, user.email)),
+
+  async openBrowser({ browser }, provide) {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+});
+
+export { expect } from '@playwright/test';
