@@ -7,7 +7,13 @@ import type {
   StyleSheetRequest,
   StyleSheetResult,
 } from './rendering';
-import type { Catalog, CellValue, ColumnType, JsonValue } from './schema';
+import type {
+  Catalog,
+  CellValue,
+  ColumnType,
+  FunctionDefinition,
+  JsonValue,
+} from './schema';
 import type {
   StatementAnalysis,
   StatementOutline,
@@ -26,6 +32,14 @@ export interface BrokenScriptsRequest {
   catalog: Catalog;
   changedCatalog: Catalog;
   scripts: string[];
+}
+
+/** Why a function cannot be compiled. */
+export interface FunctionProblem {
+  field: keyof FunctionDefinition;
+  message: string;
+  /** The line of a syntax error in the body. */
+  line?: number;
 }
 
 export interface FunctionTestRequest {
@@ -61,6 +75,10 @@ export interface JobSignatures {
   findBrokenScripts: {
     request: BrokenScriptsRequest;
     result: (EngineErrorData | null)[];
+  };
+  checkFunction: {
+    request: FunctionDefinition;
+    result: FunctionProblem | null;
   };
   testFunction: { request: FunctionTestRequest; result: JsonValue };
   validate: { request: ValidationRequest; result: ValidationFailure[] };

@@ -1,4 +1,5 @@
 const NativeDate = Date;
+const nativeParse = Date.parse;
 
 const DATE_FIELDS = [
   'FullYear',
@@ -19,12 +20,12 @@ const TIME_ZONE =
 function parseDate(value: unknown): number {
   const text = String(value).trim();
   if (ISO_DATE.test(text) || TIME_ZONE.test(text)) {
-    return NativeDate.parse(text);
+    return nativeParse(text);
   }
   if (ISO_TIME_SUFFIX.test(text)) {
-    return NativeDate.parse(`${text}Z`);
+    return nativeParse(`${text}Z`);
   }
-  return NativeDate.parse(`${text} UTC`);
+  return nativeParse(`${text} UTC`);
 }
 
 function toUtcArguments(args: unknown[]): unknown[] {

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rowpress.core.routers import create_router
+from rowpress.queries.views import CustomFunctionViewSet, SavedQueryViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("queries", SavedQueryViewSet)
+router.register("functions", CustomFunctionViewSet)
+
+urlpatterns = router.urls

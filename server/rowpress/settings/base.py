@@ -138,6 +138,10 @@ CELERY_BEAT_SCHEDULE = {
     ]
 }
 
+# Sandbox
+
+SANDBOX_PROCESS_COUNT: int = env.int("SANDBOX_PROCESS_COUNT", default=8)
+
 # Mail
 
 EMAIL_HOST = env.str("SMTP_HOST", default="127.0.0.1")
