@@ -65,6 +65,8 @@ export type QueryOutcome = ResultSet | { error: EngineErrorData };
 /** The outcome of a public form's submission, to show in the form itself. */
 export interface FormState {
   componentId: string;
+  /** The position of the submitted form among the component's forms. */
+  formIndex: number;
   isAccepted: boolean;
   message: string;
   /** The submitted values and the error messages, both by field name. */

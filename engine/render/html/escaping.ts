@@ -1,0 +1,28 @@
+const HTML_ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  "'": '&#39;',
+};
+
+/** For text and quoted attributes. Unlike `Mustache.escape`, it leaves the slashes of paths intact. */
+export function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, character => HTML_ENTITIES[character]);
+}
+
+/** Inside any JavaScript or JSON string the result reads as `text`. Elsewhere it cannot form a call. */
+export function escapeJavaScript(text: string): string {
+  return text.replace(
+    /\W/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+/** The result cannot end a CSS string, declaration or block, or start a comment. */
+export function escapeCss(text: string): string {
+  return text.replace(
+    /["'&*;<>\\{}\n\r\f]/g,
+    character => `\\${character.charCodeAt(0).toString(16)} `,
+  );
+}

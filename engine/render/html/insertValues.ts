@@ -1,0 +1,92 @@
+import { isComment, isDirective, isTag, isText } from 'domhandler';
+import type { Element, ParentNode } from 'domhandler';
+
+import { hasPlaceholder } from '../template/Placeholders';
+import type { Placeholders } from '../template/Placeholders';
+import { escapeCss, escapeHtml, escapeJavaScript } from './escaping';
+
+const URL_ATTRIBUTES = new Set([
+  'action',
+  'data',
+  'formaction',
+  'href',
+  'src',
+  'xlink:href',
+]);
+const SCRIPT_URL_PATTERN = /^(javascript|vbscript):/i;
+const DOCUMENT_DATA_URL_PATTERN = /^data:[^,]*(html|script|xml)/i;
+
+function isExecutableUrl(element: Element, url: string): boolean {
+  // Browsers ignore control characters and spaces around a URL, and line breaks inside it.
+  const visibleText = url.replace(/[^!-\uffff]/g, '');
+  return (
+    SCRIPT_URL_PATTERN.test(visibleText) ||
+    (element.name !== 'img' && DOCUMENT_DATA_URL_PATTERN.test(visibleText))
+  );
+}
+
+function getAttributeEscaper(name: string): (text: string) => string {
+  if (name.startsWith('on')) {
+    return escapeJavaScript;
+  }
+  if (name === 'srcdoc') {
+    return text => escapeHtml(escapeHtml(text));
+  }
+  return name === 'style' ? escapeCss : escapeHtml;
+}
+
+function insertAttributeValues(
+  element: Element,
+  placeholders: Placeholders,
+): void {
+  const { attribs } = element;
+  for (const [name, value] of Object.entries(attribs)) {
+    if (hasPlaceholder(name)) {
+      // A value can name only an attribute without content, as in `<input {{state}}>`.
+      delete attribs[name];
+      const filledName = placeholders.fill(name, escapeHtml);
+      if (value === '' && /^[a-z][\w-]*$/i.test(filledName)) {
+        attribs[filledName] ??= '';
+      }
+    } else if (hasPlaceholder(value)) {
+      attribs[name] = placeholders.fill(value, getAttributeEscaper(name));
+      if (URL_ATTRIBUTES.has(name) && isExecutableUrl(element, attribs[name])) {
+        delete attribs[name];
+      }
+    }
+  }
+}
+
+function fillText(
+  text: string,
+  parent: ParentNode,
+  placeholders: Placeholders,
+): string {
+  const parentName = isTag(parent) ? parent.name : null;
+  if (parentName === 'script') {
+    return placeholders.fill(text, escapeJavaScript);
+  }
+  if (parentName === 'style') {
+    return placeholders.fill(text, escapeCss);
+  }
+  // In `<{{email}}>`, the template's own `<` would otherwise turn the value into a tag.
+  return placeholders.fill(text.replaceAll('<', '&lt;'), escapeHtml, true);
+}
+
+/** Replaces the placeholders below `parent`, escaping each value for the position that it is in. */
+export function insertValues(
+  parent: ParentNode,
+  placeholders: Placeholders,
+): void {
+  for (const node of parent.children) {
+    if (isTag(node)) {
+      node.name = placeholders.fill(node.name, () => '');
+      insertAttributeValues(node, placeholders);
+      insertValues(node, placeholders);
+    } else if (isText(node)) {
+      node.data = fillText(node.data, parent, placeholders);
+    } else if (isComment(node) || isDirective(node)) {
+      node.data = placeholders.fill(node.data, escapeHtml);
+    }
+  }
+}

@@ -1,0 +1,45 @@
+import { DomUtils, parseDocument } from 'htmlparser2';
+
+import { countUtf8Bytes, validateOutputSize } from '../outputLimit';
+import { evaluateTemplate } from '../template/evaluateTemplate';
+import type { TemplateEnvironment } from '../template/evaluateTemplate';
+import type { TemplateNode } from '../template/parseTemplate';
+import { Placeholders } from '../template/Placeholders';
+import { connectForms } from './connectForms';
+import type { FormOptions } from './connectForms';
+import { insertValues } from './insertValues';
+import { resolveLinks } from './resolveLinks';
+import type { PageAddress } from './resolveLinks';
+
+export interface HtmlOptions extends TemplateEnvironment {
+  pageAddress: PageAddress | null;
+  form: FormOptions | null;
+}
+
+/** The template's own text passes through unchanged; `insertValues` escapes everything else. */
+const VERBATIM = { decodeEntities: false };
+
+/**
+ * Renders `template` to HTML. The output is parsed and serialized, which also balances its tags, so
+ * that a stray `</div>` cannot end a component's root element.
+ */
+export function renderHtml(
+  template: TemplateNode[],
+  options: HtmlOptions,
+): string {
+  const placeholders = new Placeholders();
+  const fragment = parseDocument(
+    evaluateTemplate(template, options, placeholders),
+    VERBATIM,
+  );
+  insertValues(fragment, placeholders);
+  if (options.pageAddress) {
+    resolveLinks(fragment, options.pageAddress);
+  }
+  if (options.form) {
+    connectForms(fragment, options.form);
+  }
+  const html = DomUtils.getInnerHTML(fragment, VERBATIM);
+  validateOutputSize(countUtf8Bytes(html));
+  return html;
+}

@@ -1,0 +1,127 @@
+import type {
+  ComponentSource,
+  RenderRequest,
+  RenderResult,
+} from '../protocol/rendering';
+import {
+  buildDocument,
+  buildScriptElement,
+  buildStyleElement,
+  joinLines,
+} from './html/buildDocument';
+import { FORM_CSS } from './html/connectForms';
+import { countUtf8Bytes, validateOutputSize } from './outputLimit';
+import { parseTarget } from './parseTarget';
+import { ProblemLog } from './ProblemLog';
+import {
+  buildComponentScript,
+  validateScript,
+} from './scripts/componentScript';
+import {
+  buildPreviewReporter,
+  buildPreviewScript,
+} from './scripts/previewScripts';
+import { SourceRenderer } from './SourceRenderer';
+
+/** Stands in for the typography that a component inherits from a site or an embedding page. */
+const COMPONENT_PREVIEW_CSS =
+  'body{margin:16px;background:#fff;font:16px/1.4 system-ui,sans-serif}';
+
+interface RenderedParts {
+  title: string;
+  headHtml: string;
+  bodyHtml: string;
+  styleElements: string[];
+  scriptedComponents: ComponentSource[];
+}
+
+function renderParts(
+  request: RenderRequest,
+  problems: ProblemLog,
+): RenderedParts {
+  const { target } = request;
+  const parsedTarget = parseTarget(target, request.components, problems);
+  const renderer = new SourceRenderer(request, problems);
+
+  const roots = parsedTarget.components.map(template =>
+    renderer.renderComponent(template),
+  );
+  const components = parsedTarget.components
+    .map(({ component }) => component)
+    .filter((_component, index) => roots[index] !== null);
+  const styleElements = [
+    buildStyleElement(
+      components.some(({ hasForm }) => hasForm) ? FORM_CSS : '',
+    ),
+    renderer.renderStyleSheet(
+      target.type === 'page' ? target.page.css : '',
+      null,
+    ),
+    ...components.map(component =>
+      renderer.renderStyleSheet(component.css, component),
+    ),
+  ];
+  const scriptedComponents = components.filter(
+    component =>
+      component.js.trim() !== '' &&
+      problems.catchError({ component, source: 'js' }, () =>
+        validateScript(component.js),
+      ) !== null,
+  );
+
+  const { page } = parsedTarget;
+  return {
+    title: target.type === 'page' ? target.page.title : 'Preview',
+    headHtml: page
+      ? (renderer.renderTemplate(page.head) ?? '')
+      : buildStyleElement(COMPONENT_PREVIEW_CSS),
+    bodyHtml: (page ? renderer.renderTemplate(page.body) : roots.at(-1)) ?? '',
+    styleElements,
+    scriptedComponents,
+  };
+}
+
+function assembleOutput(
+  { output, locale }: RenderRequest,
+  parts: RenderedParts,
+): string {
+  const { title, headHtml, bodyHtml, styleElements, scriptedComponents } =
+    parts;
+  const isPreview = output.type === 'preview';
+  const scripts = scriptedComponents.map(
+    isPreview ? buildPreviewScript : buildComponentScript,
+  );
+  const body = [bodyHtml, ...scripts.map(buildScriptElement)];
+  if (output.type === 'embed') {
+    return joinLines([...styleElements, ...body]);
+  }
+  const reporter = isPreview
+    ? buildScriptElement(buildPreviewReporter(scriptedComponents))
+    : '';
+  return buildDocument({
+    locale,
+    title,
+    head: [reporter, headHtml, ...styleElements],
+    body,
+  });
+}
+
+/** Renders a page or a component for Preview, for a published site or for an embed. */
+export function renderTarget(request: RenderRequest): RenderResult {
+  const { target, components } = request;
+  const problems = new ProblemLog();
+  const component =
+    components.find(
+      ({ id }) => target.type === 'component' && id === target.componentId,
+    ) ?? null;
+  const html = problems.catchError({ component, source: 'html' }, () => {
+    const output = assembleOutput(request, renderParts(request, problems));
+    validateOutputSize(countUtf8Bytes(output));
+    return output;
+  });
+  return {
+    html: html ?? '',
+    errors: problems.errors,
+    warnings: problems.warnings,
+  };
+}

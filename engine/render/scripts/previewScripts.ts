@@ -1,0 +1,69 @@
+import type { ComponentSource } from '../../protocol/rendering';
+import { buildComponentScript } from './componentScript';
+
+/** Runs in the preview document before any user code, and posts each PreviewMessage. */
+const REPORTER_FUNCTION = String.raw`function (componentNames) {
+  const MAX_TEXT_LENGTH = 2000;
+  const MAX_ENTRY_COUNT = 500;
+  let entryCount = 0;
+
+  function formatValue(value) {
+    if (value instanceof Element) return value.outerHTML;
+    if (value instanceof Error || typeof value !== 'object') return String(value);
+    try {
+      return JSON.stringify(value);
+    } catch {
+      return Object.prototype.toString.call(value);
+    }
+  }
+
+  function postEntry(entry, values, stack) {
+    if (++entryCount > MAX_ENTRY_COUNT) return;
+    const frame = /rowpress-component-(\d+)\.js:(\d+)/.exec(stack);
+    parent.postMessage({
+      ...entry,
+      text: values.map(formatValue).join(' ').slice(0, MAX_TEXT_LENGTH),
+      componentName: frame && componentNames[frame[1]],
+      line: frame && Number(frame[2]),
+    }, '*');
+  }
+
+  for (const method of ['log', 'debug', 'table', 'info', 'warn', 'error']) {
+    const level = ['debug', 'table'].includes(method) ? 'log' : method;
+    console[method] = (...values) => postEntry({ type: 'console', level }, values, new Error().stack);
+  }
+  addEventListener('error', event =>
+    postEntry({ type: 'scriptError' }, [event.error ?? event.message], event.error?.stack));
+  addEventListener('unhandledrejection', event =>
+    postEntry({ type: 'scriptError' }, [event.reason], event.reason?.stack));
+
+  addEventListener('click', event => {
+    const href = event.target.closest?.('a[href], area[href]')?.getAttribute('href');
+    if (href === undefined || event.defaultPrevented || href.startsWith('javascript:')) return;
+    event.preventDefault();
+    if (href.startsWith('#')) document.getElementById(href.slice(1))?.scrollIntoView();
+    else parent.postMessage({ type: 'link', href }, '*');
+  });
+  addEventListener('submit', event => {
+    if (event.defaultPrevented || event.target.getAttribute('method') === 'dialog') return;
+    event.preventDefault();
+    parent.postMessage({ type: 'formSubmit' }, '*');
+  });
+}`;
+
+export function buildPreviewReporter(components: ComponentSource[]): string {
+  return `(${REPORTER_FUNCTION})(${JSON.stringify(components.map(({ name }) => name))});`;
+}
+
+/**
+ * Returns a script that runs the JS of the reporter's component at `index`. The code is in a script
+ * element created at run time, whose stack frames count lines from the element's start in every
+ * browser; an inline script's frames count from the document's start in WebKit.
+ */
+export function buildPreviewScript(
+  component: ComponentSource,
+  index: number,
+): string {
+  const text = `${buildComponentScript(component)}\n//# sourceURL=rowpress-component-${index}.js`;
+  return `document.body.append(Object.assign(document.createElement('script'), ${JSON.stringify({ text })}));`;
+}

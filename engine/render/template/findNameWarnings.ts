@@ -1,0 +1,69 @@
+import { closest, distance } from 'fastest-levenshtein';
+
+import type { ResultColumn } from '../../protocol/statements';
+import type { TemplateNode } from './parseTemplate';
+import { findColumnIndex, ROWS_NAME } from './TemplateContext';
+
+interface NameWarning {
+  message: string;
+  line: number;
+}
+
+const MAX_SUGGESTION_DISTANCE = 2;
+
+function isKnownName(name: string, columns: ResultColumn[]): boolean {
+  const [firstName] = name.split('.');
+  return (
+    name === '.' ||
+    firstName === ROWS_NAME ||
+    [name, firstName].some(
+      candidate => findColumnIndex(columns, candidate) !== -1,
+    )
+  );
+}
+
+function describeUnknownName(name: string, columns: ResultColumn[]): string {
+  if (columns.length === 0) {
+    return `Unknown name "${name}". Only a component with a bound query has columns.`;
+  }
+  const suggestion = closest(name, [
+    ...columns.map(column => column.name),
+    ROWS_NAME,
+    'fileUrl',
+  ]);
+  return distance(name, suggestion) <= MAX_SUGGESTION_DISTANCE
+    ? `Unknown name "${name}". Did you mean "${suggestion}"?`
+    : `Unknown name "${name}".`;
+}
+
+/** Returns a warning for each name in `nodes` that `columns` lack, and for each unescaped tag. */
+export function findNameWarnings(
+  nodes: TemplateNode[],
+  columns: ResultColumn[],
+): NameWarning[] {
+  return nodes.flatMap(node => {
+    const warnings: NameWarning[] = [];
+    if (
+      (node.type === 'variable' || node.type === 'section') &&
+      !isKnownName(node.name, columns)
+    ) {
+      warnings.push({
+        message: describeUnknownName(node.name, columns),
+        line: node.line,
+      });
+    }
+    if (node.type === 'variable' && node.isUnescaped) {
+      warnings.push({
+        message: `Values are always inserted as text. Write {{${node.name}}}.`,
+        line: node.line,
+      });
+    }
+    // A JavaScript call can return objects, whose property names are not known before it runs.
+    const isUntypedSection =
+      node.type === 'section' &&
+      columns[findColumnIndex(columns, node.name)]?.type === null;
+    return 'children' in node && !isUntypedSection
+      ? warnings.concat(findNameWarnings(node.children, columns))
+      : warnings;
+  });
+}

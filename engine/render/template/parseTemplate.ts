@@ -1,0 +1,91 @@
+import Mustache from 'mustache';
+import type { TemplateSpans } from 'mustache';
+
+import { EngineError } from '../../protocol/EngineError';
+
+export type TemplateNode =
+  | { type: 'text'; text: string }
+  | { type: 'variable'; name: string; line: number; isUnescaped: boolean }
+  | {
+      type: 'section';
+      name: string;
+      line: number;
+      isInverted: boolean;
+      children: TemplateNode[];
+    }
+  | { type: 'fileUrl'; line: number; children: TemplateNode[] }
+  | { type: 'include'; name: string; line: number };
+
+/** Returns a function from an offset in `source` to its line. Offsets must not decrease. */
+function createLineCounter(source: string): (offset: number) => number {
+  let line = 1;
+  let previousOffset = 0;
+  return offset => {
+    line += source.slice(previousOffset, offset).split('\n').length - 1;
+    previousOffset = offset;
+    return line;
+  };
+}
+
+function convertSpans(
+  spans: TemplateSpans,
+  getLine: (offset: number) => number,
+): TemplateNode[] {
+  return spans.flatMap(([symbol, name, offset, , content]): TemplateNode[] => {
+    const line = getLine(offset);
+    const children = Array.isArray(content)
+      ? convertSpans(content, getLine)
+      : [];
+    switch (symbol) {
+      case 'text':
+        return [{ type: 'text', text: name }];
+      case 'name':
+      case '&':
+        return [{ type: 'variable', name, line, isUnescaped: symbol === '&' }];
+      case '#':
+      case '^':
+        return symbol === '#' && name === 'fileUrl'
+          ? [{ type: 'fileUrl', line, children }]
+          : [
+              {
+                type: 'section',
+                name,
+                line,
+                isInverted: symbol === '^',
+                children,
+              },
+            ];
+      case '>':
+        return [{ type: 'include', name, line }];
+      default:
+        return [];
+    }
+  });
+}
+
+function parseSpans(source: string): TemplateSpans {
+  try {
+    // A new writer has an empty cache; the default writer would keep every edit of every template.
+    return new Mustache.Writer().parse(source);
+  } catch (error) {
+    const [, reason, offset] = /^(.*?)(?: at (\d+))?$/s.exec(
+      (error as Error).message,
+    )!;
+    const line = offset
+      ? createLineCounter(source.trimEnd())(Number(offset))
+      : undefined;
+    throw new EngineError('template_error', `${reason}.`, { line });
+  }
+}
+
+/** Parses a Mustache template. Throws an EngineError with the line of a syntax error. */
+export function parseTemplate(source: string): TemplateNode[] {
+  return convertSpans(parseSpans(source), createLineCounter(source));
+}
+
+/** Returns `nodes` and all their descendants in source order. */
+export function flattenNodes(nodes: TemplateNode[]): TemplateNode[] {
+  return nodes.flatMap(node =>
+    'children' in node ? [node, ...flattenNodes(node.children)] : [node],
+  );
+}
