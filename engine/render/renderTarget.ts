@@ -13,14 +13,8 @@ import { FORM_CSS } from './html/connectForms';
 import { countUtf8Bytes, validateOutputSize } from './outputLimit';
 import { parseTarget } from './parseTarget';
 import { ProblemLog } from './ProblemLog';
-import {
-  buildComponentScript,
-  validateScript,
-} from './scripts/componentScript';
-import {
-  buildPreviewReporter,
-  buildPreviewScript,
-} from './scripts/previewScripts';
+import { buildComponentScript, validateScript } from './js/componentScript';
+import { buildPreviewReporter, buildPreviewScript } from './js/previewScripts';
 import { SourceRenderer } from './SourceRenderer';
 
 /** Stands in for the typography that a component inherits from a site or an embedding page. */
