@@ -7,10 +7,13 @@ from rest_framework_simplejwt.token_blacklist.models import OutstandingToken
 
 from rowpress.core.models import UUIDModel
 
+MAX_DISPLAY_NAME_LENGTH = 60
+MAX_DEVICE_NAME_LENGTH = 100
+
 
 class User(UUIDModel, AbstractBaseUser):
     email = models.EmailField(unique=True)
-    display_name = models.CharField(max_length=60)
+    display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH)
     created_at = models.DateTimeField(auto_now_add=True)
 
     objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
@@ -38,7 +41,7 @@ class Device(UUIDModel):
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="devices")
     token = models.OneToOneField(OutstandingToken, on_delete=models.CASCADE, related_name="device")
-    name = models.CharField(max_length=100, blank=True)
+    name = models.CharField(max_length=MAX_DEVICE_NAME_LENGTH, blank=True)
     created_at = models.DateTimeField(auto_now_add=True)
     last_used_at = models.DateTimeField(default=timezone.now)
 

@@ -6,10 +6,11 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
-from rest_framework_simplejwt.token_blacklist.models import OutstandingToken
+from rest_framework_simplejwt.token_blacklist.models import BlacklistedToken, OutstandingToken
 from rest_framework_simplejwt.tokens import SlidingToken, UntypedToken
 from rest_framework_simplejwt.utils import datetime_from_epoch
 
+from rowpress.accounts.events import publish_sign_out
 from rowpress.accounts.models import Device, User
 from rowpress.core.errors import UnauthenticatedError
 
@@ -48,3 +49,8 @@ def authenticate_token(encoded_token: str) -> Device:
     if now - device.last_used_at > LAST_USED_RESOLUTION:
         Device.objects.filter(id=device.id).update(last_used_at=now)
     return device
+
+
+def sign_out_device(device: Device) -> None:
+    BlacklistedToken.objects.get_or_create(token_id=device.token_id)
+    publish_sign_out(device)

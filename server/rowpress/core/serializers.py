@@ -41,6 +41,14 @@ class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer[
     pass
 
 
+class LowercaseEmailField(serializers.EmailField):
+    def __init__(self) -> None:
+        super().__init__(max_length=254)
+
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(data).lower()
+
+
 def validate_data(serializer_class: type[serializers.Serializer[Any]], data: Any) -> dict[str, Any]:
     """Return the validated form of `data`, or raise DRF's ValidationError."""
     validated_data: dict[str, Any] = serializer_class().run_validation(data)

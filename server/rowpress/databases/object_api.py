@@ -50,7 +50,7 @@ class DatabaseObjectSerializer(CamelCaseModelSerializer[ModelT]):
 
 
 # Authorizes each request before its action runs, and sets `self.database`.
-# Safe methods need the viewer role and others the editor role, unless `minimum_roles` has the action.
+# `minimum_roles` maps actions to roles; the default is viewer for safe methods, else editor.
 class DatabaseScopedViewSet(GenericViewSet[ModelT]):
     schema = DatabaseScopedSchema()
     lookup_value_converter = "uuid"

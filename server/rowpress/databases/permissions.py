@@ -2,11 +2,20 @@
 
 from uuid import UUID
 
+from django.db.models import F, QuerySet, Value
 from rest_framework.request import Request
 
 from rowpress.accounts.authentication import get_request_user
+from rowpress.accounts.models import User
 from rowpress.core.errors import NotFoundError, OwnerOnlyError, ReadOnlyError
 from rowpress.databases.models import Database, Membership, MembershipStatus, Role
+
+
+def get_member_databases(user: User) -> QuerySet[Database]:
+    """Return the databases that `user` can open, annotated with `role` and `table_count`."""
+    return Database.objects.filter(
+        memberships__user=user, memberships__status=MembershipStatus.ACTIVE
+    ).annotate(role=F("memberships__role"), table_count=Value(0))
 
 
 def get_authorized_database(request: Request, database_id: UUID, minimum_role: Role) -> Database:

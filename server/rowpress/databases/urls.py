@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from rowpress.core.routers import create_router
+from rowpress.databases import views
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("databases", views.DatabaseViewSet)
+router.register("members", views.MemberViewSet, basename="member")
+router.register("invitations", views.InvitationViewSet, basename="invitation")
+
+urlpatterns = router.urls

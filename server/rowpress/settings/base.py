@@ -135,6 +135,7 @@ CELERY_BEAT_SCHEDULE = {
     for task_name, interval in [
         ("rowpress.core.tasks.deliver_pending_emails", timedelta(minutes=1)),
         ("rowpress.core.tasks.delete_expired_rate_counters", timedelta(hours=1)),
+        ("rowpress.accounts.tasks.delete_expired_credentials", timedelta(hours=1)),
     ]
 }
 
@@ -191,6 +192,7 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enum_id_removal",
         "rowpress.core.openapi.add_error_responses",
+        "rowpress.live.openapi.add_socket_components",
     ],
 }
 
