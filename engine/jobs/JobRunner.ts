@@ -13,8 +13,8 @@ export class JobRunner {
 
   loadTable(_snapshot: TableSnapshot): void {}
 
-  /** Returns the JobResponse as JSON. The job can read only the loaded tables in `tableIds`. */
-  runJob(job: Job, _tableIds: string[]): string {
+  /** Returns the JobResponse as JSON. */
+  runJob(job: Job): string {
     const heartbeat = throttleHeartbeat(this.sendHeartbeat);
     heartbeat();
     try {
