@@ -1,0 +1,18 @@
+import type { ApiClient } from './apiClient';
+import { ACCOUNT_SCOPE, type Resource } from './Resource';
+import type { Schemas } from './types';
+
+export type Database = Schemas['Database'];
+export type Role = Database['role'];
+
+export const databasesResource: Resource<Database[]> = {
+  key: [ACCOUNT_SCOPE, 'databases'],
+  fetch: api => api.get('/databases'),
+};
+
+export function createDatabase(
+  api: ApiClient,
+  body: Schemas['DatabaseRequest'],
+): Promise<Database> {
+  return api.post('/databases', { body });
+}

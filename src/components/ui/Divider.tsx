@@ -1,0 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+
+export function Divider() {
+  const { colors } = useTheme();
+  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+}
+
+const styles = StyleSheet.create({ divider: { height: 1 } });

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { isConnectionError } from '../../api/ApiError';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  error: unknown;
+  title?: string;
+  onRetry?: () => void;
+  isRetrying?: boolean;
+}
+
+export function ErrorState({
+  error,
+  title,
+  onRetry,
+  isRetrying,
+}: ErrorStateProps) {
+  const { t } = useTranslation();
+  const isUnreachable = isConnectionError(error);
+  return (
+    <EmptyState
+      icon={isUnreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
+      tone={isUnreachable ? 'warning' : 'danger'}
+      title={
+        title ?? t(isUnreachable ? 'common.notCached' : 'common.loadFailed')
+      }
+      message={getErrorMessage(error, t)}
+      action={
+        onRetry && {
+          label: t('common.retry'),
+          variant: 'secondary',
+          onPress: onRetry,
+          isLoading: isRetrying,
+        }
+      }
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/Theme';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  /** A short note at the end of the label's line, such as "Optional". */
+  annotation?: string;
+  hint?: string;
+  error?: string;
+  isLabelMonospace?: boolean;
+}
+
+/** The label, hint and error message around any input. */
+export function Field({
+  label,
+  annotation,
+  hint,
+  error,
+  isLabelMonospace,
+  children,
+}: FieldProps & { children: ReactNode }) {
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelRow}>
+        <Text
+          variant="label"
+          isMonospace={isLabelMonospace}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {annotation ? (
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.annotation}
+          >
+            {annotation}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  label: { flex: 1 },
+  annotation: { maxWidth: '60%' },
+});

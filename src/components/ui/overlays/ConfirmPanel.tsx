@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import type { ConfirmOptions } from '../../../store/overlayStore';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { SheetPanel } from './SheetPanel';
+
+interface ConfirmPanelProps {
+  options: ConfirmOptions;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmPanel({
+  options,
+  onConfirm,
+  onCancel,
+}: ConfirmPanelProps) {
+  const { t } = useTranslation();
+  return (
+    <SheetPanel
+      title={options.title}
+      onClose={onCancel}
+      footer={
+        <>
+          <Button
+            label={options.confirmLabel}
+            variant={options.isDestructive ? 'danger' : 'primary'}
+            onPress={onConfirm}
+          />
+          <Button
+            label={options.cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={onCancel}
+          />
+        </>
+      }
+    >
+      {options.message ? (
+        <Text color="textMuted">{options.message}</Text>
+      ) : null}
+    </SheetPanel>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import type { Session } from '../store/sessionStore';
+import {
+  createSessionServices,
+  type SessionServices,
+} from '../sync/createSessionServices';
+import { startSync } from '../sync/startSync';
+import { useAppContext } from './AppContext';
+import { useDeviceServices } from './DeviceServicesContext';
+
+const SessionContext = createContext<SessionServices | null>(null);
+
+interface SessionProviderProps {
+  /** Read once. Remount the provider for another session. */
+  initialSession: Session;
+  children: ReactNode;
+}
+
+export function SessionProvider({
+  initialSession,
+  children,
+}: SessionProviderProps) {
+  const { storage, network } = useDeviceServices();
+  const { sessionStore } = useAppContext();
+  const [session] = useState(initialSession);
+  const [services] = useState(() =>
+    createSessionServices(session, sessionStore, storage),
+  );
+
+  // A layout effect, so that the network status is known before the screens' effects send requests.
+  useLayoutEffect(
+    () => startSync(session, services, network),
+    [session, services, network],
+  );
+
+  return <SessionContext value={services}>{children}</SessionContext>;
+}
+
+export function useSessionServices(): SessionServices {
+  const services = useContext(SessionContext);
+  if (!services) {
+    throw new Error('useSessionServices requires a SessionProvider ancestor.');
+  }
+  return services;
+}

@@ -1,0 +1,33 @@
+import { createContext, useContext, useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { darkTheme, lightTheme, type Theme } from '../theme/Theme';
+import { useSessionStore } from './AppContext';
+
+interface ThemeContextValue extends Theme {
+  isMotionReduced: boolean;
+}
+
+const ThemeContext = createContext<ThemeContextValue>({
+  ...lightTheme,
+  isMotionReduced: false,
+});
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const preference = useSessionStore(state => state.themePreference);
+  const systemScheme = useColorScheme();
+  const isMotionReduced = useReducedMotion();
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const value = useMemo(
+    () => ({
+      ...(scheme === 'dark' ? darkTheme : lightTheme),
+      isMotionReduced,
+    }),
+    [scheme, isMotionReduced],
+  );
+  return <ThemeContext value={value}>{children}</ThemeContext>;
+}
+
+export function useTheme(): ThemeContextValue {
+  return useContext(ThemeContext);
+}

@@ -1,0 +1,27 @@
+import { StatusBar } from 'react-native';
+import { useSessionStore } from '../context/AppContext';
+import { SandboxProvider } from '../context/SandboxContext';
+import { SessionProvider } from '../context/SessionContext';
+import { useTheme } from '../context/ThemeContext';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { StackNavigator } from './StackNavigator';
+
+export function RootNavigator() {
+  const { isDark } = useTheme();
+  const session = useSessionStore(state => state.session);
+
+  return (
+    <>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {session ? (
+        <SessionProvider key={session.token} initialSession={session}>
+          <SandboxProvider>
+            <StackNavigator />
+          </SandboxProvider>
+        </SessionProvider>
+      ) : (
+        <SignInScreen />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '../context/ThemeContext';
+import { typography, type Theme } from '../theme/Theme';
+import { stackRoutes } from './routes';
+import { renderScreenLayout } from './ScreenLayout';
+import type { RootStackParamList, RouteName, StackRoute } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const routeEntries = Object.entries(stackRoutes) as [
+  RouteName,
+  StackRoute<RouteName>,
+][];
+
+interface StackNavigatorProps {
+  /** The screens to open with, instead of the Database list. */
+  initialState?: InitialState;
+}
+
+/** The screens of a signed-in user. */
+export function StackNavigator({ initialState }: StackNavigatorProps) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const screenOptions: NativeStackNavigationOptions = {
+    headerShadowVisible: false,
+    headerTintColor: theme.colors.text,
+    headerTitleStyle: {
+      fontSize: typography.heading.fontSize,
+      fontWeight: typography.heading.fontWeight,
+    },
+    headerBackButtonDisplayMode: 'minimal',
+    // The menu pops several screens at once, which `usePreventRemove` cannot intercept.
+    headerBackButtonMenuEnabled: false,
+  };
+
+  return (
+    <NavigationContainer theme={navigationTheme} initialState={initialState}>
+      <Stack.Navigator
+        initialRouteName="DatabaseList"
+        screenOptions={screenOptions}
+        screenLayout={renderScreenLayout}
+      >
+        {routeEntries.map(([name, { component, titleKey }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title: titleKey ? t(titleKey) : '' }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function toNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import type { StackRoutes } from '../types';
+
+export type KeysParamList = {
+  ApiKeys: { databaseId: string };
+};
+
+export const keysRoutes: StackRoutes<KeysParamList> = {};

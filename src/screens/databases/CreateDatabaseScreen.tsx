@@ -1,0 +1,86 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createDatabase, databasesResource } from '../../api/databasesApi';
+import { FormField, FormScreen, Notice } from '../../components/ui';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMutation } from '../../hooks/useMutation';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { ScreenProps } from '../../navigation/types';
+import { applyFieldErrors } from '../../utils/applyFieldErrors';
+import { isValidDatabaseName } from '../../utils/databaseName';
+
+interface DatabaseFormValues {
+  name: string;
+  description: string;
+}
+
+export function CreateDatabaseScreen({
+  navigation,
+}: ScreenProps<'CreateDatabase'>) {
+  const { t } = useTranslation();
+  const { device } = useDeviceServices();
+  const isOffline = useIsOffline();
+  const form = useForm<DatabaseFormValues>({
+    defaultValues: { name: '', description: '' },
+  });
+  const { allowRemoval } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const creation = useMutation(
+    (api, values: DatabaseFormValues) =>
+      createDatabase(api, {
+        ...values,
+        timeZone: device.getTimeZone(),
+        locale: device.getLocale(),
+      }),
+    {
+      invalidates: [databasesResource.key],
+      onError: error => applyFieldErrors(error, form),
+      onSuccess: (database, resources) => {
+        resources.upsertItem(databasesResource, database);
+        allowRemoval();
+        navigation.replace('DatabaseHome', { databaseId: database.id });
+      },
+    },
+  );
+
+  return (
+    <FormScreen
+      action={{
+        label: t('databases.create.submit'),
+        disabled: isOffline,
+        isLoading: creation.isPending,
+        onPress: form.handleSubmit(values => creation.mutate(values)),
+      }}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        rules={{
+          validate: name =>
+            isValidDatabaseName(name) || t('databases.create.invalidName'),
+        }}
+        label={t('common.name')}
+        placeholder={t('databases.create.namePlaceholder')}
+        hint={t('databases.create.nameHint')}
+        autoFocus
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('description')}
+      />
+      <FormField
+        control={form.control}
+        name="description"
+        label={t('databases.create.description')}
+        annotation={t('common.optional')}
+        placeholder={t('databases.create.descriptionPlaceholder')}
+        multiline
+      />
+      <Notice
+        tone="primary"
+        title={t('databases.create.planTitle')}
+        message={t('databases.create.planLimits')}
+      />
+    </FormScreen>
+  );
+}

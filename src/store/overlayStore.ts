@@ -1,0 +1,99 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
+import { createStore, type StoreApi } from 'zustand';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface PromptOptions extends ConfirmOptions {
+  label: string;
+  initialValue?: string;
+  placeholder?: string;
+  isMonospace?: boolean;
+  keyboardType?: 'default' | 'url' | 'email-address';
+  /** Returns an error message for `value`, or undefined when it is valid. */
+  validate?: (value: string) => string | undefined;
+  /** Runs while the prompt is open. A rejection is displayed under the field and keeps the text. */
+  onSubmit?: (value: string) => Promise<unknown>;
+}
+
+export interface SheetAction {
+  label: string;
+  description?: string;
+  icon: MaterialDesignIconsIconName;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export interface ActionSheetOptions {
+  title: string;
+  /** `false` entries are skipped, so that an action can be conditional. */
+  actions: (SheetAction | false)[];
+}
+
+export type DialogRequest =
+  | {
+      type: 'confirm';
+      options: ConfirmOptions;
+      resolve: (isConfirmed: boolean) => void;
+    }
+  | {
+      type: 'prompt';
+      options: PromptOptions;
+      resolve: (value: string | null) => void;
+    }
+  | { type: 'actions'; options: ActionSheetOptions };
+
+export interface ToastRequest {
+  message: string;
+  tone: 'success' | 'danger';
+  action?: { label: string; onPress: () => void };
+}
+
+export interface OverlayState {
+  /** The mounted sheets, bottom first. The last one displays dialogs and toasts. */
+  sheetIds: string[];
+  closingModalCount: number;
+  /** A queue; only the first entry is displayed. */
+  dialogs: (DialogRequest & { id: number })[];
+  toast: ToastRequest | null;
+  /** Returns the function that unregisters the sheet. */
+  registerSheet: (sheetId: string) => () => void;
+  /** Returns the function to call once the modal has closed. */
+  registerClosingModal: () => () => void;
+  enqueueDialog: (request: DialogRequest) => void;
+  removeDialog: (dialogId: number) => void;
+  setToast: (toast: ToastRequest | null) => void;
+}
+
+export type OverlayStore = StoreApi<OverlayState>;
+
+export function createOverlayStore(): OverlayStore {
+  let nextDialogId = 0;
+
+  return createStore<OverlayState>((set, get) => ({
+    sheetIds: [],
+    closingModalCount: 0,
+    dialogs: [],
+    toast: null,
+    registerSheet: sheetId => {
+      set({ sheetIds: [...get().sheetIds, sheetId] });
+      return () =>
+        set({ sheetIds: get().sheetIds.filter(id => id !== sheetId) });
+    },
+    registerClosingModal: () => {
+      set({ closingModalCount: get().closingModalCount + 1 });
+      return () => set({ closingModalCount: get().closingModalCount - 1 });
+    },
+    enqueueDialog: request =>
+      set({ dialogs: [...get().dialogs, { ...request, id: nextDialogId++ }] }),
+    removeDialog: dialogId =>
+      set({ dialogs: get().dialogs.filter(({ id }) => id !== dialogId) }),
+    setToast: toast => set({ toast }),
+  }));
+}

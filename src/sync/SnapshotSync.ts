@@ -1,0 +1,161 @@
+import type {
+  SnapshotRow,
+  TableSchema,
+  TableSnapshot,
+} from '../../engine/protocol/schema';
+import type { ApiClient } from '../api/apiClient';
+import { isConnectionError } from '../api/ApiError';
+import { serializeKey } from '../api/Resource';
+import { TRANSFER_TIMEOUT_MS } from '../config';
+import type { BoundedRepository } from '../repositories/BoundedRepository';
+import { buildSnapshotFromPages, readCachedPages } from './cachedPages';
+import type { ResourceCache } from './ResourceCache';
+
+export interface LoadedSnapshot {
+  /** All rows of the table. */
+  snapshot: TableSnapshot;
+  /** The changes that led to `snapshot`, for a consumer that holds the table at `baseRevision`. */
+  delta: { baseRevision: number; snapshot: TableSnapshot } | null;
+  /** True when the server was unreachable, so `snapshot` may be outdated. */
+  isCached: boolean;
+}
+
+/** The server is unreachable and the device does not hold all rows of the table. */
+export class TableNotCachedError extends Error {
+  readonly tableName: string;
+  readonly isPartlyCached: boolean;
+
+  constructor(tableName: string, isPartlyCached: boolean) {
+    super(`Table ${tableName} has no complete cached snapshot.`);
+    this.name = 'TableNotCachedError';
+    this.tableName = tableName;
+    this.isPartlyCached = isPartlyCached;
+  }
+}
+
+interface SnapshotSyncDependencies {
+  api: ApiClient;
+  repository: BoundedRepository;
+  resources: ResourceCache;
+  isOffline: () => boolean;
+}
+
+/** Keeps complete copies of tables for the SQL engine: one full request for each table, then deltas. */
+export class SnapshotSync {
+  /** The snapshots of the database that was queried last, by storage key. */
+  private readonly snapshots = new Map<string, TableSnapshot>();
+
+  constructor(private readonly dependencies: SnapshotSyncDependencies) {}
+
+  /** Brings `table` up to date with one request. Offline, returns the cached rows or throws TableNotCachedError. */
+  async loadSnapshot(
+    databaseId: string,
+    table: TableSchema,
+    signal?: AbortSignal,
+  ): Promise<LoadedSnapshot> {
+    this.releaseSnapshots(key => !key.startsWith(serializeKey([databaseId])));
+    const key = serializeKey([databaseId, 'snapshots', table.id]);
+    const base = await this.readSnapshot(key);
+
+    if (!this.dependencies.isOffline()) {
+      try {
+        return await this.fetchSnapshot(key, table.id, base, signal);
+      } catch (error) {
+        if (!isConnectionError(error)) {
+          throw error;
+        }
+      }
+    }
+    return {
+      snapshot: await this.findOfflineSnapshot(databaseId, table, base),
+      delta: null,
+      isCached: true,
+    };
+  }
+
+  /** Removes matching snapshots from memory. */
+  releaseSnapshots(matchesKey: (serializedKey: string) => boolean): void {
+    [...this.snapshots.keys()]
+      .filter(matchesKey)
+      .forEach(key => this.snapshots.delete(key));
+  }
+
+  private async readSnapshot(key: string): Promise<TableSnapshot | undefined> {
+    return (
+      this.snapshots.get(key) ??
+      ((await this.dependencies.repository.readValue(key)) as
+        TableSnapshot | undefined)
+    );
+  }
+
+  private async fetchSnapshot(
+    key: string,
+    tableId: string,
+    base: TableSnapshot | undefined,
+    signal?: AbortSignal,
+  ): Promise<LoadedSnapshot> {
+    const { api, repository } = this.dependencies;
+    // OpenAPI 3.0 cannot describe SnapshotRow's tuple.
+    const response = (await api.get('/tables/{id}/snapshot', {
+      path: { id: tableId },
+      query: { sinceRevision: base?.dataRevision },
+      timeoutMs: TRANSFER_TIMEOUT_MS,
+      signal,
+    })) as TableSnapshot;
+    const isDelta = base !== undefined && response.isDelta;
+    const snapshot = isDelta ? applyDelta(base, response) : response;
+
+    this.snapshots.set(key, snapshot);
+    if (
+      snapshot.dataRevision !== base?.dataRevision ||
+      snapshot.version !== base.version
+    ) {
+      repository.writeValue(key, snapshot);
+    }
+    return {
+      snapshot,
+      delta: isDelta
+        ? { baseRevision: base.dataRevision, snapshot: response }
+        : null,
+      isCached: false,
+    };
+  }
+
+  /** Returns the newer of `base` and the grid's cached pages, provided that it is complete and matches the schema. */
+  private async findOfflineSnapshot(
+    databaseId: string,
+    table: TableSchema,
+    base: TableSnapshot | undefined,
+  ): Promise<TableSnapshot> {
+    const pages = await readCachedPages(
+      this.dependencies.resources,
+      databaseId,
+      table,
+    );
+    const newestSnapshot = [base, buildSnapshotFromPages(table, pages)]
+      .filter(
+        (snapshot): snapshot is TableSnapshot =>
+          snapshot?.version === table.version,
+      )
+      .sort((first, second) => second.dataRevision - first.dataRevision)
+      .at(0);
+    if (!newestSnapshot) {
+      throw new TableNotCachedError(table.name, pages.length > 0);
+    }
+    return newestSnapshot;
+  }
+}
+
+function applyDelta(base: TableSnapshot, delta: TableSnapshot): TableSnapshot {
+  const rowsById = new Map<string, SnapshotRow>(
+    base.rows.map(row => [row[0], row]),
+  );
+  delta.deletedRowIds.forEach(rowId => rowsById.delete(rowId));
+  delta.rows.forEach(row => rowsById.set(row[0], row));
+  return {
+    ...delta,
+    isDelta: false,
+    rows: [...rowsById.values()],
+    deletedRowIds: [],
+  };
+}

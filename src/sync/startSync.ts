@@ -1,0 +1,27 @@
+import { AppState } from 'react-native';
+import type { Network } from '../services/DeviceServices';
+import type { Session } from '../store/sessionStore';
+import type { SessionServices } from './createSessionServices';
+
+/** Starts the background work of a session. Returns the function that stops it. */
+export function startSync(
+  _session: Session,
+  services: SessionServices,
+  network: Network,
+): () => void {
+  const { accountRepository, connectionStore, drafts } = services;
+  accountRepository.removeObsoleteData();
+
+  const appStateSubscription = AppState.addEventListener('change', status => {
+    drafts.flushDrafts();
+    connectionStore.setState({ isAppActive: status !== 'background' });
+  });
+  const stopFunctions = [
+    () => appStateSubscription.remove(),
+    () => drafts.flushDrafts(),
+    network.subscribeToStatus(isNetworkConnected =>
+      connectionStore.setState({ isNetworkConnected }),
+    ),
+  ];
+  return () => stopFunctions.forEach(stop => stop());
+}
