@@ -1,0 +1,26 @@
+import { getDeviceName } from 'react-native-device-info';
+import { nativeDeviceInfo } from './nativeDeviceInfo';
+
+jest.mock('react-native-device-info', () => ({
+  getDeviceName: jest.fn(),
+  getModel: () => 'Pixel 8',
+}));
+
+afterEach(() => jest.restoreAllMocks());
+
+it.each([
+  ['Counter phone', 'Counter phone'],
+  ['unknown', 'Pixel 8'],
+])('reports the device name "%s" as "%s"', async (name, expected) => {
+  getDeviceName.mockResolvedValue(name);
+
+  expect(await nativeDeviceInfo.getName()).toBe(expected);
+});
+
+it('removes Unicode extensions from the locale', () => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({ locale: 'de-DE-u-mu-celsius' });
+
+  expect(nativeDeviceInfo.getLocale()).toBe('de-DE');
+});

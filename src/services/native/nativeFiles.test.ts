@@ -1,0 +1,116 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import blobUtil, {
+  listCacheFileNames,
+  sendDownloadRequest,
+  writeCacheFile,
+} from '../../../test/fakes/fakeBlobUtil';
+import { saveFile } from './documentDialogs';
+import { nativeFiles } from './nativeFiles';
+import { deleteAllTemporaryFiles } from './temporaryFiles';
+
+jest.mock('react-native-blob-util', () =>
+  require('../../../test/fakes/fakeBlobUtil'),
+);
+jest.mock('@bam.tech/react-native-image-resizer', () => ({
+  createResizedImage: jest.fn(),
+}));
+jest.mock('./documentDialogs', () => ({ saveFile: jest.fn() }));
+
+const document = {
+  fileName: 'café menu.csv',
+  mimeType: 'text/csv',
+  text: 'Crème brûlée',
+};
+const download = {
+  fileName: 'dishes.csv',
+  mimeType: 'text/csv',
+  url: 'https://rowpress.example/tables/1/csv',
+  headers: { Authorization: 'Bearer token' },
+};
+
+let savedTexts: string[];
+
+beforeEach(() => {
+  savedTexts = [];
+  saveFile.mockImplementation(async file => {
+    savedTexts.push(await nativeFiles.readText(file));
+    return true;
+  });
+});
+
+it('passes text to the save dialog', async () => {
+  await nativeFiles.saveText(document);
+
+  expect(savedTexts).toEqual(['Crème brûlée']);
+});
+
+it('deletes the temporary file when the save dialog fails', async () => {
+  saveFile.mockRejectedValue(new Error('No space'));
+
+  await expect(nativeFiles.saveText(document)).rejects.toThrow('No space');
+
+  expect(listCacheFileNames()).toEqual([]);
+});
+
+it('saves the body of an authenticated download', async () => {
+  sendDownloadRequest.mockResolvedValue({ status: 200, body: 'dish' });
+
+  await nativeFiles.saveDownload(download);
+
+  expect(sendDownloadRequest).toHaveBeenCalledWith(
+    'GET',
+    download.url,
+    download.headers,
+  );
+  expect(savedTexts).toEqual(['dish']);
+});
+
+it('does not save an error response', async () => {
+  sendDownloadRequest.mockResolvedValue({ status: 404, body: '{}' });
+
+  await expect(nativeFiles.saveDownload(download)).rejects.toMatchObject({
+    status: 404,
+    responseText: '{}',
+  });
+
+  expect(savedTexts).toEqual([]);
+  expect(listCacheFileNames()).toEqual([]);
+});
+
+it('names a resized image after its original', async () => {
+  const uri = await writeCacheFile('resized.JPEG', 'pixels');
+  ImageResizer.createResizedImage.mockResolvedValue({ uri });
+
+  const file = await nativeFiles.resizeImage(
+    { uri: 'file:///tea.png', name: 'tea.png' },
+    2048,
+  );
+
+  expect(file).toMatchObject({
+    name: 'tea.jpg',
+    mimeType: 'image/jpeg',
+    sizeBytes: 6,
+  });
+});
+
+it('deletes a temporary file', async () => {
+  await nativeFiles.deleteFile(await nativeFiles.createTextFile(document));
+
+  expect(listCacheFileNames()).toEqual([]);
+});
+
+it("never deletes the user's own document", async () => {
+  await nativeFiles.deleteFile({ uri: 'content://documents/17' });
+
+  expect(blobUtil.fs.unlink).not.toHaveBeenCalledWith(
+    expect.stringContaining('content:'),
+  );
+});
+
+it('deletes the files that an earlier launch left', async () => {
+  await nativeFiles.createTextFile(document);
+
+  await deleteAllTemporaryFiles();
+
+  expect(listCacheFileNames()).toEqual([]);
+});
