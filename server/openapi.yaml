@@ -285,6 +285,37 @@ paths:
           $ref: '#/components/responses/Error'
         '503':
           $ref: '#/components/responses/Error'
+  /databases/{id}/batch:
+    post:
+      operationId: databasesBatchCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - databases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BatchRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
   /databases/{id}/leave:
     post:
       operationId: databasesLeaveCreate
@@ -303,6 +334,143 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /databases/{id}/operations/{operationId}/undo:
+    post:
+      operationId: databasesOperationsUndoCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: operationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - databases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UndoRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /databases/{id}/tables/{tableId}/rows:
+    get:
+      operationId: rowsList
+      parameters:
+      - in: query
+        name: filters
+        schema:
+          type: string
+          minLength: 1
+        description: A JSON array of {column, operator, value}. The operators are
+          eq, ne, lt, lte, gt, gte, in, contains, startsWith, isNull, isNotNull.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          default: 0
+      - in: query
+        name: ordering
+        schema:
+          type: string
+          minLength: 1
+        description: Column names separated by commas. A leading minus sorts in descending
+          order.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: path
+        name: tableId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - databases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RowPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /databases/{id}/tables/{tableId}/rows/{rowId}:
+    get:
+      operationId: rowsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: rowId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tableId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - databases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Row'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
         '503':
@@ -893,8 +1061,845 @@ paths:
           $ref: '#/components/responses/Error'
         '503':
           $ref: '#/components/responses/Error'
+  /tables:
+    get:
+      operationId: tablesList
+      parameters:
+      - in: query
+        name: databaseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tables
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Table'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: tablesCreate
+      tags:
+      - tables
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TableCreationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Table'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /tables/{id}:
+    get:
+      operationId: tablesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tables
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Table'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: tablesUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tables
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TableUpdateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Table'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: tablesDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tables
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /tables/{id}/changes:
+    get:
+      operationId: tablesChangesList
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          default: 0
+      - in: query
+        name: operation
+        schema:
+          enum:
+          - insert
+          - update
+          - delete
+          type: string
+          minLength: 1
+      - in: query
+        name: operationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: rowId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - tables
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/LoggedChange'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /tables/{id}/columns/{columnId}/choices:
+    get:
+      operationId: tablesColumnsChoicesList
+      parameters:
+      - in: path
+        name: columnId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - tables
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ReferenceChoice'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /tables/{id}/deletion-preview:
+    get:
+      operationId: tablesDeletionPreviewRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tables
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SchemaImpact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /tables/{id}/migration-preview:
+    post:
+      operationId: tablesMigrationPreviewCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tables
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TableUpdateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SchemaImpact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /tables/{id}/operations:
+    get:
+      operationId: tablesOperationsList
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          default: 0
+      tags:
+      - tables
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/LoggedOperation'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /tables/{id}/snapshot:
+    get:
+      operationId: tablesSnapshotRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: sinceRevision
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+      tags:
+      - tables
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TableSnapshot'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /types:
+    get:
+      operationId: typesList
+      parameters:
+      - in: query
+        name: databaseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - types
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CustomType'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: typesCreate
+      tags:
+      - types
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomTypeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomType'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /types/{id}:
+    get:
+      operationId: typesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - types
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomType'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: typesUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - types
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomTypeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomType'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: typesPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - types
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCustomTypeRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomType'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: typesDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - types
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /types/test:
+    post:
+      operationId: typesTestCreate
+      tags:
+      - types
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomTypeTestRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomTypeTestResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
 components:
   schemas:
+    BatchRequest:
+      type: object
+      properties:
+        batchId:
+          type: string
+          format: uuid
+        operationId:
+          type: string
+          format: uuid
+        source:
+          enum:
+          - app
+          - sql
+          type: string
+          default: app
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/RowChangeRequest'
+      required:
+      - batchId
+      - changes
+    Column:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        type:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - date
+          - datetime
+          - bool
+          - currency
+          - set
+          - enum
+          - url
+          - image
+          - fsimage
+          - range
+          - email
+          - tel
+          - file
+          type: string
+        required:
+          type: boolean
+          default: false
+        unique:
+          type: boolean
+          default: false
+        defaultValue:
+          description: A stored value. Currency is in minor units, and a file is its
+            path.
+          anyOf:
+          - type: string
+            nullable: true
+          - type: number
+          - type: boolean
+          - type: array
+            items:
+              type: string
+          nullable: true
+        defaultGenerator:
+          enum:
+          - autoIncrement
+          - currentTime
+          - null
+          type: string
+          nullable: true
+        options:
+          $ref: '#/components/schemas/ColumnOptions'
+        reference:
+          allOf:
+          - $ref: '#/components/schemas/ColumnReference'
+          nullable: true
+        customTypeId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - customTypeId
+      - defaultGenerator
+      - defaultValue
+      - id
+      - name
+      - options
+      - reference
+      - required
+      - type
+      - unique
+    ColumnDefinitionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+        type:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - date
+          - datetime
+          - bool
+          - currency
+          - set
+          - enum
+          - url
+          - image
+          - fsimage
+          - range
+          - email
+          - tel
+          - file
+          type: string
+        required:
+          type: boolean
+          default: false
+        unique:
+          type: boolean
+          default: false
+        defaultValue:
+          description: A stored value. Currency is in minor units, and a file is its
+            path.
+          anyOf:
+          - type: string
+            nullable: true
+          - type: number
+          - type: boolean
+          - type: array
+            items:
+              type: string
+          nullable: true
+        defaultGenerator:
+          enum:
+          - autoIncrement
+          - currentTime
+          - null
+          type: string
+          nullable: true
+        options:
+          $ref: '#/components/schemas/ColumnOptionsRequest'
+        reference:
+          allOf:
+          - $ref: '#/components/schemas/ColumnReferenceRequest'
+          nullable: true
+        customTypeId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - name
+      - type
+    ColumnOptions:
+      type: object
+      properties:
+        values:
+          type: array
+          items:
+            type: string
+        min:
+          type: number
+          format: double
+        max:
+          type: number
+          format: double
+        step:
+          type: number
+          format: double
+    ColumnOptionsRequest:
+      type: object
+      properties:
+        values:
+          type: array
+          items:
+            type: string
+            minLength: 1
+        min:
+          type: number
+          format: double
+        max:
+          type: number
+          format: double
+        step:
+          type: number
+          format: double
+    ColumnReference:
+      type: object
+      properties:
+        tableId:
+          type: string
+          format: uuid
+        columnId:
+          type: string
+          format: uuid
+        labelColumnId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - columnId
+      - labelColumnId
+      - tableId
+    ColumnReferenceRequest:
+      type: object
+      properties:
+        tableId:
+          type: string
+          format: uuid
+        columnId:
+          type: string
+          format: uuid
+        labelColumnId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - columnId
+      - tableId
+    ConversionSample:
+      type: object
+      properties:
+        before:
+          type: string
+        after:
+          type: string
+      required:
+      - after
+      - before
+    ConvertedColumn:
+      type: object
+      properties:
+        name:
+          type: string
+        previousType:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - date
+          - datetime
+          - bool
+          - currency
+          - set
+          - enum
+          - url
+          - image
+          - fsimage
+          - range
+          - email
+          - tel
+          - file
+          type: string
+        type:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - date
+          - datetime
+          - bool
+          - currency
+          - set
+          - enum
+          - url
+          - image
+          - fsimage
+          - range
+          - email
+          - tel
+          - file
+          type: string
+        samples:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConversionSample'
+      required:
+      - name
+      - previousType
+      - samples
+      - type
     CustomFunction:
       type: object
       properties:
@@ -951,6 +1956,148 @@ components:
       - body
       - databaseId
       - name
+    CustomType:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        databaseId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 64
+        baseType:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - date
+          - datetime
+          - bool
+          - currency
+          - set
+          - enum
+          - url
+          - image
+          - fsimage
+          - range
+          - email
+          - tel
+          - file
+          type: string
+        validator:
+          type: string
+          description: A JavaScript expression over `value`.
+        inputHtml:
+          type: string
+      required:
+      - baseType
+      - databaseId
+      - id
+      - inputHtml
+      - name
+      - validator
+    CustomTypeRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 64
+        baseType:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - date
+          - datetime
+          - bool
+          - currency
+          - set
+          - enum
+          - url
+          - image
+          - fsimage
+          - range
+          - email
+          - tel
+          - file
+          type: string
+        validator:
+          type: string
+          minLength: 1
+          description: A JavaScript expression over `value`.
+        inputHtml:
+          type: string
+      required:
+      - baseType
+      - databaseId
+      - name
+      - validator
+    CustomTypeTestRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        baseType:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - date
+          - datetime
+          - bool
+          - currency
+          - set
+          - enum
+          - url
+          - image
+          - fsimage
+          - range
+          - email
+          - tel
+          - file
+          type: string
+        validator:
+          type: string
+          minLength: 1
+        value:
+          description: A stored value. Currency is in minor units, and a file is its
+            path.
+          anyOf:
+          - type: string
+            nullable: true
+          - type: number
+          - type: boolean
+          - type: array
+            items:
+              type: string
+      required:
+      - baseType
+      - databaseId
+      - validator
+      - value
+    CustomTypeTestResult:
+      type: object
+      properties:
+        isValid:
+          type: boolean
+        message:
+          type: string
+          nullable: true
+      required:
+      - isValid
+      - message
     Database:
       type: object
       properties:
@@ -1047,6 +2194,31 @@ components:
           maxLength: 64
       required:
       - name
+    Dependent:
+      type: object
+      properties:
+        kind:
+          enum:
+          - query
+          - component
+          - site
+          - table
+          type: string
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        reason:
+          type: string
+        isBlocking:
+          type: boolean
+      required:
+      - id
+      - isBlocking
+      - kind
+      - name
+      - reason
     Device:
       type: object
       properties:
@@ -1073,6 +2245,44 @@ components:
       - isCurrent
       - lastUsedAt
       - name
+    DroppedColumn:
+      type: object
+      properties:
+        name:
+          type: string
+        valueCount:
+          type: integer
+        sampleValues:
+          type: array
+          items:
+            type: string
+      required:
+      - name
+      - sampleValues
+      - valueCount
+    FailingRow:
+      type: object
+      properties:
+        rowId:
+          type: string
+          format: uuid
+        rowNumber:
+          type: integer
+        rowLabel:
+          type: string
+        columnName:
+          type: string
+        value:
+          type: string
+        message:
+          type: string
+      required:
+      - columnName
+      - message
+      - rowId
+      - rowLabel
+      - rowNumber
+      - value
     Health:
       type: object
       properties:
@@ -1118,6 +2328,129 @@ components:
       - ownerEmail
       - ownerName
       - role
+    LoggedChange:
+      type: object
+      properties:
+        operationId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+          nullable: true
+        source:
+          enum:
+          - app
+          - sql
+          - recordset
+          - form
+          - csv
+          - undo
+          - backup
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        revision:
+          type: integer
+        rowId:
+          type: string
+          format: uuid
+        rowLabel:
+          type: string
+        rowExists:
+          type: boolean
+        operation:
+          enum:
+          - insert
+          - update
+          - delete
+          type: string
+        previousValues:
+          type: object
+          additionalProperties:
+            description: A stored value. Currency is in minor units, and a file is
+              its path.
+            anyOf:
+            - type: string
+              nullable: true
+            - type: number
+            - type: boolean
+            - type: array
+              items:
+                type: string
+            nullable: true
+          nullable: true
+        values:
+          type: object
+          additionalProperties:
+            description: A stored value. Currency is in minor units, and a file is
+              its path.
+            anyOf:
+            - type: string
+              nullable: true
+            - type: number
+            - type: boolean
+            - type: array
+              items:
+                type: string
+            nullable: true
+          nullable: true
+          description: An update lists the changed columns only. A value that its
+            column can no longer hold after a type change is given as text.
+      required:
+      - authorName
+      - createdAt
+      - operation
+      - operationId
+      - previousValues
+      - revision
+      - rowExists
+      - rowId
+      - rowLabel
+      - source
+      - values
+    LoggedOperation:
+      type: object
+      properties:
+        operationId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+          nullable: true
+        source:
+          enum:
+          - app
+          - sql
+          - recordset
+          - form
+          - csv
+          - undo
+          - backup
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        insertedRowCount:
+          type: integer
+        updatedRowCount:
+          type: integer
+        deletedRowCount:
+          type: integer
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/LoggedChange'
+          description: The first three changes.
+      required:
+      - authorName
+      - changes
+      - createdAt
+      - deletedRowCount
+      - insertedRowCount
+      - operationId
+      - source
+      - updatedRowCount
     MemberRoleRequest:
       type: object
       properties:
@@ -1209,6 +2542,42 @@ components:
         body:
           type: string
           minLength: 1
+    PatchedCustomTypeRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 64
+        baseType:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - date
+          - datetime
+          - bool
+          - currency
+          - set
+          - enum
+          - url
+          - image
+          - fsimage
+          - range
+          - email
+          - tel
+          - file
+          type: string
+        validator:
+          type: string
+          minLength: 1
+          description: A JavaScript expression over `value`.
+        inputHtml:
+          type: string
     PatchedDatabaseRequest:
       type: object
       properties:
@@ -1273,6 +2642,131 @@ components:
       - rowCount
       - storageBytes
       - tableCount
+    ReferenceChoice:
+      type: object
+      properties:
+        value:
+          description: A stored value. Currency is in minor units, and a file is its
+            path.
+          anyOf:
+          - type: string
+            nullable: true
+          - type: number
+          - type: boolean
+          - type: array
+            items:
+              type: string
+        label:
+          type: string
+      required:
+      - label
+      - value
+    Row:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        tableId:
+          type: string
+          format: uuid
+        values:
+          type: object
+          additionalProperties:
+            description: A stored value. Currency is in minor units, and a file is
+              its path.
+            anyOf:
+            - type: string
+              nullable: true
+            - type: number
+            - type: boolean
+            - type: array
+              items:
+                type: string
+            nullable: true
+        revision:
+          type: integer
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        labels:
+          type: object
+          additionalProperties:
+            type: string
+          description: The label of each referenced row, by column name.
+        thumbnailUrls:
+          type: object
+          additionalProperties:
+            type: string
+          description: A signed URL for each uploaded image, by column name.
+      required:
+      - id
+      - revision
+      - tableId
+      - updatedAt
+      - updatedBy
+      - values
+    RowChangeRequest:
+      type: object
+      properties:
+        operation:
+          enum:
+          - insert
+          - update
+          - delete
+          type: string
+        tableId:
+          type: string
+          format: uuid
+        rowId:
+          type: string
+          format: uuid
+          description: Optional for an insert only.
+        values:
+          type: object
+          additionalProperties:
+            description: A stored value. Currency is in minor units, and a file is
+              its path.
+            anyOf:
+            - type: string
+              nullable: true
+            - type: number
+            - type: boolean
+            - type: array
+              items:
+                type: string
+            nullable: true
+        expectedRevision:
+          type: integer
+          nullable: true
+        tableVersion:
+          type: integer
+          nullable: true
+      required:
+      - operation
+      - tableId
+    RowPage:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/Row'
+        totalRowCount:
+          type: integer
+        dataRevision:
+          type: integer
+        tableVersion:
+          type: integer
+      required:
+      - dataRevision
+      - rows
+      - tableVersion
+      - totalRowCount
     SavedQuery:
       type: object
       properties:
@@ -1320,6 +2814,39 @@ components:
       - databaseId
       - name
       - sql
+    SchemaImpact:
+      type: object
+      properties:
+        rowCount:
+          type: integer
+        failingRowCount:
+          type: integer
+        failingRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/FailingRow'
+        hasAmbiguousDates:
+          type: boolean
+        droppedColumns:
+          type: array
+          items:
+            $ref: '#/components/schemas/DroppedColumn'
+        convertedColumns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConvertedColumn'
+        dependents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dependent'
+      required:
+      - convertedColumns
+      - dependents
+      - droppedColumns
+      - failingRowCount
+      - failingRows
+      - hasAmbiguousDates
+      - rowCount
     Session:
       type: object
       properties:
@@ -1358,6 +2885,185 @@ components:
       required:
       - code
       - email
+    Table:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        databaseId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 64
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/Column'
+          readOnly: true
+        customHtml:
+          type: string
+        customCss:
+          type: string
+        customJs:
+          type: string
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        dataRevision:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+        rowCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - columns
+      - customCss
+      - customHtml
+      - customJs
+      - dataRevision
+      - databaseId
+      - id
+      - name
+      - rowCount
+      - updatedAt
+      - version
+    TableCreationRequest:
+      type: object
+      properties:
+        customHtml:
+          type: string
+        customCss:
+          type: string
+        customJs:
+          type: string
+        databaseId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ColumnDefinitionRequest'
+      required:
+      - columns
+      - databaseId
+      - name
+    TableSnapshot:
+      type: object
+      properties:
+        tableId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        dataRevision:
+          type: integer
+        columnIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        isDelta:
+          type: boolean
+        rows:
+          type: array
+          items:
+            type: array
+            items:
+              description: A stored value. Currency is in minor units, and a file
+                is its path.
+              anyOf:
+              - type: string
+                nullable: true
+              - type: number
+              - type: boolean
+              - type: array
+                items:
+                  type: string
+              nullable: true
+          description: Each row is its id, its revision, and then its cells in the
+            order of columnIds.
+        deletedRowIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - columnIds
+      - dataRevision
+      - deletedRowIds
+      - isDelta
+      - rows
+      - tableId
+      - version
+    TableState:
+      type: object
+      properties:
+        tableId:
+          type: string
+          format: uuid
+        dataRevision:
+          type: integer
+        rowCount:
+          type: integer
+      required:
+      - dataRevision
+      - rowCount
+      - tableId
+    TableUpdateRequest:
+      type: object
+      properties:
+        customHtml:
+          type: string
+        customCss:
+          type: string
+        customJs:
+          type: string
+        version:
+          type: integer
+        name:
+          type: string
+          minLength: 1
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ColumnDefinitionRequest'
+        dateOrder:
+          enum:
+          - dmy
+          - mdy
+          type: string
+          description: How to read text such as 03/04/2027 in a column that becomes
+            a date.
+      required:
+      - version
+    UndoRequest:
+      type: object
+      properties:
+        batchId:
+          type: string
+          format: uuid
+        rowId:
+          type: string
+          format: uuid
+          description: Reverts only this row.
+        force:
+          type: boolean
+          default: false
+          description: Overwrites later changes.
     User:
       type: object
       properties:
@@ -1390,6 +3096,28 @@ components:
           maxLength: 60
       required:
       - displayName
+    WriteResult:
+      type: object
+      properties:
+        operationId:
+          type: string
+          format: uuid
+        affectedRowCount:
+          type: integer
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/Row'
+          description: The inserted and updated rows. Empty for an undo.
+        tables:
+          type: array
+          items:
+            $ref: '#/components/schemas/TableState'
+      required:
+      - affectedRowCount
+      - operationId
+      - rows
+      - tables
     Error:
       type: object
       properties:

@@ -136,6 +136,7 @@ CELERY_BEAT_SCHEDULE = {
         ("rowpress.core.tasks.deliver_pending_emails", timedelta(minutes=1)),
         ("rowpress.core.tasks.delete_expired_rate_counters", timedelta(hours=1)),
         ("rowpress.accounts.tasks.delete_expired_credentials", timedelta(hours=1)),
+        ("rowpress.tables.tasks.prune_change_log", timedelta(hours=1)),
     ]
 }
 

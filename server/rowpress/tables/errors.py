@@ -1,0 +1,78 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from rowpress.core.errors import ConflictError, InvalidRequestError, NotFoundError
+
+MAX_REPORTED_CELL_ERRORS = 100
+
+
+@dataclass(frozen=True)
+class CellError:
+    change_index: int
+    column_name: str
+    message: str
+
+
+class InvalidRowsError(InvalidRequestError):
+    code = "invalid_rows"
+
+    def __init__(self, cell_errors: Sequence[CellError]) -> None:
+        """`details.fields` describes the first failing change, and `details.errors` all."""
+        sorted_errors = sorted(cell_errors, key=lambda error: error.change_index)
+        self.cell_errors = sorted_errors[:MAX_REPORTED_CELL_ERRORS]
+        first_error = self.cell_errors[0]
+        fields = {
+            error.column_name: [error.message]
+            for error in self.cell_errors
+            if error.change_index == first_error.change_index
+        }
+        errors = [
+            {
+                "changeIndex": error.change_index,
+                "columnName": error.column_name,
+                "message": error.message,
+            }
+            for error in self.cell_errors
+        ]
+        super().__init__(first_error.message, details={"fields": fields, "errors": errors})
+
+
+class InvalidTableError(InvalidRequestError):
+    code = "invalid_table"
+
+    def __init__(self, messages_by_field: dict[str, str]) -> None:
+        fields = {field: [message] for field, message in messages_by_field.items()}
+        super().__init__(next(iter(messages_by_field.values())), details={"fields": fields})
+
+
+class InvalidFilterError(InvalidRequestError):
+    code = "invalid_filter"
+
+
+class TableNotFoundError(NotFoundError):
+    code = "table_not_found"
+    message = "This table does not exist. It may have been deleted."
+
+
+class RowNotFoundError(NotFoundError):
+    code = "row_not_found"
+    message = "This row does not exist. It may have been deleted."
+
+
+class RowConflictError(ConflictError):
+    code = "row_conflict"
+    message = "Row changed by someone else"
+
+
+class RowExistsError(ConflictError):
+    code = "row_exists"
+    message = "A row with this id already exists."
+
+
+class StaleVersionError(ConflictError):
+    code = "stale_version"
+    message = "The design of this table was changed by someone else. Reload it and try again."
+
+
+class TableReferencedError(ConflictError):
+    code = "table_referenced"

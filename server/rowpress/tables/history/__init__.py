@@ -1,0 +1,1 @@
+"""Reads the change log, and reverts what it records."""

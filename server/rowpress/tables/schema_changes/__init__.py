@@ -1,0 +1,1 @@
+"""Changes and deletes tables, and previews the effect of either."""

@@ -1,0 +1,79 @@
+import hashlib
+from uuid import UUID
+
+import orjson
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from rowpress.accounts.authentication import get_request_user
+from rowpress.core.cache import get_cached, set_cached
+from rowpress.core.renderers import render_json
+from rowpress.core.serializers import validate_data
+from rowpress.databases.models import Database, Role
+from rowpress.databases.permissions import get_authorized_database
+from rowpress.tables.errors import TableNotFoundError
+from rowpress.tables.grid import read_row, read_row_page
+from rowpress.tables.history.undo import undo_operation
+from rowpress.tables.models import Table
+from rowpress.tables.serializers.history import UndoSerializer
+from rowpress.tables.serializers.rows import (
+    BatchSerializer,
+    RowPageQuerySerializer,
+    RowPageSerializer,
+    RowSerializer,
+    WriteResultSerializer,
+)
+from rowpress.tables.writes import write_rows
+
+PAGE_CACHE_TIMEOUT_SECONDS = 60
+
+
+class RowPageView(APIView):
+    @extend_schema(
+        operation_id="rows_list", parameters=[RowPageQuerySerializer], responses=RowPageSerializer
+    )
+    def get(self, request: Request, pk: UUID, table_id: UUID) -> Response:
+        database = get_authorized_database(request, pk, Role.VIEWER)
+        user = get_request_user(request)
+        # Every write increments the revision. The user matters because URLs are signed for one.
+        path_hash = hashlib.sha256(request.get_full_path().encode()).hexdigest()
+        cache_key = f"rows:{database.revision}:{user.id}:{path_hash}"
+        body = get_cached(cache_key)
+        if body is None:
+            query = validate_data(RowPageQuerySerializer, request.query_params)
+            body = render_json(read_row_page(_get_table(database, table_id), user.id, **query))
+            set_cached(cache_key, body, PAGE_CACHE_TIMEOUT_SECONDS)
+        return Response(orjson.Fragment(body))
+
+
+class RowView(APIView):
+    @extend_schema(operation_id="rows_retrieve", responses=RowSerializer)
+    def get(self, request: Request, pk: UUID, table_id: UUID, row_id: UUID) -> Response:
+        table = _get_table(get_authorized_database(request, pk, Role.VIEWER), table_id)
+        return Response(read_row(table, row_id, get_request_user(request).id))
+
+
+class BatchView(APIView):
+    @extend_schema(request=BatchSerializer, responses=WriteResultSerializer)
+    def post(self, request: Request, pk: UUID) -> Response:
+        database = get_authorized_database(request, pk, Role.EDITOR)
+        batch = validate_data(BatchSerializer, request.data)
+        return Response(write_rows(database, author=get_request_user(request), **batch).to_json())
+
+
+class UndoView(APIView):
+    @extend_schema(request=UndoSerializer, responses=WriteResultSerializer)
+    def post(self, request: Request, pk: UUID, operation_id: UUID) -> Response:
+        database = get_authorized_database(request, pk, Role.EDITOR)
+        options = validate_data(UndoSerializer, request.data)
+        result = undo_operation(database, operation_id, author=get_request_user(request), **options)
+        return Response(result.to_json())
+
+
+def _get_table(database: Database, table_id: UUID) -> Table:
+    try:
+        return Table.objects.get(database=database, id=table_id)
+    except Table.DoesNotExist as error:
+        raise TableNotFoundError from error
