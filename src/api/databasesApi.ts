@@ -16,3 +16,22 @@ export function createDatabase(
 ): Promise<Database> {
   return api.post('/databases', { body });
 }
+
+export function updateDatabase(
+  api: ApiClient,
+  id: string,
+  body: Schemas['PatchedDatabaseRequest'],
+): Promise<Database> {
+  return api.patch('/databases/{id}', { path: { id }, body });
+}
+
+export async function deleteDatabase(
+  api: ApiClient,
+  id: string,
+): Promise<void> {
+  await api.delete('/databases/{id}', { path: { id } });
+}
+
+export async function leaveDatabase(api: ApiClient, id: string): Promise<void> {
+  await api.post('/databases/{id}/leave', { path: { id } });
+}

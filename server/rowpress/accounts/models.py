@@ -1,6 +1,4 @@
-from typing import ClassVar
-
-from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
 from django.utils import timezone
 from rest_framework_simplejwt.token_blacklist.models import OutstandingToken
@@ -15,8 +13,6 @@ class User(UUIDModel, AbstractBaseUser):
     email = models.EmailField(unique=True)
     display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH)
     created_at = models.DateTimeField(auto_now_add=True)
-
-    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
 
     USERNAME_FIELD = "email"
 

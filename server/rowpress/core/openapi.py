@@ -1,7 +1,6 @@
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
-from drf_spectacular.plumbing import force_instance
 from drf_spectacular.utils import Direction
 from rest_framework.fields import empty
 from rest_framework.serializers import ModelSerializer
@@ -32,7 +31,7 @@ class ApiSchema(AutoSchema):
         """Mark model fields and fields with a default as required in responses."""
         schema = super()._map_basic_serializer(serializer, direction)  # type: ignore[no-untyped-call]  # The library has no annotations here.
         if direction == "response" and "properties" in schema:
-            serializer = force_instance(serializer)
+            serializer = serializer() if isinstance(serializer, type) else serializer
             is_model = isinstance(serializer, ModelSerializer)
             present_names = {
                 name

@@ -69,10 +69,9 @@ class DatabaseScopedViewSet(GenericViewSet[ModelT]):
         """Read the id from the object in the URL, or else from the query string or body."""
         database_id: UUID
         if self.detail:
-            database_ids = super().get_queryset().values_list("database_id", flat=True)
-            database_id = get_object_or_404(
-                database_ids.prefetch_related(None), pk=self.kwargs["pk"]
-            )
+            objects: QuerySet[Any] = super().get_queryset().prefetch_related(None)
+            database_ids = objects.values_list("database_id", flat=True)
+            database_id = get_object_or_404(database_ids, pk=self.kwargs["pk"])
         else:
             has_body = self.request.method in {"POST", "PUT", "PATCH"}
             data = self.request.data if has_body else self.request.query_params

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from django.db.models import F, QuerySet, Value
+from django.db.models import Count, F, QuerySet
 from rest_framework.request import Request
 
 from rowpress.accounts.authentication import get_request_user
@@ -15,7 +15,7 @@ def get_member_databases(user: User) -> QuerySet[Database]:
     """Return the databases that `user` can open, annotated with `role` and `table_count`."""
     return Database.objects.filter(
         memberships__user=user, memberships__status=MembershipStatus.ACTIVE
-    ).annotate(role=F("memberships__role"), table_count=Value(0))
+    ).annotate(role=F("memberships__role"), table_count=Count("tables"))
 
 
 def get_authorized_database(request: Request, database_id: UUID, minimum_role: Role) -> Database:

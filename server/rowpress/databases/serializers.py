@@ -1,7 +1,3 @@
-import functools
-import re
-import zoneinfo
-
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -12,18 +8,14 @@ from rowpress.core.serializers import (
 )
 from rowpress.databases import limits
 from rowpress.databases.models import Database, Membership, Role
+from rowpress.databases.regions import get_time_zone_names, normalize_locale
 
-# Language, optional script and optional region. Phones append extensions, which are dropped.
-LOCALE_PATTERN = re.compile(
-    r"([a-z]{2,3})(-[a-z]{4})?(-[a-z]{2}|-[0-9]{3})?(?:-[a-z0-9]{1,8})*", re.ASCII | re.IGNORECASE
-)
 ASSIGNABLE_ROLES = [Role.EDITOR.value, Role.VIEWER.value]
 
 
-@functools.cache
-def get_time_zone_names() -> set[str]:
-    """Return the IANA names, less the two tzdata entries that JavaScript's Intl rejects."""
-    return zoneinfo.available_timezones() - {"Factory", "localtime"}
+class RegionalOptionSerializer(CamelCaseSerializer):
+    value = serializers.CharField()
+    name = serializers.CharField()
 
 
 class PlanLimitsSerializer(CamelCaseSerializer):
@@ -83,11 +75,10 @@ class DatabaseSerializer(CamelCaseModelSerializer[Database]):
         return time_zone
 
     def validate_locale(self, locale: str) -> str:
-        match = LOCALE_PATTERN.fullmatch(locale.replace("_", "-"))
-        if match is None:
+        normalized_locale = normalize_locale(locale)
+        if normalized_locale is None:
             raise serializers.ValidationError("Use a language tag such as en-US or de.")
-        language, script, region = match.groups(default="")
-        return language.lower() + script.title() + region.upper()
+        return normalized_locale
 
 
 class MemberRoleSerializer(CamelCaseSerializer):

@@ -1,3 +1,5 @@
+from django.urls import path
+
 from rowpress.core.routers import create_router
 from rowpress.databases import views
 
@@ -6,4 +8,8 @@ router.register("databases", views.DatabaseViewSet)
 router.register("members", views.MemberViewSet, basename="member")
 router.register("invitations", views.InvitationViewSet, basename="invitation")
 
-urlpatterns = router.urls
+urlpatterns = [
+    path("time-zones", views.list_time_zones),
+    path("locales", views.list_locales),
+    *router.urls,
+]

@@ -4,7 +4,7 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins, status
-from rest_framework.decorators import action
+from rest_framework.decorators import action, api_view
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
@@ -12,7 +12,7 @@ from rest_framework.viewsets import GenericViewSet, ModelViewSet
 
 from rowpress.accounts.authentication import get_request_user
 from rowpress.core.serializers import validate_data
-from rowpress.databases import lifecycle, sharing
+from rowpress.databases import lifecycle, regions, sharing
 from rowpress.databases.models import Database, Membership, MembershipStatus, Role
 from rowpress.databases.object_api import DatabaseScopedViewSet
 from rowpress.databases.permissions import get_authorized_membership, get_member_databases
@@ -22,6 +22,7 @@ from rowpress.databases.serializers import (
     MemberRoleSerializer,
     MembershipSerializer,
     NewMemberSerializer,
+    RegionalOptionSerializer,
 )
 
 
@@ -124,3 +125,15 @@ class InvitationViewSet(mixins.ListModelMixin, GenericViewSet[Membership]):
     def decline(self, request: Request, pk: UUID) -> Response:
         sharing.revoke_membership(self.get_object())
         return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+@extend_schema(responses=RegionalOptionSerializer(many=True))
+@api_view(["GET"])
+def list_time_zones(request: Request) -> Response:
+    return Response(regions.list_time_zone_options())
+
+
+@extend_schema(responses=RegionalOptionSerializer(many=True))
+@api_view(["GET"])
+def list_locales(request: Request) -> Response:
+    return Response(regions.list_locale_options())

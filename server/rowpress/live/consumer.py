@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from channels.db import database_sync_to_async
+from channels.exceptions import DenyConnection
 from channels.generic.websocket import AsyncWebsocketConsumer
 
 from rowpress.accounts.events import get_user_group
@@ -16,6 +17,7 @@ from rowpress.core.renderers import render_json
 from rowpress.databases.events import get_database_group
 from rowpress.databases.models import MembershipStatus
 
+SOCKET_PATH = "/ws"
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 IDLE_TIMEOUT_SECONDS = 120
 
@@ -40,6 +42,8 @@ class LiveConsumer(AsyncWebsocketConsumer):
     timeout_task: asyncio.Task[None] | None = None
 
     async def connect(self) -> None:
+        if self.scope["path"] != SOCKET_PATH:
+            raise DenyConnection
         await self.accept()
         self.restart_timeout(AUTHENTICATION_TIMEOUT_SECONDS)
 

@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Any
 
 import django_stubs_ext
-import environ
+import environ  # type: ignore[import-untyped]  # django-environ has no type information.
 from corsheaders.defaults import default_headers
 
 django_stubs_ext.monkeypatch()

@@ -1,8 +1,12 @@
+from pathlib import Path
+
 import pytest
 
 from rowpress.accounts.tests.factories import create_api_client
 from rowpress.core.tests.concurrency import run_concurrently
 from rowpress.databases.tests.factories import DatabaseFactory, MembershipFactory
+from rowpress.files.tests.factories import store_test_file
+from rowpress.tables.tests.factories import create_table, insert_rows
 
 
 def test_created_database_is_listed_with_the_owner_role(api_client):
@@ -109,3 +113,33 @@ def test_deleted_database_disappears_for_its_members(api_client, viewer_client, 
     assert api_client.delete(f"/databases/{database.id}").status_code == 204
 
     assert viewer_client.get("/databases").json() == []
+
+
+def test_deletion_removes_stored_files(
+    api_client, database, settings, django_capture_on_commit_callbacks
+):
+    store_test_file(database, "/notes.txt")
+
+    with django_capture_on_commit_callbacks(execute=True):
+        api_client.delete(f"/databases/{database.id}")
+
+    assert [path for path in Path(settings.MEDIA_ROOT).rglob("*") if path.is_file()] == []
+
+
+def test_usage_counts_tables_rows_and_file_bytes(api_client, viewer_client, database):
+    insert_rows(
+        create_table(database, "dishes", name="varchar"), [{"name": "Tea"}, {"name": "Bun"}]
+    )
+    store_test_file(database, "/notes.txt", content=b"12345")
+
+    usage = api_client.get(f"/databases/{database.id}").json()
+
+    assert (usage["tableCount"], usage["rowCount"], usage["storageBytes"]) == (1, 2, 5)
+
+
+def test_time_zones_are_listed_by_city(api_client):
+    assert {"value": "America/New_York", "name": "New York"} in api_client.get("/time-zones").json()
+
+
+def test_locales_are_listed_by_english_name(api_client):
+    assert {"value": "de-CH", "name": "German (Switzerland)"} in api_client.get("/locales").json()

@@ -1,0 +1,59 @@
+"""The time zones and locales that a database can use."""
+
+import functools
+import re
+import zoneinfo
+
+import babel
+import babel.localedata
+
+# Language, optional script and optional region. Phones append extensions, which are dropped.
+LOCALE_PATTERN = re.compile(
+    r"([a-z]{2,3})(-[a-z]{4})?(-[a-z]{2}|-[0-9]{3})?(?:-[a-z0-9]{1,8})*", re.ASCII | re.IGNORECASE
+)
+TIME_ZONE_AREA_PATTERN = re.compile(
+    "(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/|UTC"
+)
+
+
+@functools.cache
+def get_time_zone_names() -> set[str]:
+    """Return the IANA names, less the two tzdata entries that JavaScript's Intl rejects."""
+    return zoneinfo.available_timezones() - {"Factory", "localtime"}
+
+
+def normalize_locale(locale: str) -> str | None:
+    """Return `locale` as a BCP 47 tag without extensions, or None if it is malformed."""
+    match = LOCALE_PATTERN.fullmatch(locale.replace("_", "-"))
+    if match is None:
+        return None
+    language, script, region = match.groups(default="")
+    return language.lower() + script.title() + region.upper()
+
+
+@functools.cache
+def list_time_zone_options() -> list[dict[str, str]]:
+    """Return the zones by city, without legacy aliases such as US/Eastern."""
+    labels = {
+        name: name.rpartition("/")[2].replace("_", " ")
+        for name in get_time_zone_names()
+        if TIME_ZONE_AREA_PATTERN.match(name)
+    }
+    return _build_options(labels)
+
+
+@functools.cache
+def list_locale_options() -> list[dict[str, str]]:
+    """Return the locales that have a region, by English name."""
+    locales = map(babel.Locale.parse, babel.localedata.locale_identifiers())
+    labels = {
+        str(locale).replace("_", "-"): locale.english_name
+        for locale in locales
+        if locale.territory and not locale.variant and locale.english_name
+    }
+    return _build_options(labels)
+
+
+def _build_options(labels: dict[str, str]) -> list[dict[str, str]]:
+    options = [{"value": value, "name": label} for value, label in labels.items()]
+    return sorted(options, key=lambda option: (option["name"], option["value"]))

@@ -1,0 +1,4 @@
+export const ROLE_ICONS = {
+  editor: 'pencil-outline',
+  viewer: 'eye-outline',
+} as const;
