@@ -754,6 +754,26 @@ paths:
           $ref: '#/components/responses/Error'
         '503':
           $ref: '#/components/responses/Error'
+  /locales:
+    get:
+      operationId: localesList
+      tags:
+      - locales
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RegionalOption'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
   /members:
     get:
       operationId: membersList
@@ -1422,6 +1442,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TableSnapshot'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /time-zones:
+    get:
+      operationId: timeZonesList
+      tags:
+      - time-zones
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RegionalOption'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -2660,6 +2700,16 @@ components:
           type: string
       required:
       - label
+      - value
+    RegionalOption:
+      type: object
+      properties:
+        value:
+          type: string
+        name:
+          type: string
+      required:
+      - name
       - value
     Row:
       type: object
