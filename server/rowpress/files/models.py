@@ -46,3 +46,9 @@ class Directory(DatabaseObject):
 
     def __str__(self) -> str:
         return self.path
+
+    def get_descendant_files(self) -> models.QuerySet[FileEntry]:
+        return self.database.files.filter(path__startswith=f"{self.path}/")
+
+    def get_descendant_directories(self) -> models.QuerySet["Directory"]:
+        return self.database.directories.filter(path__startswith=f"{self.path}/")

@@ -1,3 +1,16 @@
-from django.urls import URLPattern
+from typing import get_args
 
-urlpatterns: list[URLPattern] = []
+from django.urls import path
+
+from rowpress.core.routers import create_router
+from rowpress.files.storage import Variant
+from rowpress.files.views import DirectoryViewSet, FileViewSet, serve_signed_file
+
+router = create_router()
+router.register("files", FileViewSet)
+router.register("directories", DirectoryViewSet)
+
+urlpatterns = router.urls + [
+    path(f"stored-files/<uuid:storage_id>/{variant}", serve_signed_file, {"variant": variant})
+    for variant in get_args(Variant)
+]

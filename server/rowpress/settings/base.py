@@ -137,6 +137,7 @@ CELERY_BEAT_SCHEDULE = {
         ("rowpress.core.tasks.delete_expired_rate_counters", timedelta(hours=1)),
         ("rowpress.accounts.tasks.delete_expired_credentials", timedelta(hours=1)),
         ("rowpress.tables.tasks.prune_change_log", timedelta(hours=1)),
+        ("rowpress.csv_transfer.tasks.delete_expired_csv_imports", timedelta(hours=1)),
     ]
 }
 

@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from rowpress.core.errors import InvalidRequestError, TooLargeError
+from rowpress.files.models import FileEntry
+from rowpress.files.storage import read_content
+from rowpress.files.uploads import replace_content
+
+MAX_EDITABLE_KILOBYTES = 256
+
+
+def read_text(entry: FileEntry) -> str:
+    _validate_editable(entry, entry.size_bytes)
+    return read_content(entry).decode()
+
+
+def save_text(entry: FileEntry, text: str, expected_storage_id: UUID | None) -> FileEntry:
+    """Raise FileChangedError if `expected_storage_id` is given and is not the current one."""
+    content = text.encode()
+    _validate_editable(entry, len(content))
+    return replace_content(entry.database, expected_storage_id or entry.storage_id, content)
+
+
+def _validate_editable(entry: FileEntry, size_bytes: int) -> None:
+    if not entry.is_text:
+        raise InvalidRequestError("Only UTF-8 text files can be edited.", code="not_a_text_file")
+    if size_bytes > MAX_EDITABLE_KILOBYTES * 1024:
+        raise TooLargeError(
+            f"Only files of up to {MAX_EDITABLE_KILOBYTES} KB can be edited.", code="text_too_large"
+        )
