@@ -11,7 +11,7 @@ export async function requestSignInCode(
 export function createSession(
   api: ApiClient,
   body: Schemas['SignInRequest'],
-): Promise<Schemas['SignInResponse']> {
+): Promise<Schemas['Session']> {
   return api.post('/auth/session', { body });
 }
 

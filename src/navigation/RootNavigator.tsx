@@ -4,9 +4,9 @@ import { SandboxProvider } from '../context/SandboxContext';
 import { SessionProvider } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
 import { SignInScreen } from '../screens/auth/SignInScreen';
-import { StackNavigator } from './StackNavigator';
+import { StackNavigator, type StackNavigatorProps } from './StackNavigator';
 
-export function RootNavigator() {
+export function RootNavigator({ initialState }: StackNavigatorProps) {
   const { isDark } = useTheme();
   const session = useSessionStore(state => state.session);
 
@@ -16,7 +16,7 @@ export function RootNavigator() {
       {session ? (
         <SessionProvider key={session.token} initialSession={session}>
           <SandboxProvider>
-            <StackNavigator />
+            <StackNavigator initialState={initialState} />
           </SandboxProvider>
         </SessionProvider>
       ) : (

@@ -23,7 +23,7 @@ const routeEntries = Object.entries(stackRoutes) as [
   StackRoute<RouteName>,
 ][];
 
-interface StackNavigatorProps {
+export interface StackNavigatorProps {
   /** The screens to open with, instead of the Database list. */
   initialState?: InitialState;
 }

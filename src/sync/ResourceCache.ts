@@ -41,6 +41,16 @@ export class ResourceCache {
     );
   }
 
+  /** Refetches the observed resources whose last fetch failed. */
+  retryFailedFetches(): void {
+    const { entries } = this.dependencies.store.getState();
+    this.resources.forEach((cached, key) => {
+      if (cached.observerCount > 0 && entries[key]?.error) {
+        cached.revalidateData();
+      }
+    });
+  }
+
   /** Fetches `resource` from the server and caches it. */
   fetchData<Data>(resource: Resource<Data>): Promise<Data> {
     return this.getCachedResource(resource).fetchData();

@@ -2,10 +2,12 @@ import { AppState } from 'react-native';
 import type { Network } from '../services/DeviceServices';
 import type { Session } from '../store/sessionStore';
 import type { SessionServices } from './createSessionServices';
+import { discardRemovedDatabases } from './discardRemovedDatabases';
+import { startLiveUpdates } from './startLiveUpdates';
 
 /** Starts the background work of a session. Returns the function that stops it. */
 export function startSync(
-  _session: Session,
+  session: Session,
   services: SessionServices,
   network: Network,
 ): () => void {
@@ -22,6 +24,8 @@ export function startSync(
     network.subscribeToStatus(isNetworkConnected =>
       connectionStore.setState({ isNetworkConnected }),
     ),
+    discardRemovedDatabases(services),
+    startLiveUpdates(session, services, network),
   ];
   return () => stopFunctions.forEach(stop => stop());
 }

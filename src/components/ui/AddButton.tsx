@@ -12,18 +12,11 @@ export interface AddButtonProps {
   label: string;
   onPress: () => void;
   disabled?: boolean;
-  /** Replaces the safe-area inset when a bar lies below the button's parent. */
-  bottomInset?: number;
 }
 
-export function AddButton({
-  label,
-  onPress,
-  disabled,
-  bottomInset,
-}: AddButtonProps) {
+export function AddButton({ label, onPress, disabled }: AddButtonProps) {
   const { colors } = useTheme();
-  const screenInset = useBottomInset();
+  const bottomInset = useBottomInset();
   return (
     <Pressable
       role="button"
@@ -33,7 +26,7 @@ export function AddButton({
       style={({ pressed }) => [
         styles.button,
         {
-          bottom: spacing.lg + (bottomInset ?? screenInset),
+          bottom: spacing.lg + bottomInset,
           backgroundColor: disabled ? colors.border : colors.primary,
         },
         !disabled && styles.enabled,

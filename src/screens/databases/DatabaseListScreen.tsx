@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { databasesResource } from '../../api/databasesApi';
+import { invitationsResource } from '../../api/invitationsApi';
+import { InvitationRow } from '../../components/databases/InvitationRow';
 import {
   IconButton,
   IconTile,
@@ -7,6 +9,7 @@ import {
   ResourceList,
   RoleBadge,
   ScreenHeader,
+  Section,
 } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -19,6 +22,7 @@ export function DatabaseListScreen({
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const databases = useResource(databasesResource);
+  const { data: invitations = [] } = useResource(invitationsResource);
   const isOffline = useIsOffline();
   const createAction = {
     disabled: isOffline,
@@ -38,6 +42,15 @@ export function DatabaseListScreen({
         resource={databases}
         getKey={database => database.id}
         addButton={{ label: t('databases.add'), ...createAction }}
+        header={
+          invitations.length > 0 && (
+            <Section title={t('databases.invitations.title')}>
+              {invitations.map(invitation => (
+                <InvitationRow key={invitation.id} invitation={invitation} />
+              ))}
+            </Section>
+          )
+        }
         emptyState={{
           icon: 'database-outline',
           title: t('databases.emptyTitle'),

@@ -1,0 +1,60 @@
+import { databasesResource } from '../api/databasesApi';
+import type { Network } from '../services/DeviceServices';
+import { LiveSocket } from '../services/LiveSocket';
+import { selectIsOffline, selectShouldConnect } from '../store/connectionStore';
+import type { Session } from '../store/sessionStore';
+import { ChangeTracker } from './ChangeTracker';
+import type { SessionServices } from './createSessionServices';
+import { RefreshScheduler } from './RefreshScheduler';
+import { retryUnreachableServer } from './retryUnreachableServer';
+
+/** Holds a socket while the app is active and online, and refreshes what its events outdate. Returns the function that stops it. */
+export function startLiveUpdates(
+  session: Session,
+  services: SessionServices,
+  network: Network,
+): () => void {
+  const { connectionStore, resources, endSession } = services;
+  const scheduler = new RefreshScheduler(key => resources.invalidate(key));
+  const tracker = new ChangeTracker(key => scheduler.scheduleRefresh(key));
+
+  /** Only HTTP decides whether the server is reachable. The list's revisions also stand in for a blocked socket. */
+  async function probeServer(): Promise<void> {
+    const [result] = await Promise.allSettled([
+      resources.fetchData(databasesResource),
+    ]);
+    if (result.status === 'fulfilled') {
+      tracker.catchUp(
+        Object.fromEntries(
+          result.value.map(({ id, revision }) => [id, revision]),
+        ),
+      );
+    }
+  }
+
+  const socket = new LiveSocket({
+    network,
+    serverUrl: session.serverUrl,
+    token: session.token,
+    onEvent: event => tracker.handleEvent(event),
+    onDisconnect: probeServer,
+    onUnauthorized: () => endSession({ hasExpired: true }),
+  });
+  socket.setEnabled(selectShouldConnect(connectionStore.getState()));
+
+  const stopRetrying = retryUnreachableServer(connectionStore, probeServer);
+  const unsubscribe = connectionStore.subscribe((state, previousState) => {
+    socket.setEnabled(selectShouldConnect(state));
+    if (selectIsOffline(previousState) && !selectIsOffline(state)) {
+      socket.skipBackoff();
+      resources.retryFailedFetches();
+    }
+  });
+
+  return () => {
+    unsubscribe();
+    stopRetrying();
+    socket.setEnabled(false);
+    scheduler.cancelRefreshes();
+  };
+}
