@@ -138,6 +138,114 @@ paths:
           $ref: '#/components/responses/Error'
         '503':
           $ref: '#/components/responses/Error'
+  /csv-exports:
+    post:
+      operationId: csvExportsCreate
+      tags:
+      - csv-exports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CsvResultSetRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CsvExport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /csv-imports:
+    post:
+      operationId: csvImportsCreate
+      tags:
+      - csv-imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CsvUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CsvImport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /csv-imports/{id}/commit:
+    post:
+      operationId: csvImportsCommitCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - csv-imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CsvCommitRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CsvImportResult'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /csv-imports/{id}/preview:
+    post:
+      operationId: csvImportsPreviewCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - csv-imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CsvOptionsRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CsvPreview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
   /databases:
     get:
       operationId: databasesList
@@ -512,6 +620,407 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /directories:
+    get:
+      operationId: directoriesList
+      parameters:
+      - in: query
+        name: databaseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - directories
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Directory'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: directoriesCreate
+      tags:
+      - directories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DirectoryRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Directory'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /directories/{id}:
+    put:
+      operationId: directoriesUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - directories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FileMoveRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Directory'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: directoriesPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - directories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFileMoveRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Directory'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: directoriesDestroy
+      parameters:
+      - in: query
+        name: force
+        schema:
+          type: boolean
+          default: false
+        description: Also delete files that cells use, and empty those cells.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - directories
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /directories/{id}/usage:
+    get:
+      operationId: directoriesUsageRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - directories
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileUsage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /files:
+    get:
+      operationId: filesList
+      parameters:
+      - in: query
+        name: databaseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FileEntry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: filesCreate
+      tags:
+      - files
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FileUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileEntry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /files/{id}:
+    get:
+      operationId: filesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileEntry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: filesUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FileMoveRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileEntry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: filesPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFileMoveRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileEntry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: filesDestroy
+      parameters:
+      - in: query
+        name: force
+        schema:
+          type: boolean
+          default: false
+        description: Also delete files that cells use, and empty those cells.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /files/{id}/text:
+    get:
+      operationId: filesTextRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileText'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: filesTextUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FileTextUpdateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileEntry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /files/{id}/usage:
+    get:
+      operationId: filesUsageRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileUsage'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
         '503':
@@ -1318,6 +1827,31 @@ paths:
           $ref: '#/components/responses/Error'
         '503':
           $ref: '#/components/responses/Error'
+  /tables/{id}/csv:
+    get:
+      operationId: tablesCsvRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tables
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
   /tables/{id}/deletion-preview:
     get:
       operationId: tablesDeletionPreviewRetrieve
@@ -1940,6 +2474,380 @@ components:
       - previousType
       - samples
       - type
+    CsvAmbiguity:
+      type: object
+      properties:
+        line:
+          type: integer
+        text:
+          type: string
+        option:
+          enum:
+          - dateOrder
+          - decimalSeparator
+          type: string
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvReading'
+      required:
+      - line
+      - option
+      - readings
+      - text
+    CsvColumn:
+      type: object
+      properties:
+        index:
+          type: integer
+        header:
+          type: string
+        name:
+          type: string
+          nullable: true
+          description: Null for a skipped column.
+        type:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - date
+          - datetime
+          - bool
+          - currency
+          - set
+          - enum
+          - url
+          - image
+          - fsimage
+          - range
+          - email
+          - tel
+          - file
+          - null
+          type: string
+          nullable: true
+        samples:
+          type: array
+          items:
+            type: string
+      required:
+      - header
+      - index
+      - name
+      - samples
+      - type
+    CsvColumnOverrideRequest:
+      type: object
+      properties:
+        index:
+          type: integer
+          minimum: 0
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        type:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - currency
+          - bool
+          - date
+          - datetime
+          - email
+          - tel
+          - url
+          - image
+          type: string
+        isSkipped:
+          type: boolean
+          default: false
+      required:
+      - index
+    CsvCommitRequest:
+      type: object
+      properties:
+        tableId:
+          type: string
+          format: uuid
+          description: Omit it to create a table.
+        codePage:
+          enum:
+          - cp1252
+          - cp1250
+          - cp1251
+          - cp1253
+          - cp1254
+          - cp1255
+          - cp1256
+          - cp1257
+          - cp932
+          - gbk
+          - cp949
+          - cp950
+          type: string
+          default: cp1252
+        headerLine:
+          type: integer
+          maximum: 10000
+          minimum: 0
+          description: 0 means no header.
+        skippedLines:
+          type: array
+          items:
+            type: integer
+            minimum: 1
+          maxItems: 10000
+        dateOrder:
+          enum:
+          - dmy
+          - mdy
+          type: string
+        decimalSeparator:
+          enum:
+          - .
+          - ','
+          type: string
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvColumnOverrideRequest'
+          maxItems: 100
+        tableName:
+          type: string
+          minLength: 1
+          default: imported
+          description: The new table's name.
+    CsvExport:
+      type: object
+      properties:
+        text:
+          type: string
+      required:
+      - text
+    CsvImport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        suggestedTableName:
+          type: string
+      required:
+      - id
+      - suggestedTableName
+    CsvImportResult:
+      type: object
+      properties:
+        tableId:
+          type: string
+          format: uuid
+        operationId:
+          type: string
+          format: uuid
+        rowCount:
+          type: integer
+      required:
+      - operationId
+      - rowCount
+      - tableId
+    CsvLine:
+      type: object
+      properties:
+        line:
+          type: integer
+        text:
+          type: string
+      required:
+      - line
+      - text
+    CsvLineProblem:
+      type: object
+      properties:
+        line:
+          type: integer
+        message:
+          type: string
+      required:
+      - line
+      - message
+    CsvOptionsRequest:
+      type: object
+      properties:
+        tableId:
+          type: string
+          format: uuid
+          description: Omit it to create a table.
+        codePage:
+          enum:
+          - cp1252
+          - cp1250
+          - cp1251
+          - cp1253
+          - cp1254
+          - cp1255
+          - cp1256
+          - cp1257
+          - cp932
+          - gbk
+          - cp949
+          - cp950
+          type: string
+          default: cp1252
+        headerLine:
+          type: integer
+          maximum: 10000
+          minimum: 0
+          description: 0 means no header.
+        skippedLines:
+          type: array
+          items:
+            type: integer
+            minimum: 1
+          maxItems: 10000
+        dateOrder:
+          enum:
+          - dmy
+          - mdy
+          type: string
+        decimalSeparator:
+          enum:
+          - .
+          - ','
+          type: string
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvColumnOverrideRequest'
+          maxItems: 100
+    CsvPreview:
+      type: object
+      properties:
+        isUnicode:
+          type: boolean
+        headerLine:
+          type: integer
+        leadingLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvLine'
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvColumn'
+        rowCount:
+          type: integer
+        ambiguities:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvAmbiguity'
+        mappingErrors:
+          type: array
+          items:
+            type: string
+        lineErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvLineProblem'
+        failingLineCount:
+          type: integer
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvLineProblem'
+        canImport:
+          type: boolean
+      required:
+      - ambiguities
+      - canImport
+      - columns
+      - failingLineCount
+      - headerLine
+      - isUnicode
+      - leadingLines
+      - lineErrors
+      - mappingErrors
+      - rowCount
+      - warnings
+    CsvReading:
+      type: object
+      properties:
+        answer:
+          type: string
+          description: The value of the option that selects this reading.
+        value:
+          type: string
+      required:
+      - answer
+      - value
+    CsvResultColumnRequest:
+      type: object
+      properties:
+        name:
+          type: string
+        type:
+          enum:
+          - varchar
+          - text
+          - int
+          - number
+          - date
+          - datetime
+          - bool
+          - currency
+          - set
+          - enum
+          - url
+          - image
+          - fsimage
+          - range
+          - email
+          - tel
+          - file
+          - null
+          type: string
+          nullable: true
+      required:
+      - name
+    CsvResultSetRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/CsvResultColumnRequest'
+        rows:
+          type: array
+          items:
+            type: array
+            items: {}
+      required:
+      - columns
+      - databaseId
+      - rows
+    CsvUploadRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+        fileName:
+          type: string
+          minLength: 1
+          maxLength: 255
+      required:
+      - databaseId
+      - file
     CustomFunction:
       type: object
       properties:
@@ -2285,6 +3193,36 @@ components:
       - isCurrent
       - lastUsedAt
       - name
+    Directory:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        databaseId:
+          type: string
+          format: uuid
+        path:
+          type: string
+          maxLength: 255
+      required:
+      - databaseId
+      - id
+      - path
+    DirectoryRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        path:
+          type: string
+          minLength: 1
+          maxLength: 255
+      required:
+      - databaseId
+      - path
     DroppedColumn:
       type: object
       properties:
@@ -2323,6 +3261,170 @@ components:
       - rowLabel
       - rowNumber
       - value
+    FileDependent:
+      type: object
+      properties:
+        kind:
+          enum:
+          - component
+          - site
+          type: string
+        name:
+          type: string
+      required:
+      - kind
+      - name
+    FileEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        databaseId:
+          type: string
+          format: uuid
+        path:
+          type: string
+          maxLength: 255
+        mimeType:
+          type: string
+          maxLength: 255
+        sizeBytes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        storageId:
+          type: string
+          format: uuid
+        isImage:
+          type: boolean
+        isText:
+          type: boolean
+        width:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        height:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        url:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - databaseId
+      - height
+      - id
+      - isImage
+      - isText
+      - mimeType
+      - path
+      - sizeBytes
+      - storageId
+      - thumbnailUrl
+      - updatedAt
+      - url
+      - width
+    FileMoveRequest:
+      type: object
+      properties:
+        path:
+          type: string
+          minLength: 1
+          maxLength: 255
+      required:
+      - path
+    FileText:
+      type: object
+      properties:
+        text:
+          type: string
+        storageId:
+          type: string
+          format: uuid
+      required:
+      - storageId
+      - text
+    FileTextUpdateRequest:
+      type: object
+      properties:
+        text:
+          type: string
+        expectedStorageId:
+          type: string
+          format: uuid
+      required:
+      - text
+    FileUploadRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+        path:
+          type: string
+          minLength: 1
+          default: /
+          description: The name of the uploaded file is appended to a path that ends
+            with a slash.
+          maxLength: 255
+        onConflict:
+          enum:
+          - fail
+          - rename
+          - replace
+          type: string
+          default: fail
+      required:
+      - databaseId
+      - file
+    FileUsage:
+      type: object
+      properties:
+        tables:
+          type: array
+          items:
+            $ref: '#/components/schemas/FileUse'
+        dependents:
+          type: array
+          items:
+            $ref: '#/components/schemas/FileDependent'
+      required:
+      - dependents
+      - tables
+    FileUse:
+      type: object
+      properties:
+        tableId:
+          type: string
+          format: uuid
+        tableName:
+          type: string
+        rowCount:
+          type: integer
+      required:
+      - rowCount
+      - tableId
+      - tableName
     Health:
       type: object
       properties:
@@ -2636,6 +3738,13 @@ components:
           type: string
           minLength: 1
           maxLength: 64
+    PatchedFileMoveRequest:
+      type: object
+      properties:
+        path:
+          type: string
+          minLength: 1
+          maxLength: 255
     PatchedMemberRoleRequest:
       type: object
       properties:
