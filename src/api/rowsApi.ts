@@ -71,6 +71,36 @@ export function getRowPageResource(
   };
 }
 
+export function getRowResource(
+  scope: TableScope,
+  rowId: string,
+): Resource<Row> {
+  return {
+    key: [...getRowsKey(scope), 'row', rowId],
+    isTransient: true,
+    fetch: api =>
+      api.get('/databases/{id}/tables/{tableId}/rows/{rowId}', {
+        path: { id: scope.databaseId, tableId: scope.tableId, rowId },
+      }),
+  };
+}
+
+export function getReferenceChoicesResource(
+  scope: TableScope,
+  columnId: string,
+  search: string,
+): Resource<ReferenceChoice[]> {
+  return {
+    key: [...getRowsKey(scope), 'choices', columnId, search],
+    isTransient: true,
+    fetch: api =>
+      api.get('/tables/{id}/columns/{columnId}/choices', {
+        path: { id: scope.tableId, columnId },
+        query: { search: search || undefined, limit: ROWS_PER_PAGE },
+      }),
+  };
+}
+
 /** Applies up to MAX_BATCH_SIZE changes atomically. A lost response is retried with the same `batchId`. */
 export function sendBatch(
   api: ApiClient,

@@ -1,0 +1,16 @@
+import type { ColumnDefinition } from '../../../../engine/protocol/schema';
+import type { CellDraft } from '../../../utils/cells/cellDrafts';
+
+/** What each type's control receives from `CellInput`. */
+export interface CellControlProps {
+  databaseId: string;
+  column: ColumnDefinition;
+  /** The accessible name. */
+  label: string;
+  value: CellDraft;
+  onChange: (value: CellDraft) => void;
+  /** Displayed while the value is empty. */
+  placeholder?: string;
+  isInvalid: boolean;
+  disabled?: boolean;
+}
