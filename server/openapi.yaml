@@ -138,6 +138,210 @@ paths:
           $ref: '#/components/responses/Error'
         '503':
           $ref: '#/components/responses/Error'
+  /components:
+    get:
+      operationId: componentsList
+      parameters:
+      - in: query
+        name: databaseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - components
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Component'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: componentsCreate
+      tags:
+      - components
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComponentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Component'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /components/{id}:
+    get:
+      operationId: componentsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - components
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Component'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: componentsUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - components
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ComponentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Component'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: componentsPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - components
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedComponentRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Component'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: componentsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - components
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /components/{id}/deploy:
+    post:
+      operationId: componentsDeployCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - components
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Component'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /components/{id}/undeploy:
+    post:
+      operationId: componentsUndeployCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - components
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Component'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
   /csv-exports:
     post:
       operationId: csvExportsCreate
@@ -1590,6 +1794,210 @@ paths:
           $ref: '#/components/responses/Error'
         '503':
           $ref: '#/components/responses/Error'
+  /sites:
+    get:
+      operationId: sitesList
+      parameters:
+      - in: query
+        name: databaseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: sitesCreate
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /sites/{id}:
+    get:
+      operationId: sitesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: sitesUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: sitesPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSiteRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: sitesDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /sites/{id}/publish:
+    post:
+      operationId: sitesPublishCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /sites/{id}/unpublish:
+    post:
+      operationId: sitesUnpublishCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
   /tables:
     get:
       operationId: tablesList
@@ -1872,6 +2280,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SchemaImpact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /tables/{id}/form-html:
+    post:
+      operationId: tablesFormHtmlCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tables
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormColumnsRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GeneratedForm'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -2410,6 +2849,124 @@ components:
       required:
       - columnId
       - tableId
+    Component:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        databaseId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 60
+          pattern: ^[^{}\r\n]+$
+        html:
+          type: string
+        css:
+          type: string
+        js:
+          type: string
+        queryId:
+          type: string
+          format: uuid
+          nullable: true
+        form:
+          allOf:
+          - $ref: '#/components/schemas/FormDeclaration'
+          nullable: true
+        source:
+          enum:
+          - user
+          - imported
+          type: string
+        status:
+          enum:
+          - draft
+          - deployed
+          type: string
+          readOnly: true
+        embedKey:
+          type: string
+          readOnly: true
+        snippet:
+          type: string
+          readOnly: true
+        deployedAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        hasUnpublishedChanges:
+          type: boolean
+          readOnly: true
+        publishedSites:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublishedSite'
+          readOnly: true
+        renderErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/RenderError'
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - css
+      - databaseId
+      - deployedAt
+      - embedKey
+      - form
+      - hasUnpublishedChanges
+      - html
+      - id
+      - js
+      - name
+      - publishedSites
+      - queryId
+      - renderErrors
+      - snippet
+      - source
+      - status
+      - updatedAt
+    ComponentRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          pattern: ^[^{}\r\n]+$
+        html:
+          type: string
+        css:
+          type: string
+        js:
+          type: string
+        queryId:
+          type: string
+          format: uuid
+          nullable: true
+        form:
+          allOf:
+          - $ref: '#/components/schemas/FormDeclarationRequest'
+          nullable: true
+        source:
+          enum:
+          - user
+          - imported
+          type: string
+      required:
+      - databaseId
+      - name
     ConversionSample:
       type: object
       properties:
@@ -3425,6 +3982,69 @@ components:
       - rowCount
       - tableId
       - tableName
+    FormColumnsRequest:
+      type: object
+      properties:
+        columnIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+      required:
+      - columnIds
+    FormDeclaration:
+      type: object
+      properties:
+        tableId:
+          type: string
+          format: uuid
+        columnIds:
+          type: array
+          items:
+            type: string
+        successMessage:
+          type: string
+          default: Thank you. Your submission was received.
+          maxLength: 500
+        notifyOwner:
+          type: boolean
+          default: false
+      required:
+      - columnIds
+      - notifyOwner
+      - successMessage
+      - tableId
+    FormDeclarationRequest:
+      type: object
+      properties:
+        tableId:
+          type: string
+          format: uuid
+        columnIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+        successMessage:
+          type: string
+          default: Thank you. Your submission was received.
+          maxLength: 500
+        notifyOwner:
+          type: boolean
+          default: false
+      required:
+      - columnIds
+      - tableId
+    GeneratedForm:
+      type: object
+      properties:
+        html:
+          type: string
+        css:
+          type: string
+      required:
+      - css
+      - html
     Health:
       type: object
       properties:
@@ -3664,6 +4284,72 @@ components:
       - databaseId
       - invitedEmail
       - role
+    Page:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+          readOnly: true
+        path:
+          type: string
+          maxLength: 100
+        title:
+          type: string
+          maxLength: 200
+        html:
+          type: string
+      required:
+      - html
+      - id
+      - path
+      - siteId
+      - title
+    PageRequest:
+      type: object
+      properties:
+        path:
+          type: string
+          maxLength: 100
+        title:
+          type: string
+          maxLength: 200
+        html:
+          type: string
+    PatchedComponentRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          pattern: ^[^{}\r\n]+$
+        html:
+          type: string
+        css:
+          type: string
+        js:
+          type: string
+        queryId:
+          type: string
+          format: uuid
+          nullable: true
+        form:
+          allOf:
+          - $ref: '#/components/schemas/FormDeclarationRequest'
+          nullable: true
+        source:
+          enum:
+          - user
+          - imported
+          type: string
     PatchedCustomFunctionRequest:
       type: object
       properties:
@@ -3768,6 +4454,24 @@ components:
           minLength: 1
         isScript:
           type: boolean
+    PatchedSiteRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        slug:
+          type: string
+          minLength: 1
+          pattern: ^[a-z0-9-]{3,30}$
+        css:
+          type: string
+        headHtml:
+          type: string
+        pages:
+          type: array
+          items:
+            $ref: '#/components/schemas/PageRequest'
     PatchedUserRequest:
       type: object
       properties:
@@ -3791,6 +4495,21 @@ components:
       - rowCount
       - storageBytes
       - tableCount
+    PublishedSite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        slug:
+          type: string
+        isOutdated:
+          type: boolean
+          description: The site's copy of the component differs from the draft.
+      required:
+      - id
+      - isOutdated
+      - slug
     ReferenceChoice:
       type: object
       properties:
@@ -3820,6 +4539,39 @@ components:
       required:
       - name
       - value
+    RenderError:
+      type: object
+      properties:
+        message:
+          type: string
+        source:
+          enum:
+          - html
+          - css
+          - js
+          - query
+          - headHtml
+          type: string
+        componentId:
+          type: string
+          format: uuid
+          nullable: true
+        componentName:
+          type: string
+          nullable: true
+        line:
+          type: integer
+          nullable: true
+        pagePath:
+          type: string
+          nullable: true
+      required:
+      - componentId
+      - componentName
+      - line
+      - message
+      - pagePath
+      - source
     Row:
       type: object
       properties:
@@ -4044,6 +4796,87 @@ components:
       required:
       - code
       - email
+    Site:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        databaseId:
+          type: string
+          format: uuid
+        slug:
+          type: string
+          pattern: ^[a-z0-9-]{3,30}$
+        css:
+          type: string
+        headHtml:
+          type: string
+        pages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Page'
+        status:
+          enum:
+          - draft
+          - published
+          type: string
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        url:
+          type: string
+          readOnly: true
+        hasUnpublishedChanges:
+          type: boolean
+          readOnly: true
+        renderErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/RenderError'
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - css
+      - databaseId
+      - hasUnpublishedChanges
+      - headHtml
+      - id
+      - pages
+      - publishedAt
+      - renderErrors
+      - slug
+      - status
+      - updatedAt
+      - url
+    SiteRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        slug:
+          type: string
+          minLength: 1
+          pattern: ^[a-z0-9-]{3,30}$
+        css:
+          type: string
+        headHtml:
+          type: string
+        pages:
+          type: array
+          items:
+            $ref: '#/components/schemas/PageRequest'
+      required:
+      - databaseId
+      - slug
     Table:
       type: object
       properties:

@@ -51,7 +51,8 @@ export interface RenderAnalysisRequest {
 export interface RenderAnalysis {
   /** The components to render, including a component target itself. */
   componentIds: string[];
-  tableIds: string[];
+  /** The tables that each valid bound query reads. */
+  tableIdsByComponentId: Record<string, string[]>;
   /** The columns that the output depends on. */
   columns: ColumnKey[];
   /** The file paths written in templates and CSS. Paths in cells are not known before rendering. */

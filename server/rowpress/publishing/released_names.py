@@ -1,0 +1,66 @@
+"""A release refers to tables, columns and files by id, so that a rename does not break it."""
+
+from collections.abc import Mapping
+from typing import Any
+
+from rowpress.databases.models import Database
+from rowpress.files.models import FileEntry
+from rowpress.files.storage import read_content
+from rowpress.publishing.models import Release
+from rowpress.publishing.protocol import ReleaseContent, ReleasedTable
+from rowpress.sandbox.jobs import run_sandbox_job
+from rowpress.tables.models import Table
+
+
+def capture_table_names(catalog: Mapping[str, Any]) -> dict[str, ReleasedTable]:
+    return {
+        table["id"]: {
+            "name": table["name"],
+            "columns": [(column["id"], column["name"]) for column in table["columns"]],
+        }
+        for table in catalog["tables"]
+    }
+
+
+def capture_file_ids(database: Database, paths: set[str]) -> dict[str, str]:
+    """Return the ids of the files at `paths`, and of the files that their style sheets name."""
+    file_ids: dict[str, str] = {}
+    while entries := list(database.files.filter(path__in=paths - file_ids.keys())):
+        file_ids |= {entry.path: str(entry.id) for entry in entries}
+        paths = {path for entry in entries for path in _find_named_paths(entry)}
+    return file_ids
+
+
+def _find_named_paths(entry: FileEntry) -> list[str]:
+    if entry.mime_type != "text/css":
+        return []
+    css = read_content(entry).decode(errors="replace")
+    request = {"css": css, "path": entry.path, "scope": "", "fileUrls": {}}
+    paths: list[str] = run_sandbox_job(entry.database_id, "rewriteStyleSheet", request)["filePaths"]
+    return paths
+
+
+def build_release_catalog(release: Release) -> dict[str, Any]:
+    """Return the engine's Catalog with the current column types under their released names."""
+    content: ReleaseContent = release.content
+    database = release.database
+    return {
+        "tables": [
+            _apply_released_names(table, content["tables"][str(table.id)])
+            for table in database.tables.filter(id__in=content["tables"])
+        ],
+        "functions": content["functions"],
+        "timeZone": database.time_zone,
+        "locale": database.locale,
+    }
+
+
+def _apply_released_names(table: Table, released_table: ReleasedTable) -> dict[str, Any]:
+    """Columns added since the release are left out, as they could make a name ambiguous."""
+    columns_by_id = {column["id"]: column for column in table.columns}
+    columns = [
+        {**columns_by_id[column_id], "name": name}
+        for column_id, name in released_table["columns"]
+        if column_id in columns_by_id
+    ]
+    return {**table.to_schema(), "name": released_table["name"], "columns": columns}

@@ -1,0 +1,151 @@
+"""Tells the tables app what a schema change breaks, and refuses one that breaks a live release."""
+
+from collections.abc import Iterator
+from typing import Any
+
+from django.dispatch import receiver
+
+from rowpress.core.errors import ConflictError
+from rowpress.publishing.drafts import ComponentDrafts, build_page_source
+from rowpress.publishing.forms import find_form_problems, find_unfillable_columns
+from rowpress.publishing.models import Release
+from rowpress.publishing.protocol import ReleaseContent
+from rowpress.queries.catalog import build_catalog
+from rowpress.tables.columns import Column
+from rowpress.tables.signals import Dependent, SchemaChange, dependents_requested, schema_changing
+
+
+@receiver(dependents_requested)
+def list_dependents(change: SchemaChange, **kwargs: Any) -> list[Dependent]:
+    """Return each affected component and site once, with its most serious reason."""
+    dependents = [
+        *_find_broken_drafts(change),
+        *_find_broken_live_forms(change),
+        *_find_blocking_releases(change),
+    ]
+    return list({dependent.id: dependent for dependent in dependents}.values())
+
+
+@receiver(schema_changing)
+def protect_live_releases(change: SchemaChange, **kwargs: Any) -> None:
+    for dependent in _find_blocking_releases(change):
+        raise ConflictError(dependent.reason, code="used_by_release")
+
+
+@receiver(schema_changing)
+def remove_dropped_form_columns(change: SchemaChange, **kwargs: Any) -> None:
+    remaining_ids = {column["id"] for column in (change.new_schema or {}).get("columns", [])}
+    for component in change.table.database.components.filter(form__tableId=str(change.table.id)):
+        if component.form and not remaining_ids.issuperset(component.form["columnIds"]):
+            column_ids = [item for item in component.form["columnIds"] if item in remaining_ids]
+            component.form = {**component.form, "columnIds": column_ids} if column_ids else None
+            component.save(update_fields=["form", "updated_at"])
+
+
+def _find_blocking_releases(change: SchemaChange) -> Iterator[Dependent]:
+    table = change.table
+    releases = table.database.releases.filter(used_column_ids__has_key=str(table.id))
+    for release in releases.defer("content").select_related("component", "site"):
+        dropped_ids = change.dropped_column_ids.intersection(release.used_column_ids[str(table.id)])
+        dropped_names = [column.name for column in table.get_columns() if column.id in dropped_ids]
+        if change.new_schema is None:
+            subject = f'the table "{table.name}"'
+        elif dropped_names:
+            subject = f'the column "{dropped_names[0]}"'
+        else:
+            continue
+        if hasattr(release, "site"):
+            reason = f'The published site "{release.site}" uses {subject}. '
+            reason += "First publish it without that, or unpublish it."
+        else:
+            reason = f'The deployed component "{release.component}" uses {subject}. '
+            reason += "First deploy it without that, or undeploy it."
+        yield _build_release_dependent(release, reason, is_blocking=True)
+
+
+def _find_broken_live_forms(change: SchemaChange) -> Iterator[Dependent]:
+    table_id = str(change.table.id)
+    columns = [Column.from_json(column) for column in (change.new_schema or {}).get("columns", [])]
+    releases = change.table.database.releases.filter(used_column_ids__has_key=table_id)
+    for release in releases.select_related("component", "site"):
+        content: ReleaseContent = release.content
+        for component in content["components"].values():
+            if (form := component["form"]) and form["tableId"] == table_id:
+                for message in find_unfillable_columns(form, columns):
+                    yield _build_release_dependent(
+                        release, f"Its live form will stop working. {message}", is_blocking=False
+                    )
+
+
+def _build_release_dependent(release: Release, reason: str, *, is_blocking: bool) -> Dependent:
+    if hasattr(release, "site"):
+        return Dependent("site", release.site.id, release.site.slug, reason, is_blocking)
+    return Dependent("component", release.component.id, release.component.name, reason, is_blocking)
+
+
+def _find_broken_drafts(change: SchemaChange) -> Iterator[Dependent]:
+    drafts = ComponentDrafts(change.table.database)
+    if not drafts.components_by_id:
+        return
+    catalog = build_catalog(drafts.database)
+    other_tables = [table for table in catalog["tables"] if table["id"] != str(change.table.id)]
+    changed_tables = [*other_tables, change.new_schema] if change.new_schema else other_tables
+    messages_before = _collect_problem_messages(drafts, catalog)
+    messages_after = _collect_problem_messages(drafts, {**catalog, "tables": changed_tables})
+
+    broken_ids = set()
+    for component_id, component in drafts.components_by_id.items():
+        reasons = [
+            item
+            for item in messages_after[component_id]
+            if item not in messages_before[component_id]
+        ]
+        if reasons:
+            broken_ids.add(component_id)
+            yield Dependent(
+                "component",
+                component.id,
+                component.name,
+                f"Its draft needs an update. {reasons[0]}",
+            )
+    if broken_ids:
+        yield from _find_including_sites(drafts, catalog, broken_ids)
+
+
+def _collect_problem_messages(
+    drafts: ComponentDrafts, catalog: dict[str, Any]
+) -> dict[str, list[str]]:
+    """Return the errors and warnings in each component's own sources, by component id."""
+    targets = [{"type": "component", "componentId": item} for item in drafts.components_by_id]
+    analyses = drafts.analyze_targets(targets, catalog)
+    messages_by_id = {}
+    for (component_id, component), analysis in zip(
+        drafts.components_by_id.items(), analyses, strict=True
+    ):
+        problems = (
+            analysis["errors"] + analysis["warnings"] + find_form_problems(component, catalog)
+        )
+        messages_by_id[component_id] = [
+            problem["message"] for problem in problems if problem["componentId"] == component_id
+        ]
+    return messages_by_id
+
+
+def _find_including_sites(
+    drafts: ComponentDrafts, catalog: dict[str, Any], component_ids: set[str]
+) -> Iterator[Dependent]:
+    for site in drafts.database.sites.prefetch_related("pages"):
+        targets = [
+            {"type": "page", "page": build_page_source(site, page)} for page in site.pages.all()
+        ]
+        included_names = [
+            drafts.components_by_id[component_id].name
+            for analysis in drafts.analyze_targets(targets, catalog)
+            for component_id in analysis["componentIds"]
+            if component_id in component_ids
+        ]
+        if included_names:
+            reason = (
+                f'Its draft includes the component "{included_names[0]}", which needs an update.'
+            )
+            yield Dependent("site", site.id, site.slug, reason)
