@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import {
+  createQuery,
+  deleteQuery,
+  getQueriesResource,
+  updateQuery,
+  type SavedQuery,
+} from '../../api/queriesApi';
+import { useSessionServices } from '../../context/SessionContext';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useMutation } from '../../hooks/useMutation';
+import { useToast } from '../../hooks/useToast';
+import { EditorHeader } from './EditorHeader';
+
+interface QueryEditorHeaderProps {
+  databaseId: string;
+  savedQuery: SavedQuery | null;
+  canSave: boolean;
+  readContent: () => Promise<Pick<SavedQuery, 'sql' | 'isScript'>>;
+  /** Undefined while there are no edits. */
+  onDiscard?: () => void;
+  onCreated: (query: SavedQuery) => void;
+  onDeleted: () => void;
+}
+
+export function QueryEditorHeader({
+  databaseId,
+  savedQuery,
+  canSave,
+  readContent,
+  onDiscard,
+  onCreated,
+  onDeleted,
+}: QueryEditorHeaderProps) {
+  const { t } = useTranslation();
+  const { api, resources } = useSessionServices();
+  const { confirm, prompt } = useDialogs();
+  const { showToast } = useToast();
+  const queriesResource = getQueriesResource(databaseId);
+
+  const update = useMutation(
+    async (_api, id: string) => updateQuery(api, id, await readContent()),
+    {
+      onSuccess: query => resources.upsertItem(queriesResource, query),
+      successMessage: t('common.saved'),
+    },
+  );
+  const deletion = useMutation(async (_api, id: string) => {
+    await deleteQuery(api, id);
+    resources.removeItem(queriesResource, id);
+    onDiscard?.();
+    onDeleted();
+  });
+
+  function promptForName(
+    title: string,
+    onSubmit: (name: string) => Promise<void>,
+  ) {
+    return prompt({
+      title,
+      label: t('common.name'),
+      confirmLabel: t('common.save'),
+      initialValue: savedQuery?.name,
+      validate: name => (name.trim() ? undefined : t('queries.nameRequired')),
+      onSubmit,
+    });
+  }
+
+  function saveNewQuery() {
+    promptForName(t('queries.saveTitle'), async name => {
+      const query = await createQuery(api, {
+        databaseId,
+        name,
+        ...(await readContent()),
+      });
+      resources.upsertItem(queriesResource, query);
+      onCreated(query);
+      showToast(t('common.saved'));
+    });
+  }
+
+  function renameQuery({ id }: SavedQuery) {
+    promptForName(t('queries.renameTitle'), async name =>
+      resources.upsertItem(
+        queriesResource,
+        await updateQuery(api, id, { name }),
+      ),
+    );
+  }
+
+  async function confirmDeletion({ id, name }: SavedQuery) {
+    const isConfirmed = await confirm({
+      title: t('queries.deleteTitle', { name }),
+      message: t('queries.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate(id);
+    }
+  }
+
+  return (
+    <EditorHeader
+      databaseId={databaseId}
+      title={savedQuery?.name ?? t('queries.newQuery')}
+      canSave={canSave}
+      isSaving={update.isPending}
+      onSave={() =>
+        savedQuery ? update.mutate(savedQuery.id) : saveNewQuery()
+      }
+      onDiscard={onDiscard}
+      onRename={savedQuery ? () => renameQuery(savedQuery) : undefined}
+      onDelete={savedQuery ? () => confirmDeletion(savedQuery) : undefined}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { getFunctionsResource } from '../../api/functionsApi';
+import { summarizeCode } from '../../components/queries/summarizeCode';
+import { ListRow, ResourceList } from '../../components/ui';
+import { usePermissions } from '../../hooks/usePermissions';
+import { useResource } from '../../hooks/useResource';
+import type { ScreenProps } from '../../navigation/types';
+
+export function FunctionListScreen({
+  navigation,
+  route,
+}: ScreenProps<'FunctionList'>) {
+  const { databaseId } = route.params;
+  const { t } = useTranslation();
+  const { canEdit, canWrite } = usePermissions(databaseId);
+  const functions = useResource(getFunctionsResource(databaseId));
+
+  const openEditor = (functionId?: string) =>
+    navigation.navigate('FunctionEditor', { databaseId, functionId });
+  const createAddAction = (label: string) =>
+    canEdit
+      ? { label, disabled: !canWrite, onPress: () => openEditor() }
+      : undefined;
+
+  return (
+    <ResourceList
+      resource={functions}
+      getKey={({ id }) => id}
+      addButton={createAddAction(t('queries.functions.add'))}
+      emptyState={{
+        icon: 'function-variant',
+        title: t('queries.functions.emptyTitle'),
+        message: t('queries.functions.emptyMessage'),
+        action: createAddAction(t('queries.functions.write')),
+      }}
+      renderItem={({ id, name, params, body }) => (
+        <ListRow
+          title={`${name}(${params.join(', ')})`}
+          subtitle={summarizeCode(body)}
+          isMonospace
+          isSubtitleMonospace
+          onPress={() => openEditor(id)}
+        />
+      )}
+    />
+  );
+}

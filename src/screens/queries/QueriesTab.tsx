@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { getFunctionsResource } from '../../api/functionsApi';
+import { getQueriesResource } from '../../api/queriesApi';
+import { summarizeCode } from '../../components/queries/summarizeCode';
+import { Badge, Card, ListRow, ResourceList } from '../../components/ui';
+import { usePermissions } from '../../hooks/usePermissions';
+import { useResource } from '../../hooks/useResource';
+import type { DatabaseTabProps, RootNavigation } from '../../navigation/types';
+
+export function QueriesTab({ databaseId }: DatabaseTabProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const { canEdit } = usePermissions(databaseId);
+  const queries = useResource(getQueriesResource(databaseId));
+  const functionCount = useResource(getFunctionsResource(databaseId)).data
+    ?.length;
+
+  const openEditor = (queryId?: string) =>
+    navigation.navigate('QueryEditor', { databaseId, queryId });
+
+  // A viewer and an offline user can open a new query too, since running a SELECT writes nothing.
+  return (
+    <ResourceList
+      resource={queries}
+      getKey={query => query.id}
+      addButton={{ label: t('queries.add'), onPress: () => openEditor() }}
+      header={
+        <Card>
+          <ListRow
+            icon="function-variant"
+            title={t('queries.functions.title')}
+            subtitle={t('queries.functions.summary')}
+            trailing={
+              functionCount ? <Badge label={String(functionCount)} /> : null
+            }
+            onPress={() => navigation.navigate('FunctionList', { databaseId })}
+          />
+        </Card>
+      }
+      emptyState={{
+        icon: 'database-search-outline',
+        title: t('queries.emptyTitle'),
+        message: t(
+          canEdit ? 'queries.emptyMessage' : 'queries.emptyViewerMessage',
+        ),
+        action: { label: t('queries.write'), onPress: () => openEditor() },
+      }}
+      renderItem={query => (
+        <ListRow
+          title={query.name}
+          subtitle={summarizeCode(query.sql)}
+          isSubtitleMonospace
+          trailing={query.isScript && <Badge label={t('queries.script')} />}
+          onPress={() => openEditor(query.id)}
+        />
+      )}
+    />
+  );
+}
