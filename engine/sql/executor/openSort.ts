@@ -1,0 +1,76 @@
+import type { ProgressCounter } from '../ExecutionMonitor';
+import type { SortKey, SortNode } from '../planner/planNodes';
+import { compareValues } from '../values/comparison';
+import type { Row } from '../values/types';
+import {
+  type ExecutionContext,
+  type Pipeline,
+  type RowConsumer,
+  validateIntermediateRowCount,
+} from './ExecutionContext';
+import { openQuery } from './openQuery';
+
+const MIN_BUFFER_ROW_COUNT = 64;
+
+export function createRowComparator(
+  keys: SortKey[],
+  progress: ProgressCounter,
+): (left: Row, right: Row) => number {
+  return (left, right) => {
+    progress.countStep();
+    for (let keyIndex = 0; keyIndex < keys.length; keyIndex++) {
+      const { index, isDescending, areNullsFirst } = keys[keyIndex];
+      const order = compareValues(left[index], right[index]);
+      if (order !== 0) {
+        const isReversed =
+          left[index] === null || right[index] === null
+            ? !areNullsFirst
+            : isDescending;
+        return order < 0 === isReversed ? 1 : -1;
+      }
+    }
+    return 0;
+  };
+}
+
+/**
+ * Sorts stably. With a LIMIT this is a top-N selection: whenever the buffer holds twice the rows
+ * needed it is sorted and cut, and later rows that sort after the last one kept are discarded.
+ */
+export function openSort(
+  node: SortNode,
+  context: ExecutionContext,
+  consume: RowConsumer,
+): Pipeline {
+  const { keys, columnCount, maxRowCount } = node;
+  const compareRows = createRowComparator(keys, context.progress);
+  const bufferRowCount = Math.max(2 * maxRowCount, MIN_BUFFER_ROW_COUNT);
+  let rows: Row[];
+  let lastKeptRow: Row | undefined;
+
+  function sortAndTruncate(): void {
+    rows = rows.sort(compareRows).slice(0, maxRowCount);
+    lastKeptRow = rows.at(-1);
+  }
+
+  const runInput = openQuery(node.input, context, row => {
+    if (lastKeptRow === undefined || compareRows(row, lastKeptRow) < 0) {
+      rows.push(row);
+      validateIntermediateRowCount(rows.length);
+      if (rows.length >= bufferRowCount) {
+        sortAndTruncate();
+      }
+    }
+    return true;
+  });
+
+  return () => {
+    rows = [];
+    lastKeptRow = undefined;
+    runInput();
+    sortAndTruncate();
+    return rows.every(row =>
+      consume(row.length > columnCount ? row.slice(0, columnCount) : row),
+    );
+  };
+}

@@ -1,0 +1,11 @@
+export { analyzeStatement } from './analyzeStatement';
+export { callCustomFunction } from './callCustomFunction';
+export type { ExecutionMonitor } from './ExecutionMonitor';
+export { linkCustomFunctions } from './javascript/customFunctions';
+export { findNearestName } from './names';
+export { outlineScript } from './outlineScript';
+export { PlanCache } from './PlanCache';
+export { runStatement, type StatementRequest } from './runStatement';
+export { TableStore } from './TableStore';
+export { toUserValue } from './values/cells';
+export { formatCurrency } from './values/decimals';

@@ -1,0 +1,132 @@
+export type TokenKind =
+  | 'word'
+  | 'quotedName'
+  | 'string'
+  | 'number'
+  | 'parameter'
+  | 'symbol'
+  | 'invalid'
+  | 'end';
+
+export interface Token {
+  kind: TokenKind;
+  /** The text without quotes. For an `invalid` token, the error message. */
+  value: string;
+  /** What the grammar matches: a word in upper case or a symbol. Empty for other kinds. */
+  terminal: string;
+  start: number;
+  end: number;
+}
+
+const WHITESPACE_OR_COMMENT = /\s+|--[^\r\n]*|\/\*[^]*?\*\//y;
+const WORD = /[\p{L}_][\p{L}\p{M}\p{N}_$]*/uy;
+const NUMBER = /0x[\da-f]+|(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?/iy;
+const PARAMETER = /\?\d*|[:@$]\w+/y;
+const SYMBOL = /<>|<=|>=|<<|>>|!=|==|=>|->|\|\||[-+*/%=<>(),.;&|~[\]{]/y;
+/** `[unit price]` is a name, whereas `tags[index]` and `['a', 'b']` are JavaScript. */
+const BRACKETED_NAME = /(?<![\p{L}\p{N}_)\]"'])\[[\p{L}_][\p{L}\p{N}_ ]*\]/uy;
+const TYPOGRAPHIC_QUOTES = '‘’‚‛“”„‟«»‹›´′″';
+
+function matchAt(pattern: RegExp, sql: string, offset: number): string | null {
+  pattern.lastIndex = offset;
+  return pattern.test(sql) ? sql.slice(offset, pattern.lastIndex) : null;
+}
+
+function skipWhitespaceAndComments(sql: string, offset: number): number {
+  let end = offset;
+  WHITESPACE_OR_COMMENT.lastIndex = offset;
+  while (WHITESPACE_OR_COMMENT.test(sql)) {
+    end = WHITESPACE_OR_COMMENT.lastIndex;
+  }
+  return end;
+}
+
+function createToken(
+  kind: TokenKind,
+  value: string,
+  start: number,
+  length = value.length,
+): Token {
+  const terminal =
+    kind === 'word' || kind === 'symbol' ? value.toUpperCase() : '';
+  return { kind, value, terminal, start, end: start + length };
+}
+
+/** Reads a string or quoted name, in which a doubled quote stands for one quote. */
+function readQuotedToken(sql: string, start: number): Token {
+  const quote = sql[start];
+  let closingIndex = sql.indexOf(quote, start + 1);
+  while (closingIndex !== -1 && sql[closingIndex + 1] === quote) {
+    closingIndex = sql.indexOf(quote, closingIndex + 2);
+  }
+  if (closingIndex === -1) {
+    return createToken('invalid', `The closing ${quote} is missing.`, start, 1);
+  }
+  const value = sql
+    .slice(start + 1, closingIndex)
+    .replaceAll(quote + quote, quote);
+  const kind = quote === "'" ? 'string' : 'quotedName';
+  return createToken(kind, value, start, closingIndex + 1 - start);
+}
+
+function readInvalidCharacter(sql: string, start: number): Token {
+  const codePoint = sql.codePointAt(start) ?? 0;
+  const character = String.fromCodePoint(codePoint);
+  const code = `U+${codePoint.toString(16).toUpperCase().padStart(4, '0')}`;
+  const label = /\p{C}/u.test(character) ? code : `${character} (${code})`;
+  const message = TYPOGRAPHIC_QUOTES.includes(character)
+    ? `Unexpected typographic quote ${label}. Use ' around text and " around names.`
+    : `Unexpected character ${label}.`;
+  return createToken('invalid', message, start, character.length);
+}
+
+/**
+ * Returns the first token at or after `offset`. A lexical error is an `invalid` token and not an
+ * exception, because the parser can look ahead into text that turns out to be JavaScript.
+ */
+export function readToken(sql: string, offset: number): Token {
+  const start = skipWhitespaceAndComments(sql, offset);
+  if (start >= sql.length) {
+    return createToken('end', '', offset);
+  }
+  if ('\'"`'.includes(sql[start])) {
+    return readQuotedToken(sql, start);
+  }
+  if (sql.startsWith('/*', start)) {
+    return createToken('invalid', 'The closing */ is missing.', start, 2);
+  }
+  const word = matchAt(WORD, sql, start);
+  if (word !== null) {
+    return createToken('word', word, start);
+  }
+  const number = matchAt(NUMBER, sql, start);
+  if (number !== null) {
+    const suffix = matchAt(WORD, sql, start + number.length);
+    return suffix === null
+      ? createToken('number', number, start)
+      : createToken(
+          'invalid',
+          `"${number}${suffix}" is not a number.`,
+          start,
+          number.length,
+        );
+  }
+  const bracketedName =
+    sql[start] === '[' ? matchAt(BRACKETED_NAME, sql, start) : null;
+  if (bracketedName !== null) {
+    return createToken(
+      'quotedName',
+      bracketedName.slice(1, -1),
+      start,
+      bracketedName.length,
+    );
+  }
+  const symbol = matchAt(SYMBOL, sql, start);
+  if (symbol !== null) {
+    return createToken('symbol', symbol, start);
+  }
+  const parameter = matchAt(PARAMETER, sql, start);
+  return parameter === null
+    ? readInvalidCharacter(sql, start)
+    : createToken('parameter', parameter, start);
+}

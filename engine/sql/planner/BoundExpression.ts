@@ -1,0 +1,135 @@
+import type {
+  Implementation,
+  ImplementationFactory,
+} from '../functions/ScalarFunction';
+import type { ValueType } from '../values/types';
+import type { QueryPlan } from './planNodes';
+
+export type RelationalOperator = '===' | '!==' | '<' | '<=' | '>' | '>=';
+
+type Operation =
+  | { kind: 'constant'; value: unknown }
+  // Reads from the current row of the table in `slot`.
+  | { kind: 'cell'; slot: number; index: number }
+  | { kind: 'call'; apply: Implementation; acceptsNull: boolean }
+  | { kind: 'runtimeCall'; link: ImplementationFactory; acceptsNull: boolean }
+  // `isPrimitive` means that the operands are both numbers, both strings or both booleans.
+  | { kind: 'compare'; operator: RelationalOperator; isPrimitive: boolean }
+  // The arguments of `case` are condition and result pairs, then the fallback.
+  | { kind: 'and' | 'or' | 'case' | 'coalesce' | 'tuple' }
+  // Evaluates its second argument with `variable` set to its first.
+  | { kind: 'let'; variable: symbol }
+  | { kind: 'variable'; variable: symbol }
+  | { kind: 'subquery'; mode: 'scalar' | 'exists' | 'in'; query: QueryPlan };
+
+/** An expression whose names are resolved and whose implicit conversions are explicit. */
+export type BoundExpression = Operation & {
+  type: ValueType;
+  args: BoundExpression[];
+  /** Set for columns and casts: a comparison converts the other operand to this one's type. */
+  hasAffinity?: boolean;
+  /** The result of a JavaScript call before its conversion to a SQL value. */
+  javascriptValue?: BoundExpression;
+  /** The same number with integers as BigInt: see mixedNumbers.ts. */
+  taggedValue?: BoundExpression;
+};
+
+export function createConstant(
+  value: unknown,
+  type: ValueType,
+): BoundExpression {
+  return { kind: 'constant', value, type, args: [] };
+}
+
+export const NULL_CONSTANT = createConstant(null, 'null');
+
+/** Returns the values of `expressions` if all are constants, and null otherwise. */
+export function getConstantValues(
+  expressions: BoundExpression[],
+): unknown[] | null {
+  return expressions.every(expression => expression.kind === 'constant')
+    ? expressions.map(constant => constant.value)
+    : null;
+}
+
+/**
+ * Returns a call of the pure function `apply`, or its result if `args` are constants.
+ * Unless `acceptsNull` is set, a NULL argument gives NULL without a call.
+ */
+export function createCall(
+  apply: Implementation,
+  args: BoundExpression[],
+  type: ValueType,
+  { acceptsNull = false } = {},
+): BoundExpression {
+  const values = getConstantValues(args);
+  if (values === null) {
+    return { kind: 'call', apply, args, type, acceptsNull };
+  }
+  return createConstant(
+    acceptsNull || !values.includes(null)
+      ? Reflect.apply(apply, undefined, values)
+      : null,
+    type,
+  );
+}
+
+/** Returns a call of the function that `link` creates for each run of the statement. */
+export function createRuntimeCall(
+  link: ImplementationFactory,
+  args: BoundExpression[],
+  type: ValueType,
+  { acceptsNull = false } = {},
+): BoundExpression {
+  return { kind: 'runtimeCall', link, args, type, acceptsNull };
+}
+
+/** Returns an expression that evaluates to the array of the values of `args`. */
+export function createTuple(args: BoundExpression[]): BoundExpression {
+  const values = getConstantValues(args);
+  return values === null
+    ? { kind: 'tuple', args, type: 'unknown' }
+    : createConstant(values, 'unknown');
+}
+
+export function createLogical(
+  kind: 'and' | 'or',
+  conditions: BoundExpression[],
+): BoundExpression {
+  return conditions.length === 1
+    ? conditions[0]
+    : { kind, args: conditions, type: 'bool' };
+}
+
+/** Lets the expression that `createBody` returns use `value` several times but evaluate it once. */
+export function evaluateOnce(
+  value: BoundExpression,
+  createBody: (reference: BoundExpression) => BoundExpression,
+): BoundExpression {
+  if (value.kind === 'constant' || value.kind === 'cell') {
+    return createBody(value);
+  }
+  const variable = Symbol('variable');
+  const { type, hasAffinity } = value;
+  const body = createBody({
+    kind: 'variable',
+    variable,
+    type,
+    hasAffinity,
+    args: [],
+  });
+  return { kind: 'let', variable, type: body.type, args: [value, body] };
+}
+
+/** Returns the slots whose current rows `expression` reads, with repetitions. */
+export function getSlots(expression: BoundExpression): number[] {
+  const argumentSlots = expression.args.flatMap(getSlots);
+  switch (expression.kind) {
+    case 'cell':
+      return [expression.slot];
+    case 'subquery':
+      return [...argumentSlots, ...expression.query.outerSlots];
+    default:
+      return argumentSlots;
+  }
+}

@@ -1,0 +1,160 @@
+import {
+  AGGREGATE_FUNCTIONS,
+  type AggregateFunction,
+  DistinctAccumulator,
+} from '../functions/aggregateFunctions';
+import {
+  BUILT_IN_FUNCTION_NAMES,
+  isIntrinsicName,
+  SCALAR_FUNCTIONS,
+} from '../functions/builtInFunctions';
+import type { ScalarFunction } from '../functions/ScalarFunction';
+import { isStandardGlobal, STANDARD_GLOBAL_NAMES } from '../javascript/globals';
+import { findByName } from '../names';
+import type { ExpressionOf } from '../parser/expressionNodes';
+import {
+  createUnknownNameError,
+  createUnsupportedError,
+  SqlError,
+} from '../SqlError';
+import { createCase } from './bindConditional';
+import { bindCondition, bindExpressions } from './bindExpression';
+import {
+  bindCustomFunctionCall,
+  bindGlobalFunctionCall,
+} from './bindJavaScript';
+import {
+  type BoundExpression,
+  createCall,
+  createConstant,
+  createRuntimeCall,
+  getSlots,
+  NULL_CONSTANT,
+} from './BoundExpression';
+import { INTRINSICS } from './intrinsics';
+import type { Scope } from './Scope';
+import {
+  bindArguments,
+  getResultType,
+  validateArgumentCount,
+} from './signatures';
+
+type CallNode = ExpressionOf<'call'>;
+
+/** MIN and MAX with several arguments compare those arguments, and are not aggregates. */
+function getBuiltInName({ name, args }: CallNode): string {
+  const upperCaseName = name.toUpperCase();
+  if (args.length > 1 && (upperCaseName === 'MIN' || upperCaseName === 'MAX')) {
+    return upperCaseName === 'MIN' ? 'LEAST' : 'GREATEST';
+  }
+  return upperCaseName;
+}
+
+/** Resolves a name as an aggregate, a custom function, a built-in or a JavaScript global, in that order. */
+export function bindCall(node: CallNode, scope: Scope): BoundExpression {
+  const builtInName = getBuiltInName(node);
+  if (Object.hasOwn(AGGREGATE_FUNCTIONS, builtInName)) {
+    return bindAggregateCall(node, AGGREGATE_FUNCTIONS[builtInName], scope);
+  }
+  const call = bindScalarCall(node, builtInName, scope);
+  if (node.isDistinct || node.filter !== null) {
+    throw new SqlError(
+      'invalid_statement',
+      `DISTINCT and FILTER apply only to aggregate functions, and ${node.name}() is not one.`,
+      node.offset,
+    );
+  }
+  return call;
+}
+
+function bindScalarCall(
+  node: CallNode,
+  builtInName: string,
+  scope: Scope,
+): BoundExpression {
+  const { functions } = scope.planner.catalog;
+  const customFunction = findByName(functions, node.name);
+  if (customFunction !== undefined) {
+    return bindCustomFunctionCall(customFunction, node, scope);
+  }
+  if (isIntrinsicName(builtInName)) {
+    const { argumentCount, expand } = INTRINSICS[builtInName];
+    validateArgumentCount(node, argumentCount);
+    return expand(bindExpressions(node.args, scope));
+  }
+  if (Object.hasOwn(SCALAR_FUNCTIONS, builtInName)) {
+    return bindBuiltInCall(node, SCALAR_FUNCTIONS[builtInName], scope);
+  }
+  if (isStandardGlobal(node.name)) {
+    return bindGlobalFunctionCall(node, scope);
+  }
+  throw createUnknownNameError('function', node, [
+    ...functions.map(definition => definition.name),
+    ...BUILT_IN_FUNCTION_NAMES,
+    ...STANDARD_GLOBAL_NAMES,
+  ]);
+}
+
+function bindBuiltInCall(
+  node: CallNode,
+  definition: ScalarFunction,
+  scope: Scope,
+): BoundExpression {
+  const args = bindArguments(node, definition, scope);
+  const type = getResultType(definition, args);
+  return 'link' in definition
+    ? createRuntimeCall(definition.link, args, type, definition)
+    : createCall(definition.apply, args, type, definition);
+}
+
+/** Adds the call to the scope's aggregation, and returns the expression that reads its result. */
+function bindAggregateCall(
+  node: CallNode,
+  definition: AggregateFunction,
+  scope: Scope,
+): BoundExpression {
+  const { aggregation } = scope;
+  if (aggregation === null) {
+    throw new SqlError(
+      'invalid_statement',
+      `${node.name.toUpperCase()}() is not allowed here. Aggregates belong in the select list, HAVING or ORDER BY, and cannot be nested.`,
+      node.offset,
+    );
+  }
+  const rowScope = { ...scope, aggregation: null };
+  const args = bindArguments(node, definition, rowScope);
+  const [value = createConstant(1, 'int'), separator = null] = args;
+  const argument =
+    node.filter === null
+      ? value
+      : createCase(
+          [bindCondition(node.filter, rowScope)],
+          [value, NULL_CONSTANT],
+          value.type,
+        );
+  const slots = getSlots(argument);
+  if (
+    slots.length > 0 &&
+    !scope.tables.some(table => slots.includes(table.slot))
+  ) {
+    throw createUnsupportedError(
+      "An aggregate of only an outer query's columns",
+      node.offset,
+    );
+  }
+
+  const createAccumulator = () => {
+    const accumulator = definition.createAccumulator(value.type);
+    return node.isDistinct ? new DistinctAccumulator(accumulator) : accumulator;
+  };
+  const { slot, calls } = aggregation;
+  calls.push({ argument, separator, createAccumulator });
+  scope.planner.referencedSlots.push(slot);
+  return {
+    kind: 'cell',
+    slot,
+    index: calls.length - 1,
+    type: getResultType(definition, args),
+    args: [],
+  };
+}

@@ -1,0 +1,92 @@
+import type { TableSchema } from '../../protocol/schema';
+import { findByName } from '../names';
+import { FIRST_CELL_INDEX, ROW_ID_INDEX } from '../TableStore';
+import { toMajorUnits } from '../values/decimals';
+import type { ValueType } from '../values/types';
+import { type BoundExpression, createCall } from './BoundExpression';
+import type { TableInput } from './planJoins';
+import type { QueryPlan } from './planNodes';
+import type { Scope, ScopeTable } from './Scope';
+
+/** One table reference: its names for the scope, and its rows for the join planner. */
+export interface BoundTable extends ScopeTable {
+  input: TableInput;
+}
+
+function createCell(
+  slot: number,
+  index: number,
+  type: ValueType,
+): BoundExpression {
+  return { kind: 'cell', slot, index, type, args: [] };
+}
+
+export function bindStoredTable(
+  table: TableSchema,
+  name: string,
+  { planner }: Scope,
+): BoundTable {
+  const slot = planner.allocateSlot();
+  planner.readTableIds.add(table.id);
+  const columns = table.columns.map((column, index) => {
+    const cell = createCell(slot, FIRST_CELL_INDEX + index, column.type);
+    const value =
+      column.type === 'currency'
+        ? createCall(toMajorUnits, [cell], 'currency')
+        : cell;
+    return {
+      name: column.name,
+      expression: { ...value, hasAffinity: true },
+      origin: { tableId: table.id, columnId: column.id },
+    };
+  });
+  const rowId = {
+    name: 'id',
+    expression: createCell(slot, ROW_ID_INDEX, 'varchar'),
+    origin: null,
+  };
+  return {
+    name,
+    slot,
+    columns,
+    implicitColumns: findByName(columns, 'id') === undefined ? [rowId] : [],
+    input: {
+      kind: 'table',
+      source: { kind: 'scan', table, slot },
+      slots: [slot],
+      isCorrelated: false,
+    },
+  };
+}
+
+/** Binds the result of a subquery or a WITH table. */
+export function bindDerivedTable(
+  query: QueryPlan,
+  name: string,
+  { planner }: Scope,
+): BoundTable {
+  const slot = planner.allocateSlot();
+  planner.referencedSlots.push(...query.outerSlots);
+  const columns = query.columns.map(
+    ({ name: columnName, type, origin }, index) => ({
+      name: columnName,
+      expression: {
+        ...createCell(slot, index, type),
+        hasAffinity: origin !== null,
+      },
+      origin,
+    }),
+  );
+  return {
+    name,
+    slot,
+    columns,
+    implicitColumns: [],
+    input: {
+      kind: 'table',
+      source: { kind: 'derivedTable', query, slot },
+      slots: [slot],
+      isCorrelated: query.outerSlots.length > 0,
+    },
+  };
+}

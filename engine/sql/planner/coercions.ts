@@ -1,0 +1,73 @@
+import type { ColumnType } from '../../protocol/schema';
+import { toSet } from '../values/cells';
+import {
+  parseBoolean,
+  toBoolean,
+  toInteger,
+  toNumber,
+  toText,
+} from '../values/conversions';
+import { toDate, toDateTime } from '../values/dates';
+import { formatCurrency, roundCurrency } from '../values/decimals';
+import { isNumericType, isTextType } from '../values/types';
+import { type BoundExpression, createCall } from './BoundExpression';
+
+export function coerceToText(expression: BoundExpression): BoundExpression {
+  if (isTextType(expression.type)) {
+    return expression;
+  }
+  return createCall(
+    expression.type === 'currency' ? formatCurrency : toText,
+    [expression],
+    'text',
+  );
+}
+
+export function coerceToNumber(expression: BoundExpression): BoundExpression {
+  const { type } = expression;
+  if (isNumericType(type)) {
+    return expression;
+  }
+  return createCall(
+    toNumber,
+    [expression],
+    type === 'bool' || type === 'null' ? 'int' : 'number',
+  );
+}
+
+export function coerceToInteger(expression: BoundExpression): BoundExpression {
+  return expression.type === 'int'
+    ? expression
+    : createCall(toInteger, [expression], 'int');
+}
+
+export function coerceToBoolean(expression: BoundExpression): BoundExpression {
+  return expression.type === 'bool'
+    ? expression
+    : createCall(toBoolean, [expression], 'bool');
+}
+
+export function castToType(
+  operand: BoundExpression,
+  type: ColumnType,
+): BoundExpression {
+  switch (type) {
+    case 'int':
+      return coerceToInteger(operand);
+    case 'number':
+    case 'range':
+      return createCall(toNumber, [operand], type);
+    case 'currency':
+      return createCall(roundCurrency, [coerceToNumber(operand)], type);
+    case 'bool':
+      return coerceToBoolean(createCall(parseBoolean, [operand], 'unknown'));
+    case 'date':
+      return createCall(toDate, [operand], type);
+    case 'datetime':
+      return createCall(toDateTime, [operand], type);
+    case 'set':
+      return createCall(toSet, [operand], type);
+    default:
+      return { ...coerceToText(operand), type };
+  }
+}

@@ -1,0 +1,112 @@
+import { parseBoolean, parseNumericText } from '../values/conversions';
+import { toDate, toDateTime } from '../values/dates';
+import {
+  isNumericType,
+  isTemporalType,
+  isTextType,
+  type Value,
+} from '../values/types';
+import {
+  type BoundExpression,
+  createCall,
+  type RelationalOperator,
+} from './BoundExpression';
+import { coerceToText } from './coercions';
+
+function toMidnight(date: string): string {
+  return `${date}T00:00:00Z`;
+}
+
+function toDateTimeOrSelf(value: Value): Value {
+  return toDateTime(value) ?? value;
+}
+
+function isDate(expression: BoundExpression): boolean {
+  return (
+    expression.type === 'date' ||
+    (expression.kind === 'constant' &&
+      toDate(expression.value as Value) === expression.value)
+  );
+}
+
+function canBeText({ type }: BoundExpression): boolean {
+  return isTextType(type) || type === 'unknown';
+}
+
+function isNumberOrBoolean({ type }: BoundExpression): boolean {
+  return isNumericType(type) || type === 'bool';
+}
+
+/** Puts `operand` in the stored format of datetimes, whose text order is their time order. */
+function convertTemporalOperand(
+  operand: BoundExpression,
+  other: BoundExpression,
+): BoundExpression {
+  if (operand.type === 'datetime' || (isDate(operand) && isDate(other))) {
+    return operand;
+  }
+  return createCall(
+    operand.type === 'date' ? toMidnight : toDateTimeOrSelf,
+    [operand],
+    operand.type,
+  );
+}
+
+/**
+ * Converts `operand` for comparison with `other`. Dates and datetimes compare as times. Otherwise
+ * SQLite's affinity rules apply, under which `id = '1'` and `name = 1` can both be true.
+ */
+export function convertOperand(
+  operand: BoundExpression,
+  other: BoundExpression,
+): BoundExpression {
+  if (isTemporalType(operand.type) || isTemporalType(other.type)) {
+    return canBeText(operand)
+      ? convertTemporalOperand(operand, other)
+      : operand;
+  }
+  if (other.hasAffinity && isNumberOrBoolean(other) && canBeText(operand)) {
+    return createCall(
+      other.type === 'bool' ? parseBoolean : parseNumericText,
+      [operand],
+      'unknown',
+    );
+  }
+  if (other.hasAffinity && isTextType(other.type) && !operand.hasAffinity) {
+    return coerceToText(operand);
+  }
+  return operand;
+}
+
+export function convertOperands(
+  left: BoundExpression,
+  right: BoundExpression,
+): BoundExpression[] {
+  return [convertOperand(left, right), convertOperand(right, left)];
+}
+
+export function createComparison(
+  operator: RelationalOperator,
+  left: BoundExpression,
+  right: BoundExpression,
+): BoundExpression {
+  const args = convertOperands(left, right);
+  const types = args.map(argument => argument.type);
+  const isPrimitive =
+    types.every(isNumericType) ||
+    types.every(isTextType) ||
+    types.every(type => type === 'bool');
+  return { kind: 'compare', operator, isPrimitive, args, type: 'bool' };
+}
+
+function toLowerCaseIfText(value: Value): Value {
+  return typeof value === 'string' ? value.toLowerCase() : value;
+}
+
+/** Returns the value that `expression` compares as under COLLATE NOCASE. */
+export function foldCase(expression: BoundExpression): BoundExpression {
+  const { type, hasAffinity } = expression;
+  return isTemporalType(type)
+    ? expression
+    : { ...createCall(toLowerCaseIfText, [expression], type), hasAffinity };
+}

@@ -1,0 +1,185 @@
+import type { Expression } from '../parser/expressionNodes';
+import type {
+  Compound,
+  Query,
+  QueryBody,
+  Values,
+} from '../parser/statementNodes';
+import { SqlError } from '../SqlError';
+import { parseNumericText } from '../values/conversions';
+import { unifyTypes, type Value } from '../values/types';
+import { bindCommonTables } from './bindCommonTables';
+import { bindExpression, bindExpressions } from './bindExpression';
+import { bindDerivedTable } from './bindTable';
+import { createTuple } from './BoundExpression';
+import type { PlannerState } from './PlannerState';
+import type { QueryColumn, QueryPlan, Relation } from './planNodes';
+import { type Ordering, planProjection, planSelect } from './planSelect';
+import { createChildScope, type Scope } from './Scope';
+import { validateColumnCount } from './selectList';
+
+const NO_ORDERING: Ordering = { terms: [], maxRowCount: Infinity };
+
+export function planQuery(query: Query, parent: Scope): QueryPlan {
+  return trackOuterSlots(parent.planner, () => {
+    const scope = bindCommonTables(query.commonTables, parent);
+    return planLimit(query, scope, maxRowCount =>
+      planOrderedBody(query.body, { terms: query.orderBy, maxRowCount }, scope),
+    );
+  });
+}
+
+/** Runs `plan`, and finds the slots that it reads but did not allocate. */
+export function trackOuterSlots(
+  planner: PlannerState,
+  plan: () => Relation,
+): QueryPlan {
+  const firstOwnSlot = planner.slotCount;
+  const firstReferenceIndex = planner.referencedSlots.length;
+  const relation = plan();
+  const outerSlots = planner.referencedSlots
+    .slice(firstReferenceIndex)
+    .filter(slot => slot < firstOwnSlot);
+  return { ...relation, outerSlots: [...new Set(outerSlots)] };
+}
+
+/** Applies the LIMIT and OFFSET of `query` to the relation that `planInput` returns. */
+export function planLimit(
+  query: Query,
+  scope: Scope,
+  planInput: (maxRowCount: number) => Relation,
+): Relation {
+  const rowLimit = evaluateRowCount(query.rowLimit, 'LIMIT', scope) ?? Infinity;
+  const rowOffset = evaluateRowCount(query.rowOffset, 'OFFSET', scope) ?? 0;
+  const { root, columns } = planInput(rowOffset + rowLimit);
+  const hasLimit = rowLimit !== Infinity || rowOffset > 0;
+  return {
+    root: hasLimit ? { kind: 'limit', input: root, rowLimit, rowOffset } : root,
+    columns,
+  };
+}
+
+/** Returns the value of a LIMIT or OFFSET clause, or null if it is absent or, as in SQLite, negative. */
+function evaluateRowCount(
+  node: Expression | null,
+  clauseName: string,
+  scope: Scope,
+): number | null {
+  if (node === null) {
+    return null;
+  }
+  const expression = bindExpression(node, scope);
+  const count =
+    expression.kind === 'constant'
+      ? parseNumericText(expression.value as Value)
+      : undefined;
+  if (count === null && scope.planner.parameters === null) {
+    // The statement is only being analyzed, so its parameters have no values.
+    return null;
+  }
+  if (typeof count !== 'number' || !Number.isInteger(count)) {
+    throw new SqlError(
+      'invalid_statement',
+      `${clauseName} takes a whole number or a parameter that is one.`,
+      node.offset,
+    );
+  }
+  return count < 0 ? null : count;
+}
+
+function planOrderedBody(
+  body: QueryBody,
+  ordering: Ordering,
+  scope: Scope,
+): Relation {
+  if (body.kind === 'select') {
+    return planSelect(body, ordering, scope);
+  }
+  if (ordering.terms.length === 0) {
+    return planBody(body, scope);
+  }
+  // The ORDER BY of a compound query applies to `SELECT * FROM (body)`.
+  const table = bindDerivedTable(
+    trackOuterSlots(scope.planner, () => planBody(body, scope)),
+    '',
+    scope,
+  );
+  const outputs = table.columns.map(column => ({ ...column, hasAlias: true }));
+  const tableScope = createChildScope(scope, {
+    tables: [table],
+    columns: table.columns,
+  });
+  return planProjection(
+    { source: table.input.source, outputs, isDistinct: false },
+    ordering,
+    tableScope,
+  );
+}
+
+export function planBody(body: QueryBody, scope: Scope): Relation {
+  switch (body.kind) {
+    case 'select':
+      return planSelect(body, NO_ORDERING, scope);
+    case 'values':
+      return planValues(body, scope);
+    case 'compound':
+      return combineRelations(
+        body,
+        planBody(body.left, scope),
+        planBody(body.right, scope),
+      );
+  }
+}
+
+export function combineRelations(
+  { operator, offset }: Compound,
+  left: Relation,
+  right: Relation,
+): Relation {
+  if (left.columns.length !== right.columns.length) {
+    throw new SqlError(
+      'invalid_statement',
+      `Both sides of ${operator} must have the same number of columns, not ${left.columns.length} and ${right.columns.length}.`,
+      offset,
+    );
+  }
+  const columns = left.columns.map((column, index) => ({
+    ...column,
+    type: unifyTypes(column.type, right.columns[index].type),
+  }));
+  return {
+    root: {
+      kind: 'compound',
+      operator,
+      left: left.root,
+      right: right.root,
+      columnCount: columns.length,
+    },
+    columns,
+  };
+}
+
+function planValues(
+  { rows: rowNodes, offset }: Values,
+  scope: Scope,
+): Relation {
+  const columnCount = rowNodes[0].length;
+  validateColumnCount(columnCount, offset);
+  const rowScope = createChildScope(scope, { tables: [], columns: [] });
+  const rows = rowNodes.map(nodes => {
+    if (nodes.length !== columnCount) {
+      throw new SqlError(
+        'invalid_statement',
+        `Each row must have the same number of values, not ${columnCount} and ${nodes.length}.`,
+        nodes[0].offset,
+      );
+    }
+    return bindExpressions(nodes, rowScope);
+  });
+  const columns = rows[0].map((_, index): QueryColumn => ({
+    name: `column${index + 1}`,
+    type: rows.map(row => row[index].type).reduce(unifyTypes),
+    origin: null,
+  }));
+  return { root: { kind: 'values', rows: rows.map(createTuple) }, columns };
+}

@@ -1,0 +1,119 @@
+import type { ColumnSchema, TableSchema } from '../../protocol/schema';
+import type {
+  DeleteStatement,
+  Identifier,
+  InsertStatement,
+  RowSelection,
+  UpdateStatement,
+} from '../parser/statementNodes';
+import { SqlError } from '../SqlError';
+import { bindCommonTables } from './bindCommonTables';
+import { bindExpression } from './bindExpression';
+import { bindStoredTable } from './bindTable';
+import { createTuple } from './BoundExpression';
+import { addFilter, bindConditions } from './conditions';
+import { getByName, validateUniqueNames } from './identifiers';
+import type { StatementNode, TargetRows } from './planNodes';
+import { planQuery } from './planQuery';
+import { createChildScope, type Scope } from './Scope';
+
+function getTargetColumn(
+  table: TableSchema,
+  identifier: Identifier,
+  { planner }: Scope,
+): ColumnSchema {
+  const column = getByName(table.columns, identifier, 'column');
+  planner.namedColumns.addKey({ tableId: table.id, columnId: column.id });
+  return column;
+}
+
+function getInsertedColumns(
+  table: TableSchema,
+  identifiers: Identifier[] | null,
+  scope: Scope,
+): ColumnSchema[] {
+  if (identifiers === null) {
+    table.columns.forEach(column =>
+      scope.planner.wildcardColumns.addKey({
+        tableId: table.id,
+        columnId: column.id,
+      }),
+    );
+    return table.columns;
+  }
+  validateUniqueNames(identifiers, 'column');
+  return identifiers.map(identifier =>
+    getTargetColumn(table, identifier, scope),
+  );
+}
+
+export function planInsert(
+  statement: InsertStatement,
+  scope: Scope,
+): StatementNode {
+  const table = scope.planner.getTable(statement.table);
+  const columns = getInsertedColumns(table, statement.columns, scope);
+  const query = planQuery(
+    statement.source,
+    bindCommonTables(statement.commonTables, scope),
+  );
+  if (query.columns.length !== columns.length) {
+    throw new SqlError(
+      'invalid_statement',
+      `The number of values (${query.columns.length}) differs from the number of columns (${columns.length}).`,
+      statement.source.body.offset,
+    );
+  }
+  const writes = columns.map((column, index) => ({
+    column,
+    valueType: query.columns[index].type,
+  }));
+  return { kind: 'insert', table, writes, query };
+}
+
+function planTargetRows(
+  selection: RowSelection,
+  parent: Scope,
+): { target: TargetRows; scope: Scope } {
+  const table = parent.planner.getTable(selection.table);
+  const withScope = bindCommonTables(selection.commonTables, parent);
+  const boundTable = bindStoredTable(
+    table,
+    selection.alias ?? table.name,
+    withScope,
+  );
+  const scope = createChildScope(withScope, {
+    tables: [boundTable],
+    columns: boundTable.columns,
+  });
+  const source = addFilter(
+    boundTable.input.source,
+    bindConditions(selection.where, scope),
+  );
+  return { target: { table, source, slot: boundTable.slot }, scope };
+}
+
+export function planUpdate(
+  statement: UpdateStatement,
+  parent: Scope,
+): StatementNode {
+  const { target, scope } = planTargetRows(statement, parent);
+  const columns = statement.assignments.map(({ column }) =>
+    getTargetColumn(target.table, column, scope),
+  );
+  const values = statement.assignments.map(({ value }) =>
+    bindExpression(value, scope),
+  );
+  const writes = columns.map((column, index) => ({
+    column,
+    valueType: values[index].type,
+  }));
+  return { kind: 'update', ...target, writes, row: createTuple(values) };
+}
+
+export function planDelete(
+  statement: DeleteStatement,
+  scope: Scope,
+): StatementNode {
+  return { kind: 'delete', ...planTargetRows(statement, scope).target };
+}

@@ -1,0 +1,51 @@
+import { checkNumber } from './arithmetic';
+import type { Value } from './types';
+
+const NUMBER_PREFIX = /^\s*[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?\s*/i;
+
+/** Converts a non-NULL value to text. A set is its values joined by commas. */
+export function toText(value: Value): string {
+  if (typeof value === 'string') {
+    return value;
+  }
+  if (typeof value !== 'object') {
+    return String(Number(value));
+  }
+  return Array.isArray(value)
+    ? value.map(toText).join(',')
+    : JSON.stringify(value);
+}
+
+/** Converts a non-NULL value to a number. Text gives the number that it starts with, or 0. */
+export function toNumber(value: Value): number {
+  if (typeof value === 'number' || typeof value === 'boolean') {
+    return Number(value);
+  }
+  return checkNumber(Number(NUMBER_PREFIX.exec(toText(value))?.[0] ?? 0));
+}
+
+export function toInteger(value: Value): number {
+  return checkNumber(Math.trunc(toNumber(value)));
+}
+
+export function toBoolean(value: Value): boolean {
+  return toNumber(value) !== 0;
+}
+
+/** Converts text that is entirely a number, and returns any other value unchanged. */
+export function parseNumericText(value: Value): Value {
+  const isNumericText =
+    typeof value === 'string' && NUMBER_PREFIX.exec(value)?.[0] === value;
+  return isNumericText && Number.isFinite(Number(value))
+    ? toNumber(value)
+    : value;
+}
+
+/** Converts 0, 1, 'true' and 'false', and returns any other value unchanged. */
+export function parseBoolean(value: Value): Value {
+  const text = toText(value).toLowerCase();
+  if (text === '1' || text === 'true') {
+    return true;
+  }
+  return text === '0' || text === 'false' ? false : value;
+}
