@@ -32,3 +32,16 @@ def set_cached(key: str, value: Any, timeout_seconds: int) -> None:
         get_cache_backend().set(key, value, timeout_seconds)
     except RedisError as error:
         logger.warning("Cache write failed: %s", error)
+
+
+def increment_cached(key: str, timeout_seconds: int) -> int:
+    """Increment a counter that expires `timeout_seconds` after its creation. An error returns 0."""
+    backend = get_cache_backend()
+    try:
+        try:
+            return backend.incr(key)
+        except ValueError:
+            return 1 if backend.add(key, 1, timeout_seconds) else backend.incr(key)
+    except RedisError as error:
+        logger.warning("Cache increment failed: %s", error)
+        return 0

@@ -3,12 +3,13 @@
 import logging
 import math
 from collections.abc import Iterator
-from typing import Any
+from typing import Any, cast
 
 import inflection
 from django.conf import settings
 from django.core.exceptions import RequestDataTooBig
-from django.db import OperationalError
+from django.db import OperationalError, connection
+from django.db.backends.postgresql.base import DatabaseWrapper
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
 from rest_framework.response import Response
@@ -74,6 +75,9 @@ def convert_exception(exception: Exception) -> ApiError | None:
             return TooLargeError(f"The request exceeds {megabytes} MB.")
         case OperationalError():
             logger.error("PostgreSQL is unavailable.", exc_info=exception)
+            # A PostgreSQL restart breaks every pooled connection. CONN_HEALTH_CHECKS would find
+            # them one at a time, with an exponential delay after each.
+            cast(DatabaseWrapper, connection).pool.check()
             return UnavailableError()
     return None
 

@@ -77,7 +77,6 @@ CORS_EXPOSE_HEADERS = ["content-disposition", "etag", "retry-after"]
 DATABASES: dict[str, dict[str, Any]] = {
     "default": env.db("DATABASE_URL", default="postgres:///rowpress")
 }
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"]["OPTIONS"] = {
     "connect_timeout": 5,
     "pool": {
@@ -183,6 +182,7 @@ SIMPLE_JWT = {
 }
 
 SIGN_IN_CODES_PER_CLIENT_PER_HOUR: int = env.int("SIGN_IN_CODES_PER_CLIENT_PER_HOUR", default=60)
+RECORDSET_REQUESTS_PER_MINUTE: int = env.int("RECORDSET_REQUESTS_PER_MINUTE", default=600)
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Rowpress API",
