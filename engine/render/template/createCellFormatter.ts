@@ -1,13 +1,17 @@
-import Big from 'big.js';
-
 import type { RenderRequest } from '../../protocol/rendering';
 import type { ColumnType, JsonValue } from '../../protocol/schema';
+import { formatCurrency } from '../../sql';
 import { addStyleSheetScope } from '../fileUrls';
 import type { CellBinding } from './TemplateContext';
 
 export type CellFormatter = (cell: CellBinding) => string;
 
 const FILE_TYPES = new Set<ColumnType | null>(['image', 'fsimage', 'file']);
+
+/** A datetime column can also hold fallback text, as in `COALESCE(opening, 'Week 5')`. */
+function isDateTime(text: string): boolean {
+  return /^\d{4}-\d\d-\d\dT/.test(text) && !Number.isNaN(Date.parse(text));
+}
 
 export function formatUntypedValue(value: JsonValue): string {
   if (value === null) {
@@ -33,13 +37,9 @@ export function createCellFormatter({
       typeof value === 'number' &&
       Number.isFinite(value)
     ) {
-      return new Big(value).round(2, Big.roundHalfUp).toFixed(2);
+      return formatCurrency(value);
     }
-    if (
-      type === 'datetime' &&
-      typeof value === 'string' &&
-      !Number.isNaN(Date.parse(value))
-    ) {
+    if (type === 'datetime' && typeof value === 'string' && isDateTime(value)) {
       dateTimeFormat ??= new Intl.DateTimeFormat(locale, {
         dateStyle: 'medium',
         timeStyle: 'short',

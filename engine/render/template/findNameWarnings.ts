@@ -1,6 +1,5 @@
-import { closest, distance } from 'fastest-levenshtein';
-
 import type { ResultColumn } from '../../protocol/statements';
+import { findNearestName } from '../../sql';
 import type { TemplateNode } from './parseTemplate';
 import { findColumnIndex, ROWS_NAME } from './TemplateContext';
 
@@ -8,8 +7,6 @@ interface NameWarning {
   message: string;
   line: number;
 }
-
-const MAX_SUGGESTION_DISTANCE = 2;
 
 function isKnownName(name: string, columns: ResultColumn[]): boolean {
   const [firstName] = name.split('.');
@@ -26,12 +23,12 @@ function describeUnknownName(name: string, columns: ResultColumn[]): string {
   if (columns.length === 0) {
     return `Unknown name "${name}". Only a component with a bound query has columns.`;
   }
-  const suggestion = closest(name, [
+  const suggestion = findNearestName(name, [
     ...columns.map(column => column.name),
     ROWS_NAME,
     'fileUrl',
   ]);
-  return distance(name, suggestion) <= MAX_SUGGESTION_DISTANCE
+  return suggestion
     ? `Unknown name "${name}". Did you mean "${suggestion}"?`
     : `Unknown name "${name}".`;
 }

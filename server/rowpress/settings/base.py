@@ -45,6 +45,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "corsheaders.middleware.CorsMiddleware",
     "rowpress.core.middleware.compress_text_responses",
+    "rowpress.hosting.middleware.route_site_hosts",
 ]
 
 ROOT_URLCONF = "rowpress.urls"

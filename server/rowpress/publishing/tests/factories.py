@@ -2,6 +2,27 @@ from rowpress.publishing.components import create_component
 from rowpress.publishing.releases import deploy_component, publish_site
 from rowpress.publishing.sites import create_site
 from rowpress.queries.models import SavedQuery
+from rowpress.tables.tests.factories import create_table, insert_rows
+
+MENU = {"html": "{{#rows}}<p>{{name}} {{price}}</p>{{/rows}}", "sql": "SELECT * FROM dishes"}
+
+
+def create_dishes(database):
+    table = create_table(
+        database, "dishes", name="varchar", price="currency", supplier="varchar", photo="fsimage"
+    )
+    insert_rows(table, [{"name": "Tea", "price": 250, "supplier": "Supplier A"}])
+    return table
+
+
+def create_bookings(database):
+    return create_table(
+        database,
+        "bookings",
+        name={"type": "varchar", "required": True},
+        guests="int",
+        confirmed={"type": "bool", "required": True, "defaultValue": False},
+    )
 
 
 def create_test_component(database, name="menu", *, sql=None, **fields):

@@ -1,0 +1,177 @@
+"""Inserts one row from a public form. A visitor can fill only the form's declared columns."""
+
+import re
+import time
+from collections.abc import Collection, Mapping
+from typing import Any, NamedTuple, Self
+from uuid import UUID, uuid5
+
+from django.http import Http404, HttpRequest, QueryDict
+
+from rowpress.core.errors import ApiError, InvalidRequestError, PlanLimitError, TooLargeError
+from rowpress.core.throttling import RateLimit, enforce_rate_limit, get_client_address
+from rowpress.databases.limits import MEGABYTE
+from rowpress.hosting.form_notification import notify_owner
+from rowpress.hosting.form_values import SubmissionRefusedError, parse_form_values
+from rowpress.publishing.models import Release
+from rowpress.publishing.protocol import FormDeclaration, ReleaseContent
+from rowpress.tables.column_types import FILE_TYPE_NAMES
+from rowpress.tables.columns import Column
+from rowpress.tables.errors import InvalidRowsError
+from rowpress.tables.models import ChangeSource, Table
+from rowpress.tables.writes import Change, find_batch_result, write_rows
+
+# Column names have no hyphens, so these cannot clash with a form's own fields.
+FORM_KEY_FIELD = "rowpress-form"
+SUBMISSION_ID_FIELD = "rowpress-submission"
+FORM_KEY_PATTERN = re.compile(r"([0-9a-f-]{36})\.([0-9]{1,4})")
+
+MAX_BODY_BYTES = MEGABYTE
+DUPLICATE_WINDOW_SECONDS = 60
+CLIENT_RATE_LIMITS = [
+    RateLimit("form submissions", 10, "minute"),
+    RateLimit("form submissions", 60, "hour"),
+]
+DATABASE_RATE_LIMIT = RateLimit("form submissions", 600, "hour")
+
+
+class FormKey(NamedTuple):
+    """Identifies one `<form>` element, as a component can print several."""
+
+    component_id: str
+    form_index: int
+
+    @classmethod
+    def parse(cls, text: str) -> Self | None:
+        match = FORM_KEY_PATTERN.fullmatch(text)
+        return cls(match[1], int(match[2])) if match else None
+
+    def __str__(self) -> str:
+        return f"{self.component_id}.{self.form_index}"
+
+    def build_accepted_state(self, message: str) -> dict[str, Any]:
+        """Return the renderer's FormState."""
+        return {
+            "componentId": self.component_id,
+            "formIndex": self.form_index,
+            "isAccepted": True,
+            "message": message,
+            "values": {},
+            "fieldErrors": {},
+        }
+
+    def build_refused_state(self, error: SubmissionRefusedError, data: QueryDict) -> dict[str, Any]:
+        return {
+            **self.build_accepted_state(error.message),
+            "isAccepted": False,
+            "values": dict(data.lists()),
+            "fieldErrors": error.details.get("fields", {}),
+        }
+
+
+def read_form_key(request: HttpRequest) -> FormKey:
+    if len(request.body) > MAX_BODY_BYTES:
+        raise TooLargeError("The form exceeds the limit of 1 MB.")
+    form_key = FormKey.parse(request.POST.get(FORM_KEY_FIELD, ""))
+    if form_key is None:
+        raise InvalidRequestError(
+            f'Send the form\'s fields URL-encoded, including "{FORM_KEY_FIELD}".'
+        )
+    return form_key
+
+
+def get_released_form(
+    release: Release, component_ids: Collection[str], form_key: FormKey
+) -> FormDeclaration:
+    """Raise Http404 unless `form_key` names one of `component_ids` that declares a form."""
+    content: ReleaseContent = release.content
+    if form_key.component_id in component_ids and (
+        form := content["components"][form_key.component_id]["form"]
+    ):
+        return form
+    raise Http404
+
+
+def submit_form(request: HttpRequest, release: Release, form: FormDeclaration) -> None:
+    """Insert the row, unless this repeats a submission. Raise SubmissionRefusedError otherwise."""
+    database = release.database
+    for limit in CLIENT_RATE_LIMITS:
+        enforce_rate_limit(limit, f"{database.id}:{get_client_address(request)}")
+    enforce_rate_limit(DATABASE_RATE_LIMIT, str(database.id))
+
+    batch_id, previous_batch_id = _derive_batch_ids(request, database.id)
+    if find_batch_result(database, previous_batch_id):
+        return
+    table = database.tables.filter(id=form["tableId"]).first()
+    if table is None:
+        raise SubmissionRefusedError
+    columns = _get_columns_by_field_name(release, table, form)
+    values = parse_form_values(request.POST, columns, database.time_zone)
+    change = Change(
+        operation="insert", table_id=table.id, values=values, table_version=table.version
+    )
+    try:
+        result = write_rows(
+            database,
+            [change],
+            author=None,
+            source=ChangeSource.FORM,
+            batch_id=batch_id,
+            return_rows=False,
+        )
+    except InvalidRowsError as error:
+        raise _convert_row_error(error, columns) from error
+    except PlanLimitError as error:
+        raise SubmissionRefusedError(f"{SubmissionRefusedError.message} {error.message}") from error
+    except ApiError as error:
+        raise SubmissionRefusedError from error
+    if form["notifyOwner"] and not result.is_replay:
+        notify_owner(table, values)
+
+
+def _derive_batch_ids(request: HttpRequest, database_id: UUID) -> tuple[UUID, UUID]:
+    """Return the id of this submission, and the id that it had in the previous time window.
+
+    A cached page cannot carry a token for each visitor, so the same values from the same client
+    count as one submission. The embed loader adds a random id, which needs no window.
+    """
+    fields = sorted(request.POST.lists())
+    if SUBMISSION_ID_FIELD in request.POST:
+        batch_id = uuid5(database_id, repr(fields))
+        return batch_id, batch_id
+    content = repr([fields, get_client_address(request), request.headers.get("User-Agent")])
+    window = int(time.time()) // DUPLICATE_WINDOW_SECONDS
+    return uuid5(database_id, f"{window}{content}"), uuid5(database_id, f"{window - 1}{content}")
+
+
+def _get_columns_by_field_name(
+    release: Release, table: Table, form: FormDeclaration
+) -> dict[str, Column]:
+    """A field has the name that its column had at the release."""
+    content: ReleaseContent = release.content
+    released_names = dict(content["tables"][form["tableId"]]["columns"])
+    columns = [column for column in table.get_columns() if column.id in form["columnIds"]]
+    # A column can become a file column after the release.
+    if any(column.type in FILE_TYPE_NAMES for column in columns):
+        raise SubmissionRefusedError
+    return {released_names[column.id]: column for column in columns}
+
+
+def _convert_row_error(
+    error: InvalidRowsError, columns_by_field_name: Mapping[str, Column]
+) -> SubmissionRefusedError:
+    """Keep the errors of the form's own columns. Any other column's name stays private."""
+    messages = {cell_error.column_name: cell_error.message for cell_error in error.cell_errors}
+    rules = {
+        # The message of a reference error names the referenced table.
+        field_name: "is not an accepted value"
+        if column.reference
+        else _extract_rule(messages[column.name], column)
+        for field_name, column in columns_by_field_name.items()
+        if column.name in messages
+    }
+    return SubmissionRefusedError.from_rules(rules) if rules else SubmissionRefusedError()
+
+
+def _extract_rule(message: str, column: Column) -> str:
+    return message.removeprefix(f'Column "{column.name}" ').removesuffix(".")

@@ -1,0 +1,33 @@
+from django.shortcuts import get_object_or_404
+
+from rowpress.hosting.addresses import get_base_path
+from rowpress.hosting.form_submission import FormKey, get_released_form
+from rowpress.hosting.output_cache import Output, OutputVersion, get_or_render
+from rowpress.hosting.rendering import get_released_page, load_release, render_page
+from rowpress.publishing.models import Site
+
+
+def get_site_version(slug: str) -> OutputVersion:
+    """Raise Http404 unless the site is published. This is a cached page's only query."""
+    sites = Site.objects.values_list("release_id", "database__revision")
+    return OutputVersion(*get_object_or_404(sites, slug=slug, release__isnull=False))
+
+
+def get_page_output(
+    version: OutputVersion, slug: str, path: str, accepted_form: FormKey | None = None
+) -> Output:
+    """Return the page at `path`, with the success message of `accepted_form` if that is given."""
+    base_path = get_base_path(slug)
+
+    def render() -> str:
+        release = load_release(version.release_id)
+        if accepted_form is None:
+            return render_page(release, path, base_path)
+        form = get_released_form(
+            release, get_released_page(release, path)["componentIds"], accepted_form
+        )
+        return render_page(
+            release, path, base_path, accepted_form.build_accepted_state(form["successMessage"])
+        )
+
+    return get_or_render(version, repr((base_path, path, accepted_form)), render)

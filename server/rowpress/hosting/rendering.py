@@ -1,0 +1,153 @@
+"""Renders a live release with the current data, in the sandbox."""
+
+from collections.abc import Mapping, Sequence
+from contextlib import suppress
+from typing import Any
+from uuid import UUID
+
+from django.db import IntegrityError
+from django.http import Http404
+from django.shortcuts import get_object_or_404
+
+from rowpress.core.errors import InvalidRequestError
+from rowpress.hosting.file_urls import sign_file_urls
+from rowpress.publishing.models import Release, RenderFailure
+from rowpress.publishing.protocol import (
+    ReleaseContent,
+    ReleasedComponent,
+    ReleasedPage,
+    RenderProblem,
+)
+from rowpress.publishing.released_names import build_release_catalog
+from rowpress.queries.engine import run_statement
+from rowpress.sandbox.errors import JobError
+from rowpress.sandbox.jobs import run_sandbox_job
+
+
+def load_release(release_id: UUID) -> Release:
+    return get_object_or_404(Release.objects.select_related("database"), id=release_id)
+
+
+def get_released_page(release: Release, path: str) -> ReleasedPage:
+    page: ReleasedPage | None = release.content["site"]["pages"].get(path)
+    if page is None:
+        raise Http404
+    return page
+
+
+def render_page(
+    release: Release, path: str, base_path: str, form_state: Mapping[str, Any] | None = None
+) -> str:
+    """Return the HTML document, or an empty string if the page as a whole cannot be rendered."""
+    page, site = get_released_page(release, path), release.content["site"]
+    source = {
+        "path": path,
+        "title": page["title"],
+        "html": page["html"],
+        "css": site["css"],
+        "headHtml": site["headHtml"],
+    }
+    return _render_target(
+        release,
+        page["componentIds"],
+        target={"type": "page", "page": source},
+        output={"type": "page", "basePath": base_path, "formState": form_state},
+        page_path=path,
+    )
+
+
+def render_embed(release: Release, component_id: UUID, form_url: str) -> str:
+    return _render_target(
+        release,
+        list(release.content["components"]),
+        target={"type": "component", "componentId": component_id},
+        output={"type": "embed", "formUrl": form_url},
+        page_path="",
+    )
+
+
+def _render_target(
+    release: Release,
+    component_ids: Sequence[str],
+    *,
+    target: Mapping[str, Any],
+    output: Mapping[str, Any],
+    page_path: str,
+) -> str:
+    content: ReleaseContent = release.content
+    components = [content["components"][component_id] for component_id in component_ids]
+    query_outcomes = _run_bound_queries(release, components)
+    file_urls = sign_file_urls(release)
+    request = {
+        "components": [component["source"] for component in components],
+        "target": target,
+        "queryOutcomes": query_outcomes,
+        "fileUrls": file_urls.by_current_path,
+        "releasedFileUrls": file_urls.by_released_path,
+        "timeZone": release.database.time_zone,
+        "locale": release.database.locale,
+        "output": output,
+    }
+    try:
+        result = run_sandbox_job(release.database_id, "render", request)
+    except JobError as error:
+        problem = {
+            "message": error.message,
+            "source": "html",
+            "componentId": None,
+            "componentName": None,
+            "line": None,
+        }
+        result = {"html": "", "errors": [problem]}
+    _record_errors(release, page_path, result["errors"])
+    html: str = result["html"]
+    return html
+
+
+def _run_bound_queries(release: Release, components: Sequence[ReleasedComponent]) -> dict[str, Any]:
+    """Return each QueryOutcome by component id. Components with the same query share one run."""
+    table_ids_by_sql = {
+        sql: component["tableIds"]
+        for component in components
+        if (sql := component["source"]["sql"])
+    }
+    if not table_ids_by_sql:
+        return {}
+    catalog = build_release_catalog(release)
+    outcomes_by_sql = {
+        sql: _run_query(release, catalog, sql, table_ids)
+        for sql, table_ids in table_ids_by_sql.items()
+    }
+    return {
+        component["source"]["id"]: outcomes_by_sql[sql]
+        for component in components
+        if (sql := component["source"]["sql"])
+    }
+
+
+def _run_query(
+    release: Release, catalog: Mapping[str, Any], sql: str, table_ids: Sequence[str]
+) -> dict[str, Any]:
+    try:
+        return run_statement(
+            release.database, catalog, sql, {"kind": "select", "readTableIds": table_ids}
+        )
+    except InvalidRequestError as error:
+        return {
+            "error": {
+                "code": error.code,
+                "message": error.message,
+                "line": error.details.get("line"),
+            }
+        }
+
+
+def _record_errors(release: Release, page_path: str, errors: list[RenderProblem]) -> None:
+    if not errors:
+        release.render_failures.filter(page_path=page_path).delete()
+        return
+    # The release may have been withdrawn while it was rendering.
+    with suppress(IntegrityError):
+        RenderFailure.objects.update_or_create(
+            release=release, page_path=page_path, defaults={"errors": errors}
+        )

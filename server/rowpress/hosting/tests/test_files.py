@@ -1,0 +1,107 @@
+import re
+
+import pytest
+
+from rowpress.files.tests.factories import build_image, store_test_file
+from rowpress.publishing.releases import withdraw_release
+from rowpress.publishing.tests.factories import create_test_component, publish_test_site
+from rowpress.tables.tests.factories import insert_rows
+
+HOME_URL = "/s/my-cafe"
+MENU_LINK = '<a href="{{#fileUrl}}/menu.txt{{/fileUrl}}">Menu</a>'
+
+
+@pytest.fixture
+def find_file_urls(client):
+    return lambda url: re.findall(r'http://testserver/published-files/[^")]+', client.get(url).text)
+
+
+@pytest.fixture
+def menu_file(database):
+    return store_test_file(database, "/menu.txt", b"Tea")
+
+
+def test_photo_in_a_cell_loads_without_signing_in(client, database, dishes, find_file_urls):
+    store_test_file(database, "/img/bun.jpg", build_image())
+    insert_rows(dishes, [{"name": "Bun", "photo": "/img/bun.jpg"}])
+    create_test_component(
+        database, html='{{#rows}}<img src="{{photo}}">{{/rows}}', sql="SELECT * FROM dishes"
+    )
+    publish_test_site(database, "{{> menu}}")
+
+    [url] = find_file_urls(HOME_URL)
+
+    assert client.get(url)["Content-Type"] == "image/jpeg"
+
+
+def test_file_is_sandboxed_and_revalidated(client, database, menu_file, find_file_urls):
+    publish_test_site(database, MENU_LINK)
+
+    response = client.get(find_file_urls(HOME_URL)[0])
+
+    assert (response["Content-Security-Policy"], response["Cache-Control"]) == (
+        "sandbox",
+        "no-cache",
+    )
+
+
+def test_url_does_not_work_for_another_file(client, database, menu_file, find_file_urls):
+    private_file = store_test_file(database, "/private.txt")
+    publish_test_site(database, MENU_LINK)
+
+    [url] = find_file_urls(HOME_URL)
+
+    assert client.get(url.replace(menu_file.id.hex, private_file.id.hex)).status_code == 404
+
+
+def test_url_returns_404_once_its_site_is_unpublished(client, database, menu_file, find_file_urls):
+    site = publish_test_site(database, MENU_LINK)
+    publish_test_site(database, MENU_LINK, slug="other-site")
+    [url] = find_file_urls(HOME_URL)
+
+    withdraw_release(site)
+
+    assert client.get(url).status_code == 404
+
+
+def test_renaming_a_file_keeps_it_in_the_release(
+    client, api_client, database, menu_file, find_file_urls
+):
+    publish_test_site(database, MENU_LINK)
+
+    api_client.patch(f"/files/{menu_file.id}", {"path": "/old/menu.txt"})
+
+    assert client.get(find_file_urls(HOME_URL)[0]).text == "Tea"
+
+
+def test_new_file_takes_the_place_of_a_deleted_one(
+    client, api_client, database, menu_file, find_file_urls
+):
+    publish_test_site(database, MENU_LINK)
+
+    api_client.delete(f"/files/{menu_file.id}")
+    store_test_file(database, "/menu.txt", b"Coffee")
+
+    assert client.get(find_file_urls(HOME_URL)[0]).text == "Coffee"
+
+
+def test_uploaded_style_sheet_finds_a_renamed_file(
+    client, api_client, database, menu_file, find_file_urls
+):
+    store_test_file(database, "/css/site.css", b"p { background: url(../menu.txt) }")
+    publish_test_site(database, head_html='<link href="{{#fileUrl}}/css/site.css{{/fileUrl}}">')
+    api_client.patch(f"/files/{menu_file.id}", {"path": "/renamed.txt"})
+
+    [style_sheet_url] = find_file_urls(HOME_URL)
+
+    assert client.get(find_file_urls(style_sheet_url)[0]).text == "Tea"
+
+
+def test_style_sheet_imported_by_a_component_is_scoped(client, database, find_file_urls):
+    store_test_file(database, "/theme.css", b"p { color: red }")
+    component = create_test_component(database, css='@import "/theme.css";')
+    publish_test_site(database, "{{> menu}}")
+
+    css = client.get(find_file_urls(HOME_URL)[0]).text
+
+    assert css.startswith(f'[data-rowpress="{component.id.hex[-12:]}"] p')

@@ -1,0 +1,220 @@
+from datetime import UTC, datetime, timedelta
+from urllib.parse import urlencode
+
+import pytest
+import time_machine
+from django.test import Client
+
+from rowpress.core.tests.concurrency import run_concurrently
+from rowpress.databases.limits import MAX_ROW_COUNT
+from rowpress.publishing.releases import withdraw_release
+from rowpress.publishing.tests.factories import (
+    create_test_component,
+    declare_form,
+    deploy_test_component,
+)
+from rowpress.tables.columns import Column
+from rowpress.tables.tests.factories import (
+    build_reference,
+    change_column,
+    create_table,
+    read_column,
+    read_values,
+    set_columns,
+)
+
+
+@pytest.fixture
+def component(database, bookings):
+    return deploy_test_component(database, "booking", form=declare_form(bookings, "name", "guests"))
+
+
+def submit(component, fields, **request_options):
+    return Client().post(
+        f"/embeds/{component.embed_key}",
+        urlencode({"rowpress-form": f"{component.id}.0", **fields}, doseq=True),
+        content_type="application/x-www-form-urlencoded",
+        headers={"Accept": "application/json"},
+        **request_options,
+    )
+
+
+def deploy_answer_form(database, column):
+    table = create_table(database, "answers", answer=column)
+    return table, deploy_test_component(database, form=declare_form(table, "answer"))
+
+
+def test_submission_inserts_a_row_with_defaults(component, bookings):
+    response = submit(component, {"name": "Customer A", "guests": "2"})
+
+    assert response.json() == {"message": "See you soon."}
+    assert read_values(bookings) == [{"name": "Customer A", "guests": 2, "confirmed": False}]
+
+
+def test_undeclared_column_cannot_be_filled(component, bookings):
+    submit(component, {"name": "Customer A", "confirmed": "true"})
+
+    assert read_column(bookings, "confirmed") == [False]
+
+
+def test_every_invalid_field_is_named_and_nothing_is_stored(component, bookings):
+    response = submit(component, {"name": " ", "guests": "two"})
+
+    assert response.status_code == 400
+    assert response.json()["details"]["fields"] == {
+        "name": ['"name" is required.'],
+        "guests": ['"guests" must be an integer.'],
+    }
+    assert read_values(bookings) == []
+
+
+@pytest.mark.parametrize(
+    "fields", [{"name": "a\0b"}, {"name": "A", "guests": "9" * 5000}, {"rowpress-form": "x"}]
+)
+def test_malformed_input_returns_400(component, fields):
+    assert submit(component, fields).status_code == 400
+
+
+@pytest.mark.parametrize(
+    ("column", "texts", "expected"),
+    [
+        ("currency", ["19.99"], 1999),
+        ("currency", ["4,5"], 450),
+        ("datetime", ["2027-06-10T19:30"], "2027-06-10T17:30:00Z"),
+        ("date", ["2027-03-01"], "2027-03-01"),
+        ("text", ["a\r\nb"], "a\nb"),
+        ("bool", ["on"], True),
+        ({"type": "bool", "defaultValue": True}, [], False),
+        ({"type": "int", "required": True, "defaultValue": 0}, [""], 0),
+        ({"type": "set", "options": {"values": ["a, b", "c", "d"]}}, ["a, b", "c"], ["a, b", "c"]),
+    ],
+)
+def test_browser_text_becomes_a_stored_value(database, column, texts, expected):
+    database.time_zone = "Europe/Berlin"
+    database.save()
+    table, component = deploy_answer_form(database, column)
+
+    submit(component, {"answer": texts})
+
+    assert read_column(table, "answer") == [expected]
+
+
+def test_field_keeps_its_released_name_after_a_rename(component, bookings):
+    change_column(bookings, "name", name="customer", unique=True)
+
+    submit(component, {"name": "Customer A"})
+    response = submit(component, {"name": "Customer A", "guests": "3"})
+
+    assert read_column(bookings, "customer") == ["Customer A"]
+    assert response.json()["details"]["fields"]["name"][0].startswith('"name" must be unique')
+
+
+def test_error_does_not_name_an_undeclared_column(component, bookings):
+    set_columns(bookings, [*bookings.get_columns(), Column("secret", "int", required=True)])
+
+    response = submit(component, {"name": "Customer A"})
+
+    assert (response.status_code, "secret" in response.text) == (400, False)
+
+
+def test_error_does_not_name_a_referenced_table(database):
+    vouchers = create_table(database, "vouchers", code={"type": "varchar", "unique": True})
+    _, component = deploy_answer_form(
+        database, {"type": "varchar", "reference": build_reference(vouchers, "code")}
+    )
+
+    response = submit(component, {"answer": "FREE"})
+
+    assert response.json()["details"]["fields"] == {
+        "answer": ['"answer" is not an accepted value.']
+    }
+
+
+def test_column_that_became_a_file_column_refuses_submissions(component, bookings):
+    change_column(bookings, "name", type="image")
+
+    assert submit(component, {"name": "https://example.com/a.png"}).status_code == 400
+
+
+def test_form_of_a_component_outside_the_release_returns_404(database, component, bookings):
+    draft = create_test_component(database, form=declare_form(bookings, "name"))
+
+    assert submit(component, {"rowpress-form": f"{draft.id}.0", "name": "A"}).status_code == 404
+
+
+def test_undeployed_form_returns_404(component):
+    withdraw_release(component)
+
+    assert submit(component, {"name": "Customer A"}).status_code == 404
+
+
+def test_body_above_1_mb_is_refused(component):
+    response = submit(component, {"name": "x" * 1024 * 1024})
+
+    assert (response.status_code, response.json()["message"]) == (
+        413,
+        "The form exceeds the limit of 1 MB.",
+    )
+
+
+def test_full_database_names_the_row_limit(database, component):
+    database.row_count = MAX_ROW_COUNT
+    database.save(update_fields=["row_count"])
+
+    assert "10,000 rows" in submit(component, {"name": "Customer A"}).json()["message"]
+
+
+def test_eleventh_submission_in_a_minute_is_throttled_for_that_visitor_only(component):
+    for index in range(10):
+        submit(component, {"name": f"Customer {index}"})
+
+    assert submit(component, {"name": "Customer A"}).status_code == 429
+    assert submit(component, {"name": "Customer B"}, REMOTE_ADDR="192.0.2.1").status_code == 200
+
+
+@pytest.mark.parametrize(("delay_seconds", "expected_row_count"), [(0, 1), (59, 1), (120, 2)])
+def test_repeated_submission_is_stored_once_within_a_minute(
+    component, bookings, delay_seconds, expected_row_count
+):
+    with time_machine.travel(datetime(2027, 6, 10, 12, 0, 30, tzinfo=UTC), tick=False) as clock:
+        submit(component, {"name": "Customer A"})
+        clock.shift(timedelta(seconds=delay_seconds))
+        response = submit(component, {"name": "Customer A"})
+
+    assert (response.status_code, len(read_values(bookings))) == (200, expected_row_count)
+
+
+def test_submission_id_tells_a_retry_from_a_new_submission(component, bookings):
+    for submission_id in ["first", "first", "second"]:
+        submit(component, {"name": "Customer A", "rowpress-submission": submission_id})
+
+    assert len(read_values(bookings)) == 2
+
+
+@pytest.mark.django_db(transaction=True)
+def test_simultaneous_submissions_are_stored_once(component, bookings):
+    responses = run_concurrently(lambda index: submit(component, {"name": "Customer A"}), 4)
+
+    assert [response.status_code for response in responses] == [200] * 4
+    assert len(read_values(bookings)) == 1
+
+
+@pytest.mark.parametrize(("notifies_owner", "expected_count"), [(True, 1), (False, 0)])
+def test_owner_gets_one_email_if_the_form_asks_for_it(
+    database,
+    bookings,
+    mailoutbox,
+    django_capture_on_commit_callbacks,
+    notifies_owner,
+    expected_count,
+):
+    component = deploy_test_component(
+        database, form=declare_form(bookings, "name", notifyOwner=notifies_owner)
+    )
+
+    with django_capture_on_commit_callbacks(execute=True):
+        submit(component, {"name": "Customer A"})
+        submit(component, {"name": "Customer A"})
+
+    messages = [(message.to, message.body.splitlines()[-1]) for message in mailoutbox]
+    assert messages == [(["owner@example.com"], "name: Customer A")] * expected_count
