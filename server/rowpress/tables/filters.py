@@ -4,10 +4,15 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from typing import Literal, TypeAlias
 
-from django.db.models import Expression, OrderBy, Q, QuerySet, TextField
-from django.db.models.functions import Cast, Collate
+from django.db.models import OrderBy, Q, QuerySet
+from django.db.models.lookups import IContains, IStartsWith
 
-from rowpress.tables.cell_expressions import get_comparable_cell, is_compared_as_text
+from rowpress.tables.cell_expressions import (
+    ROW_ID_COLUMN,
+    get_cell_text,
+    get_comparable_cell,
+    is_compared_as_text,
+)
 from rowpress.tables.column_types.text import validate_string
 from rowpress.tables.columns import Column
 from rowpress.tables.errors import InvalidFilterError
@@ -22,9 +27,6 @@ FilterOperator: TypeAlias = Literal[
 MAX_FILTER_COUNT = 20
 MAX_ORDERING_COUNT = 10
 MAX_IN_VALUE_COUNT = 1000
-
-# Stands for the row's UUID in a table that has no column named "id".
-ROW_ID_COLUMN = Column(name="id", type="varchar")
 
 # An operand need not be a value that the column could store: an int can be compared with 2.5.
 OPERAND_TYPE_NAMES = {
@@ -66,19 +68,20 @@ def select_rows(
 
     rows = Row.objects.filter(table_id=table.id)
     for index, row_filter in enumerate(filters):
-        column = _get_column(table, row_filter.column)
+        column = resolve_column(table, row_filter.column)
         alias = f"cell_{index}"
         try:
             condition = _build_condition(alias, column, row_filter, are_user_values)
         except InvalidValueError as error:
             raise InvalidFilterError(f'The filter value for "{column.name}" {error}.') from error
-        rows = rows.alias(**{alias: _get_expression(column)}).filter(condition)
+        rows = rows.alias(**{alias: get_comparable_cell(column)}).filter(condition)
     if search.strip():
         rows = rows.filter(build_search_condition(table, search))
     return rows.order_by(*(_build_order(table, term) for term in ordering), "position")
 
 
-def _get_column(table: Table, name: str) -> Column:
+def resolve_column(table: Table, name: str) -> Column:
+    """Return the column called `name`, or ROW_ID_COLUMN for "id" if there is none."""
     if column := table.find_column(name):
         return column
     if name.lower() == ROW_ID_COLUMN.name:
@@ -86,14 +89,8 @@ def _get_column(table: Table, name: str) -> Column:
     raise InvalidFilterError(f'Table "{table.name}" has no column "{name}".')
 
 
-def _get_expression(column: Column) -> Expression:
-    if column is ROW_ID_COLUMN:
-        return Collate(Cast("id", TextField()), "C")
-    return get_comparable_cell(column)
-
-
 def _build_order(table: Table, term: str) -> OrderBy:
-    expression = _get_expression(_get_column(table, term.removeprefix("-")))
+    expression = get_comparable_cell(resolve_column(table, term.removeprefix("-")))
     if term.startswith("-"):
         return expression.desc(nulls_last=True)
     return expression.asc(nulls_first=True)
@@ -112,8 +109,9 @@ def _build_condition(alias: str, column: Column, row_filter: RowFilter, are_user
     if operator in ("contains", "startsWith"):
         if not is_compared_as_text(column):
             raise _build_operator_error(column, operator)
-        lookup = "icontains" if operator == "contains" else "istartswith"
-        return Q(**{f"{alias}__{lookup}": validate_string(value)})
+        # Under the "C" collation of the alias, only ASCII letters would match in either case.
+        lookup = IContains if operator == "contains" else IStartsWith
+        return Q(lookup(get_cell_text(column), validate_string(value)))
     if operator == "in":
         if not isinstance(value, list) or len(value) > MAX_IN_VALUE_COUNT:
             raise InvalidValueError(f"must be a list of at most {MAX_IN_VALUE_COUNT} values")

@@ -36,7 +36,7 @@ def build_search_condition(table: Table, search: str) -> Q:
 def _match_cell(column: Column, term: str) -> Iterator[Q]:
     """Text matches by substring, and a number by value with either decimal separator."""
     if is_compared_as_text(column):
-        yield Q(IContains(get_cell_text(column.id), term))
+        yield Q(IContains(get_cell_text(column), term))
     elif column.type in NUMERIC_TYPE_NAMES:
         for separator in get_args(DecimalSeparator):
             with suppress(InvalidValueError):
@@ -45,5 +45,5 @@ def _match_cell(column: Column, term: str) -> Iterator[Q]:
 
 def _match_label(column_id: str, target: ReferenceTarget, term: str) -> Q:
     label_matches = Q(NO_ROWS, *_match_cell(target.label_column, term), _connector=Q.OR)
-    keys = target.table.rows.filter(label_matches).values(key=get_cell_json(target.key_column.id))
+    keys = target.table.rows.filter(label_matches).values(key=get_cell_json(target.key_column))
     return Q(**{f"values__{column_id}__in": keys})

@@ -111,15 +111,21 @@ def _load_reversals(table: Table, operation_id: UUID, row_id: UUID | None) -> It
     rows = table.rows.filter(id__in=logged_changes.values("row_id"))
     current_rows = {row.id: serialize_row(row, columns) for row in rows}
     reader = LoggedValueReader(table)
+    defaults = {column.name: column.default_value for column in columns}
     for changed_row_id, changes in changes_by_row_id.items():
+        before = _merge_states(
+            reader.read_cells(change, change.previous_values) for change in reversed(changes)
+        )
+        after = _merge_states(reader.read_cells(change, change.values) for change in changes)
+        # Deleting an inserted row also loses what was entered in the columns added since.
+        if before is None and after is not None:
+            after = defaults | after
         yield RowReversal(
             table_id=table.id,
             row_id=changed_row_id,
             position=changes[0].position,
-            before=_merge_states(
-                reader.read_cells(change, change.previous_values) for change in reversed(changes)
-            ),
-            after=_merge_states(reader.read_cells(change, change.values) for change in changes),
+            before=before,
+            after=after,
             current=current_rows.get(changed_row_id),
         )
 

@@ -1,8 +1,10 @@
-import django.db.models.deletion
-import rowpress.tables.fields
 import uuid
+
+import django.db.models.deletion
 from django.conf import settings
 from django.db import migrations, models
+
+import rowpress.tables.fields
 
 
 class Migration(migrations.Migration):

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from itertools import islice
+from typing import Any
 
 from rowpress.tables.columns import Column
 from rowpress.tables.locking import LockedSchema, run_locked
@@ -90,7 +91,7 @@ def preview_deletion(table: Table) -> SchemaImpact:
 
 
 def _request_dependents(change: SchemaChange) -> list[Dependent]:
-    responses = dependents_requested.send(sender=Table, change=change)
+    responses: list[tuple[Any, Any]] = dependents_requested.send(sender=Table, change=change)
     return [dependent for _, dependents in responses for dependent in dependents]
 
 

@@ -62,7 +62,7 @@ def build_columns(
     definition does, so that omitting ids never drops values.
     """
     claimed_ids = {definition.get("id") for definition in definitions}
-    unclaimed_ids = {
+    unclaimed_ids: dict[str, dict[str, Any]] = {
         column.name: {"id": column.id} for column in current_columns if column.id not in claimed_ids
     }
     return [

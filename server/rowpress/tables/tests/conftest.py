@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from rowpress.tables.tests.factories import create_table, insert_rows
+from rowpress.tables.tests.factories import build_reference, create_table, insert_rows
 
 
 @pytest.fixture
@@ -39,3 +39,20 @@ def get_page(api_client):
         return api_client.get(f"/databases/{table.database_id}/tables/{table.id}/rows", query)
 
     return get_row_page
+
+
+@pytest.fixture
+def categories(database):
+    table = create_table(
+        database, "categories", id={"type": "int", "unique": True}, label="varchar"
+    )
+    insert_rows(table, [{"id": 10, "label": "Drinks"}, {"id": 20, "label": "Bakery"}])
+    return table
+
+
+@pytest.fixture
+def products(database, categories):
+    category_id = {"type": "int", "reference": build_reference(categories, "id", "label")}
+    table = create_table(database, "products", name="varchar", category_id=category_id)
+    insert_rows(table, [{"name": "Tea", "category_id": 10}])
+    return table

@@ -68,10 +68,14 @@ def drop_column(table, column_name):
     set_columns(table, [column for column in table.get_columns() if column.name != column_name])
 
 
-def read_values(table):
+def read_rows(table):
     _reload_table(table)
     columns = table.get_columns()
-    return [serialize_row(row, columns)["values"] for row in table.rows.all()]
+    return [serialize_row(row, columns) for row in table.rows.all()]
+
+
+def read_values(table):
+    return [row["values"] for row in read_rows(table)]
 
 
 def read_column(table, column_name):

@@ -86,8 +86,9 @@ def detect_decimal_separator(texts: Iterable[str]) -> DecimalSeparator | None:
 @lru_cache
 def get_locale_decimal_separator(locale: str) -> DecimalSeparator:
     """Return the separator of a BCP 47 locale, or "." if Babel has no data for it."""
+    locale_without_extensions = locale.partition("-u-")[0]
     try:
-        symbol = get_decimal_symbol(Locale.parse(locale, sep="-"))
+        symbol = get_decimal_symbol(Locale.parse(locale_without_extensions, sep="-"))
     except (UnknownLocaleError, ValueError):
         return "."
     return "," if symbol == "," else "."
