@@ -1,18 +1,16 @@
 import { EngineError } from '../protocol/EngineError';
 import type { ValidationFailure, ValidationRequest } from '../protocol/jobs';
+import { toUserValue, type ExecutionMonitor } from '../sql';
+import {
+  compileFunction,
+  type UserFunction,
+} from '../sql/javascript/userCalls';
 import { describeException } from './describeException';
 
-const MINOR_UNITS_PER_MAJOR_UNIT = 100;
-
-type Validator = (value: unknown) => unknown;
-
-function compileValidator(source: string): Validator {
+function compileValidator(source: string): UserFunction {
+  const expression = source.trimEnd().replace(/;$/, '');
   try {
-    // eslint-disable-next-line no-new-func -- Jobs run in a sandbox, to run user code.
-    return new Function(
-      'value',
-      `'use strict'; return (${source.trimEnd().replace(/;$/, '')}\n);`,
-    ) as Validator;
+    return compileFunction(['value'], `return (${expression}\n);`);
   } catch (error) {
     throw new EngineError(
       'syntax_error',
@@ -23,17 +21,15 @@ function compileValidator(source: string): Validator {
 
 export function validateValues(
   { validator, baseType, values }: ValidationRequest,
-  heartbeat: () => void,
+  monitor: ExecutionMonitor,
 ): ValidationFailure[] {
   const isValid = compileValidator(validator);
   return values.flatMap<ValidationFailure>((value, index) => {
-    const userValue =
-      baseType === 'currency' && typeof value === 'number'
-        ? value / MINOR_UNITS_PER_MAJOR_UNIT
-        : value;
-    heartbeat();
+    monitor.onProgress();
     try {
-      return isValid(userValue) === true ? [] : { index, errorMessage: null };
+      return isValid(toUserValue(value, baseType)) === true
+        ? []
+        : { index, errorMessage: null };
     } catch (error) {
       return { index, errorMessage: describeException(error) };
     }

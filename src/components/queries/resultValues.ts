@@ -1,7 +1,7 @@
 import { isValid, parseISO } from 'date-fns';
 import type { ColumnType, JsonValue } from '../../../engine/protocol/schema';
 import type { ResultSet } from '../../../engine/protocol/statements';
-import { formatCurrency } from '../../../engine/sql/values/currency';
+import { formatCurrency } from '../../../engine/sql/values/decimals';
 import type { Formatters } from '../../i18n/createFormatters';
 
 /** Judges by the values, because the result of a JavaScript call has no declared type. */

@@ -1,8 +1,10 @@
+import json
 import os
 import signal
 import sys
 
 import pytest
+from django.conf import settings
 from django.db import connection
 
 from rowpress.databases.models import Database
@@ -12,14 +14,25 @@ from rowpress.sandbox.jobs import process_pool, run_sandbox_job
 from rowpress.sandbox.process import SandboxProcess
 from rowpress.sandbox.validation import find_invalid_values
 
+HOST_CASES = json.loads(
+    (settings.REPOSITORY_DIRECTORY / "test/sandbox/hostCases.json").read_bytes()
+)
 BUSY_FOR_20_MS = "(end => { while (Date.now() < end); return true; })(Date.now() + 20)"
 
 
-@pytest.mark.parametrize(
-    "name", ["Deno", "process", "require", "fetch", "WebSocket", "localStorage", "caches", "engine"]
-)
-def test_host_global_is_undefined(is_true, name):
-    assert is_true(f"return typeof {name} === 'undefined'")
+@pytest.mark.parametrize("case", HOST_CASES["cases"], ids=lambda case: case["name"])
+def test_gives_same_result_as_app(unsaved_database, case):
+    catalog = {
+        "tables": [],
+        "functions": [{"name": "custom", "params": [], "body": case["body"]}],
+        "timeZone": "UTC",
+        "locale": HOST_CASES["locale"],
+    }
+    request = {"catalog": catalog, "statement": {"sql": "SELECT custom()"}}
+
+    result = run_sandbox_job(unsaved_database.id, "run", request)
+
+    assert result["rows"] == [[case["expected"]]]
 
 
 def test_global_object_belongs_to_job_context(is_true):
