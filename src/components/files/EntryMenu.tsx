@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { FileSystemEntry } from '../../api/filesApi';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { usePermissions } from '../../hooks/usePermissions';
+import { useToast } from '../../hooks/useToast';
+import type { SheetAction } from '../../store/overlayStore';
+import { sizes } from '../../theme/Theme';
+import { getBaseName } from '../../utils/filePaths';
+import { MoreButton } from '../ui';
+import { useEntryDeletion } from './useEntryDeletion';
+import { useEntryMove } from './useEntryMove';
+
+interface EntryMenuProps {
+  entry: FileSystemEntry;
+  leadingActions?: (SheetAction | false)[];
+  onDeleted?: () => void;
+}
+
+/** The "More" button of a file or directory. */
+export function EntryMenu({
+  entry,
+  leadingActions = [],
+  onDeleted,
+}: EntryMenuProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { sharing } = useDeviceServices();
+  const { showToast } = useToast();
+  const { canEdit, canWrite } = usePermissions(entry.databaseId);
+  const move = useEntryMove(entry);
+  const deletion = useEntryDeletion(entry, onDeleted);
+
+  function copyPath(): void {
+    sharing.copyText(entry.path);
+    showToast(t('common.copied'));
+  }
+
+  if (move.isPending || deletion.isPending) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.textMuted}
+        style={styles.indicator}
+      />
+    );
+  }
+
+  const disabled = !canWrite;
+  return (
+    <MoreButton
+      label={t('common.moreFor', { name: getBaseName(entry.path) })}
+      title={entry.path}
+      actions={[
+        ...leadingActions,
+        { label: t('files.copyPath'), icon: 'content-copy', onPress: copyPath },
+        canEdit && {
+          label: t('common.rename'),
+          icon: 'rename-outline',
+          disabled,
+          onPress: move.promptForName,
+        },
+        canEdit && {
+          label: t('files.move'),
+          icon: 'folder-move-outline',
+          disabled,
+          onPress: move.promptForDestination,
+        },
+        canEdit && {
+          label: t('common.delete'),
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          disabled,
+          onPress: deletion.mutate,
+        },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { width: sizes.touchTarget, height: sizes.touchTarget },
+});

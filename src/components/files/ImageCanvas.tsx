@@ -1,0 +1,92 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  Image,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { SvgUri } from 'react-native-svg';
+import type { FileEntry } from '../../api/filesApi';
+import { useTheme } from '../../context/ThemeContext';
+import { spacing } from '../../theme/Theme';
+import { getBaseName } from '../../utils/filePaths';
+import { EmptyState } from '../ui';
+
+/** Fits an image to the available space. Its thumbnail stands in while it loads. */
+export function ImageCanvas({ file }: { file: FileEntry }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(
+    'loading',
+  );
+  // SvgUri fetches again whenever a callback changes.
+  const handleLoad = useCallback(() => setStatus('loaded'), []);
+  const handleError = useCallback(() => setStatus('failed'), []);
+
+  if (status === 'failed') {
+    return (
+      <EmptyState
+        icon="image-off-outline"
+        tone="warning"
+        title={t('files.imageFailed')}
+        action={{
+          label: t('common.retry'),
+          variant: 'secondary',
+          onPress: () => setStatus('loading'),
+        }}
+      />
+    );
+  }
+
+  return (
+    <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
+      <View
+        accessible
+        role="img"
+        aria-label={getBaseName(file.path)}
+        style={styles.canvas}
+      >
+        {status === 'loading' && file.thumbnailUrl !== null && (
+          <Image
+            source={{ uri: file.thumbnailUrl }}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {file.mimeType === 'image/svg+xml' ? (
+          <SvgUri
+            uri={file.url}
+            width="100%"
+            height="100%"
+            onLoad={handleLoad}
+            onError={handleError}
+          />
+        ) : (
+          <Image
+            source={{ uri: file.url }}
+            resizeMode="contain"
+            resizeMethod="resize"
+            accessibilityIgnoresInvertColors
+            onLoad={handleLoad}
+            onError={handleError}
+            style={styles.fill}
+          />
+        )}
+        {status === 'loading' && (
+          <ActivityIndicator
+            size="large"
+            color={colors.primary}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  canvas: { flex: 1, margin: spacing.lg },
+});

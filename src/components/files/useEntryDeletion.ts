@@ -1,0 +1,71 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import type { ApiClient } from '../../api/apiClient';
+import {
+  deleteEntry,
+  fetchEntryUsage,
+  isFile,
+  type FileSystemEntry,
+  type FileUsage,
+} from '../../api/filesApi';
+import { useSessionServices } from '../../context/SessionContext';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useMutation, type Mutation } from '../../hooks/useMutation';
+import { useToast } from '../../hooks/useToast';
+import { invalidateFiles } from '../../sync/invalidateFiles';
+import { getBaseName } from '../../utils/filePaths';
+
+/** Deletes `entry` after a confirmation that lists the rows and pages that use it. */
+export function useEntryDeletion(
+  entry: FileSystemEntry,
+  onDeleted?: () => void,
+): Mutation<[]> {
+  const { t } = useTranslation();
+  const { resources } = useSessionServices();
+  const { confirm } = useDialogs();
+  const { showToast } = useToast();
+  const name = getBaseName(entry.path);
+
+  async function deleteAfterConfirmation(api: ApiClient): Promise<void> {
+    const usage = await fetchEntryUsage(api, entry);
+    const isConfirmed = await confirm({
+      title: t('files.deletion.title', { name }),
+      message: buildWarning(entry, usage, t),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteEntry(api, entry, { force: usage.tables.length > 0 });
+      showToast(t('files.deletion.done', { name }));
+      onDeleted?.();
+      await invalidateFiles(resources, entry.databaseId);
+    }
+  }
+
+  return useMutation(deleteAfterConfirmation);
+}
+
+function buildWarning(
+  entry: FileSystemEntry,
+  { tables, dependents }: FileUsage,
+  t: TFunction,
+): string {
+  const tableLines = tables.map(({ tableName, rowCount }) =>
+    t('files.deletion.tableUse', { name: tableName, count: rowCount }),
+  );
+  const dependentLines = dependents.map(({ kind, name }) =>
+    t(`files.deletion.dependents.${kind}`, { name }),
+  );
+  const paragraphs = [
+    tables.length > 0 &&
+      [t('files.deletion.usedByCells'), ...tableLines].join('\n'),
+    dependents.length > 0 &&
+      [t('files.deletion.usedByPages'), ...dependentLines].join('\n'),
+    t(
+      isFile(entry)
+        ? 'files.deletion.fileMessage'
+        : 'files.deletion.directoryMessage',
+    ),
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
+}
