@@ -8,7 +8,7 @@ export const csv = {
   imported_other: '{{count, number}} rows imported',
   changeFile: 'Change',
   changeFileLabel: 'Change file',
-  readFailed: 'Could not read this file',
+  previewFailed: 'This file cannot be imported',
   start: {
     title: 'Import from a spreadsheet',
     message:
@@ -19,10 +19,11 @@ export const csv = {
     label: 'Import into',
     newTable: 'A new table',
     tableName: 'Table name',
+    tableNameRequired: 'Enter a name for the table.',
   },
   ambiguity: {
     question: 'What does "{{text}}" on line {{line}} mean?',
-    footer: 'Your answer applies to every value like it.',
+    footer: 'Choose one to continue. It applies to every value like this.',
   },
   columns: {
     title: 'Columns',
@@ -33,7 +34,8 @@ export const csv = {
     mapping: '{{source}} → {{target}}',
     noValues: 'No values',
     skipped: 'Left out',
-    skip: 'Leave out',
+    skip: 'Leave this column out',
+    include: 'Include this column',
     name: 'Column name',
     type: 'Type',
   },
@@ -41,12 +43,10 @@ export const csv = {
     errorTitle_one: '{{count, number}} line cannot be imported',
     errorTitle_other: '{{count, number}} lines cannot be imported',
     rejectedTitle: 'Nothing was imported',
-    errorMessage:
-      'Correct the file, change the columns below, or leave these lines out.',
     warningTitle: 'Worth checking',
-    line: 'Line {{line}}',
-    skipLine: 'Leave out',
-    skipLineLabel: 'Leave out line {{line}}',
+    line: 'Line {{line}}:',
+    skipLines_one: 'Leave out line {{line}}',
+    skipLines_other: 'Leave out these {{count}} lines',
     skippedLines_one: 'Line {{lines}} is left out.',
     skippedLines_other: 'Lines {{lines}} are left out.',
     restoreLines: 'Include again',
