@@ -34,7 +34,8 @@ def _read_snapshot(table: Table, since_revision: int | None) -> dict[str, Any]:
         since_revision is not None
         and table.delta_base_revision <= since_revision <= table.data_revision
     ):
-        rows = _read_rows(table, table.rows.filter(revision__gt=since_revision))
+        changed_rows = table.rows.filter(revision__gt=since_revision)
+        rows = [] if since_revision == table.data_revision else _read_rows(table, changed_rows)
         deleted_row_ids = {str(row_id) for row_id in _read_deleted_row_ids(table, since_revision)}
         # A row that was deleted and inserted again has moved, which a delta cannot express.
         if deleted_row_ids.isdisjoint(row[0] for row in rows):

@@ -108,7 +108,7 @@ def _load_reversals(table: Table, operation_id: UUID, row_id: UUID | None) -> It
         changes_by_row_id[change.row_id].append(change)
 
     columns = table.get_columns()
-    rows = table.rows.filter(id__in=logged_changes.values("row_id"))
+    rows = table.rows.filter(id__in=list(changes_by_row_id))
     current_rows = {row.id: serialize_row(row, columns) for row in rows}
     reader = LoggedValueReader(table)
     defaults = {column.name: column.default_value for column in columns}
