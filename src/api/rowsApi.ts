@@ -10,8 +10,6 @@ export type Row = Schemas['Row'];
 export type RowPage = Schemas['RowPage'];
 export type WriteResult = Schemas['WriteResult'];
 export type Batch = Schemas['BatchRequest'];
-export type LoggedChange = Schemas['LoggedChange'];
-export type LoggedOperation = Schemas['LoggedOperation'];
 export type ReferenceChoice = Schemas['ReferenceChoice'];
 
 export type FilterOperator =
@@ -50,6 +48,10 @@ export function getRowsKey({ databaseId, tableId }: TableScope): ResourceKey {
   return [databaseId, 'rows', tableId];
 }
 
+export function getRowPagesKey(scope: TableScope): ResourceKey {
+  return [...getRowsKey(scope), 'page'];
+}
+
 export function getRowPageResource(
   scope: TableScope,
   { pageIndex, search, ordering, filters = [] }: RowQuery,
@@ -62,7 +64,7 @@ export function getRowPageResource(
     filters: filters.length > 0 ? JSON.stringify(filters) : undefined,
   };
   return {
-    key: [...getRowsKey(scope), 'page', JSON.stringify(query)],
+    key: [...getRowPagesKey(scope), JSON.stringify(query)],
     fetch: api =>
       api.get('/databases/{id}/tables/{tableId}/rows', {
         path: { id: scope.databaseId, tableId: scope.tableId },

@@ -1,22 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CellValue, ColumnDefinition } from '../../engine/protocol/schema';
 import {
   parseCellDraft,
   toCellDraft,
-  type CellDraft,
+  type CellDraftConverter,
 } from '../utils/cells/cellDrafts';
 import { useFormatters } from './useFormatters';
-
-type NamedType = Pick<ColumnDefinition, 'name' | 'type'>;
-
-export interface CellDraftConverter {
-  toDraft: (column: NamedType, value: CellValue) => CellDraft;
-  parseDraft: (
-    column: NamedType,
-    draft: CellDraft,
-  ) => { value: CellValue } | { error: string };
-}
 
 /** Converts between stored values and what a `CellInput` holds, in the phone's locale. */
 export function useCellDrafts(): CellDraftConverter {

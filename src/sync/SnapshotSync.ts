@@ -14,8 +14,6 @@ import type { ResourceCache } from './ResourceCache';
 export interface LoadedSnapshot {
   /** All rows of the table. */
   snapshot: TableSnapshot;
-  /** The changes that led to `snapshot`, for a consumer that holds the table at `baseRevision`. */
-  delta: { baseRevision: number; snapshot: TableSnapshot } | null;
   /** True when the server was unreachable, so `snapshot` may be outdated. */
   isCached: boolean;
 }
@@ -59,7 +57,10 @@ export class SnapshotSync {
 
     if (!this.dependencies.isOffline()) {
       try {
-        return await this.fetchSnapshot(key, table.id, base, signal);
+        return {
+          snapshot: await this.fetchSnapshot(key, table.id, base, signal),
+          isCached: false,
+        };
       } catch (error) {
         if (!isConnectionError(error)) {
           throw error;
@@ -68,7 +69,6 @@ export class SnapshotSync {
     }
     return {
       snapshot: await this.findOfflineSnapshot(databaseId, table, base),
-      delta: null,
       isCached: true,
     };
   }
@@ -93,7 +93,7 @@ export class SnapshotSync {
     tableId: string,
     base: TableSnapshot | undefined,
     signal?: AbortSignal,
-  ): Promise<LoadedSnapshot> {
+  ): Promise<TableSnapshot> {
     const { api, repository } = this.dependencies;
     // OpenAPI 3.0 cannot describe SnapshotRow's tuple.
     const response = (await api.get('/tables/{id}/snapshot', {
@@ -102,8 +102,8 @@ export class SnapshotSync {
       timeoutMs: TRANSFER_TIMEOUT_MS,
       signal,
     })) as TableSnapshot;
-    const isDelta = base !== undefined && response.isDelta;
-    const snapshot = isDelta ? applyDelta(base, response) : response;
+    const snapshot =
+      base && response.isDelta ? applyDelta(base, response) : response;
 
     this.snapshots.set(key, snapshot);
     if (
@@ -112,13 +112,7 @@ export class SnapshotSync {
     ) {
       repository.writeValue(key, snapshot);
     }
-    return {
-      snapshot,
-      delta: isDelta
-        ? { baseRevision: base.dataRevision, snapshot: response }
-        : null,
-      isCached: false,
-    };
+    return snapshot;
   }
 
   /** Returns the newer of `base` and the grid's cached pages, provided that it is complete and matches the schema. */

@@ -1,5 +1,5 @@
 import type { InitialState } from '@react-navigation/native';
-import { configure, renderAsync } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { databasesResource, type Role } from '../../src/api/databasesApi';
 import { serializeKey } from '../../src/api/Resource';
@@ -15,13 +15,7 @@ import {
 } from '../fakes/createFakeServices';
 import { buildDatabase, SESSION_TOKEN, USER } from './appFixtures';
 import type { StubServer } from './StubServer';
-
-configure({ asyncUtilTimeout: 10_000 });
-
-// Responses arrive over real sockets, so updates cannot be confined to `act` scopes.
-beforeEach(() => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-});
+import './setUpTestingLibrary';
 
 interface RenderOptions {
   server: StubServer;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isConnectionError } from '../../api/ApiError';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
@@ -8,6 +9,7 @@ interface ErrorStateProps {
   title?: string;
   onRetry?: () => void;
   isRetrying?: boolean;
+  children?: ReactNode;
 }
 
 export function ErrorState({
@@ -15,6 +17,7 @@ export function ErrorState({
   title,
   onRetry,
   isRetrying,
+  children,
 }: ErrorStateProps) {
   const { t } = useTranslation();
   const isUnreachable = isConnectionError(error);
@@ -34,6 +37,8 @@ export function ErrorState({
           isLoading: isRetrying,
         }
       }
-    />
+    >
+      {children}
+    </EmptyState>
   );
 }

@@ -18,7 +18,8 @@ export const rows = {
     queryTable: 'Query with SQL',
     importCsv: 'Import CSV',
     exportCsv: 'Export CSV',
-    problemAtLine: '{{source}} line {{line}}: {{message}}',
+    problemSource: 'Custom {{source}}',
+    problemPosition: 'Custom {{source}}, line {{line}}',
   },
   filter: {
     title: 'Filter rows',
@@ -56,7 +57,8 @@ export const rows = {
     deleteTitle: 'Delete this row?',
     deleteMessage: 'You can restore it from Recent changes for 30 days.',
     changedTitle: 'Row changed by someone else',
-    changedMessage:
+    changedMessage: 'Reload to see their changes to {{columnNames}}.',
+    changedWithEditsMessage:
       'Reload to take their changes to {{columnNames}}. Your other edits are kept.',
     redesignedTitle: 'The table’s design changed',
     redesignedMessage:
@@ -91,18 +93,16 @@ export const rows = {
     allChanges: 'All changes',
     deletedRows: 'Deleted rows',
     emptyTitle: 'No recent changes',
-    emptyMessage: 'Changes are kept here for 30 days.',
+    emptyMessage: 'Changes stay here for 30 days, so that you can undo them.',
     noDeletedTitle: 'No deleted rows',
-    noDeletedMessage: 'Deleted rows can be restored from here for 30 days.',
+    noOlderTitle: 'No older changes',
     newer: 'Newer',
     older: 'Older',
     restore: 'Restore',
     actionLabel: '{{action}}: {{summary}}',
-    changedTo: '{{previousValue}} changed to {{value}}',
     moreColumns_one: 'and {{count}} more column',
     moreColumns_other: 'and {{count}} more columns',
-    moreRows_one: 'and {{count, number}} more row',
-    moreRows_other: 'and {{count, number}} more rows',
+    moreRows: '{{labels}} and {{count, number}} more',
     change: {
       insert: 'Added {{label}}',
       update: 'Edited {{label}}',
@@ -118,7 +118,6 @@ export const rows = {
       delete_other: '{{count, number}} rows deleted',
     },
     sources: {
-      app: 'App',
       sql: 'SQL',
       recordset: 'Recordset API',
       form: 'Public form',

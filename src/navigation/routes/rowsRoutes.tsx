@@ -1,7 +1,26 @@
+import type { Row, TableScope } from '../../api/rowsApi';
+import { DataGridScreen } from '../../screens/rows/DataGridScreen';
+import { RecentChangesScreen } from '../../screens/rows/RecentChangesScreen';
+import { RowFormScreen } from '../../screens/rows/RowFormScreen';
+import { RowHistoryScreen } from '../../screens/rows/RowHistoryScreen';
 import type { StackRoutes } from '../types';
 
 export type RowsParamList = {
-  DataGrid: { databaseId: string; tableId: string };
+  DataGrid: TableScope;
+  RowForm: TableScope & { rowId?: string; initialValues?: Row['values'] };
+  RowHistory: TableScope & { rowId: string };
+  RecentChanges: TableScope;
 };
 
-export const rowsRoutes: StackRoutes<RowsParamList> = {};
+export const rowsRoutes: StackRoutes<RowsParamList> = {
+  DataGrid: { component: DataGridScreen },
+  RowForm: { component: RowFormScreen },
+  RowHistory: {
+    component: RowHistoryScreen,
+    titleKey: 'rows.history.rowTitle',
+  },
+  RecentChanges: {
+    component: RecentChangesScreen,
+    titleKey: 'rows.history.tableTitle',
+  },
+};

@@ -1,4 +1,8 @@
-import type { CellValue, ColumnType } from '../../../engine/protocol/schema';
+import type {
+  CellValue,
+  ColumnDefinition,
+  ColumnType,
+} from '../../../engine/protocol/schema';
 import {
   formatNumberText,
   parseNumberText,
@@ -8,6 +12,16 @@ import {
 
 /** What an input holds: the stored value, except that a typed number is its text. */
 export type CellDraft = CellValue;
+
+type NamedType = Pick<ColumnDefinition, 'name' | 'type'>;
+
+export interface CellDraftConverter {
+  toDraft: (column: NamedType, value: CellValue) => CellDraft;
+  parseDraft: (
+    column: NamedType,
+    draft: CellDraft,
+  ) => { value: CellValue } | { error: string };
+}
 
 export function isNumericType(type: ColumnType): type is NumericType {
   return type === 'int' || type === 'number' || type === 'currency';

@@ -6,6 +6,7 @@ import type { CellControlProps } from './CellControlProps';
 import { EnumControl, SetControl } from './ChoiceControls';
 import { CustomHtmlControl } from './CustomHtmlControl';
 import { DateControl } from './DateControl';
+import { FileControl, ImageControl } from './FileControls';
 import { NumberControl } from './NumberControl';
 import { RangeControl } from './RangeControl';
 import { ReferenceControl } from './ReferenceControl';
@@ -26,9 +27,9 @@ const CONTROLS: Record<ColumnType, ComponentType<CellControlProps>> = {
   bool: BoolControl,
   enum: EnumControl,
   set: SetControl,
-  image: TextControl,
-  fsimage: TextControl,
-  file: TextControl,
+  image: ImageControl,
+  fsimage: FileControl,
+  file: FileControl,
 };
 
 interface CellInputProps extends Omit<CellControlProps, 'label' | 'isInvalid'> {

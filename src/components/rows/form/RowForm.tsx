@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import type { Row } from '../../../api/rowsApi';
+import type { Table } from '../../../api/tablesApi';
+import { useRowFields } from '../../../hooks/rows/useRowFields';
+import { useRowWrite } from '../../../hooks/rows/useRowWrite';
+import { usePermissions } from '../../../hooks/usePermissions';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { spacing } from '../../../theme/Theme';
+import type { RowValues } from '../../../utils/cells/rowEdits';
+import { FormScreen, ScreenHeader } from '../../ui';
+import { RowField } from './RowField';
+import { RowFormNotice } from './RowFormNotice';
+import { RowMenu } from './RowMenu';
+
+interface RowFormProps {
+  table: Table;
+  /** The row as the server has it now. Undefined for a new row. */
+  row?: Row;
+  isRowDeleted?: boolean;
+  /** What a new row starts with, besides the defaults. */
+  initialValues?: RowValues;
+}
+
+export function RowForm({
+  table,
+  row,
+  isRowDeleted = false,
+  initialValues = {},
+}: RowFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { canEdit, isOffline } = usePermissions(table.databaseId);
+  const scrollRef = useRef<ScrollView>(null);
+  const fieldOffsets = useRef(new Map<string, number>());
+  const [newRowId] = useState(() => createUuid());
+  const [isClosing, setIsClosing] = useState(false);
+  const existingRow = isRowDeleted ? undefined : row;
+
+  const form = useRowFields(
+    table.columns,
+    row?.values ?? initialValues,
+    scrollToField,
+  );
+  const { allowRemoval } = useUnsavedChangesGuard(form.hasEdits);
+  const write = useRowWrite(table, {
+    onSuccess: closeForm,
+    onFieldErrors: form.showErrors,
+  });
+
+  function scrollToField(columnId: string): void {
+    scrollRef.current?.scrollTo({
+      y: (fieldOffsets.current.get(columnId) ?? 0) - spacing.lg,
+    });
+  }
+
+  function closeForm(): void {
+    setIsClosing(true);
+    allowRemoval();
+    // The user can leave while a slow save is pending.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  function saveForm(): void {
+    if (existingRow && !form.hasEdits) {
+      closeForm();
+      return;
+    }
+    const operation = existingRow ? 'update' : 'insert';
+    const values = form.submitFields(operation);
+    if (values) {
+      write.mutate({ operation, rowId: existingRow?.id ?? newRowId, values });
+    }
+  }
+
+  const saveAction = {
+    label: t(
+      isRowDeleted && !isClosing ? 'rows.form.saveAsNew' : 'common.save',
+    ),
+    disabled: isOffline || form.hasDesignChanged,
+    isLoading: write.isPending,
+    onPress: saveForm,
+  };
+  const existingRowTitle = t(
+    canEdit ? 'rows.form.editTitle' : 'rows.form.viewTitle',
+  );
+
+  return (
+    <>
+      <ScreenHeader title={row ? existingRowTitle : t('rows.form.newTitle')}>
+        {existingRow && (
+          <RowMenu
+            table={table}
+            row={existingRow}
+            onDelete={() =>
+              write.mutate({ operation: 'delete', rowId: existingRow.id })
+            }
+          />
+        )}
+      </ScreenHeader>
+      {!write.isPending && !isClosing && (
+        <RowFormNotice
+          form={form}
+          isRowDeleted={isRowDeleted}
+          canEdit={canEdit}
+        />
+      )}
+      <FormScreen
+        scrollRef={scrollRef}
+        action={canEdit ? saveAction : undefined}
+      >
+        {form.fields.map(field => (
+          <View
+            key={`${field.column.id} ${form.reloadCount}`}
+            onLayout={event =>
+              fieldOffsets.current.set(
+                field.column.id,
+                event.nativeEvent.layout.y,
+              )
+            }
+          >
+            <RowField
+              table={table}
+              row={row}
+              field={field}
+              disabled={!canEdit}
+              onChange={draft => form.setDraft(field.column.id, draft)}
+            />
+          </View>
+        ))}
+      </FormScreen>
+    </>
+  );
+}

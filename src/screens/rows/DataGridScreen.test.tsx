@@ -1,0 +1,133 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderScreen } from '../../../test/support/renderScreen';
+import {
+  buildColumn,
+  buildRow,
+  buildRowPage,
+  buildTable,
+  ROWS_ROUTE,
+  TABLE_SCOPE,
+} from '../../../test/support/rowFixtures';
+import {
+  pressButton,
+  sendRowChangedEvent,
+} from '../../../test/support/screenActions';
+import { setUpStubServer, StubError } from '../../../test/support/StubServer';
+
+const server = setUpStubServer();
+const tea = buildRow({ name: 'Tea', price: 250 });
+
+async function renderGrid({ table = buildTable(), role = 'owner' } = {}) {
+  server.setResponse('GET /tables', [table]);
+  server.setDefaultResponse(
+    ROWS_ROUTE,
+    buildRowPage([tea], { totalRowCount: 120 }),
+  );
+  const result = await renderScreen('DataGrid', TABLE_SCOPE, { server, role });
+  await screen.findByRole('searchbox');
+  return result;
+}
+
+function waitForQuery(expected: object) {
+  return waitFor(() =>
+    expect(server.getRequests(ROWS_ROUTE).at(-1).query).toEqual({
+      offset: '0',
+      limit: '50',
+      ...expected,
+    }),
+  );
+}
+
+it('shows the label of a referenced row', async () => {
+  const reference = {
+    tableId: 'table-2',
+    columnId: 'column-id',
+    labelColumnId: null,
+  };
+  server.setResponse(
+    ROWS_ROUTE,
+    buildRowPage([
+      buildRow({ category: 10 }, { labels: { category: 'Drinks' } }),
+    ]),
+  );
+
+  await renderGrid({
+    table: buildTable({
+      columns: [buildColumn('category', 'int', { reference })],
+    }),
+  });
+
+  expect(await screen.findByRole('row')).toHaveTextContent('Drinks');
+});
+
+it('sorts descending after two presses on a header', async () => {
+  await renderGrid();
+
+  fireEvent.press(await screen.findByRole('columnheader', { name: 'price' }));
+  fireEvent.press(screen.getByRole('columnheader', { name: 'price' }));
+
+  await waitForQuery({ ordering: '-price' });
+});
+
+it('returns to the first page for a search', async () => {
+  await renderGrid();
+  await pressButton('Next page');
+  await waitForQuery({ offset: '50' });
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'tea');
+
+  await waitForQuery({ search: 'tea' });
+});
+
+it('sends a currency filter in minor units', async () => {
+  await renderGrid({
+    table: buildTable({ columns: [buildColumn('price', 'currency')] }),
+  });
+
+  await pressButton('Filter');
+  fireEvent.press(screen.getByRole('radio', { name: '>' }));
+  fireEvent.changeText(screen.getByLabelText('Value'), '2.50');
+  await pressButton('Apply filter');
+
+  await waitForQuery({
+    filters: '[{"column":"price","operator":"gt","value":250}]',
+  });
+});
+
+it('moves to the last page when deletions empty the current one', async () => {
+  const { services } = await renderGrid();
+  await pressButton('Next page');
+  await waitForQuery({ offset: '50' });
+  server.setResponse(ROWS_ROUTE, ({ query }) =>
+    buildRowPage(query.offset === '0' ? [tea] : [], {
+      totalRowCount: 1,
+      dataRevision: 2,
+    }),
+  );
+
+  sendRowChangedEvent(services);
+
+  expect(await screen.findByText('1 row')).toBeVisible();
+});
+
+it('loads the rows on Retry after a failure', async () => {
+  server.setResponse(
+    ROWS_ROUTE,
+    jest
+      .fn()
+      .mockReturnValueOnce(new StubError(500, 'server_error'))
+      .mockReturnValue(buildRowPage([tea])),
+  );
+  await renderGrid();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('row')).toHaveTextContent('Tea2.50');
+});
+
+it('has no add button for a viewer', async () => {
+  await renderGrid({ role: 'viewer' });
+
+  await screen.findByRole('row');
+  expect(screen.queryByRole('button', { name: 'Add row' })).toBeNull();
+});
