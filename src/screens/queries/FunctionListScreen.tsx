@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function FunctionListScreen({
   navigation,
   route,
-}: ScreenProps<'FunctionList'>) {
+}: ScreenProps<'Functions'>) {
   const { databaseId } = route.params;
   const { t } = useTranslation();
   const { canEdit, canWrite } = usePermissions(databaseId);

@@ -34,7 +34,7 @@ export function QueriesTab({ databaseId }: DatabaseTabProps) {
             trailing={
               functionCount ? <Badge label={String(functionCount)} /> : null
             }
-            onPress={() => navigation.navigate('FunctionList', { databaseId })}
+            onPress={() => navigation.navigate('Functions', { databaseId })}
           />
         </Card>
       }
