@@ -1,5 +1,6 @@
 """Reads the bytes of a CSV file as columns of text."""
 
+import re
 from dataclasses import dataclass
 from functools import cached_property
 from itertools import islice
@@ -13,6 +14,8 @@ from rowpress.csv_transfer.options import ImportOptions
 from rowpress.csv_transfer.records import Record, read_records
 from rowpress.databases.limits import MAX_ROW_COUNT
 from rowpress.tables.definitions import MAX_COLUMN_COUNT
+
+_TOTALS_LABEL = re.compile(r"((grand )?totals?|sum|summe):?", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -38,6 +41,7 @@ class CsvDocument:
     lines: list[int]
     columns: list[SourceColumn]
     errors: list[LineProblem]
+    warnings: list[LineProblem]
 
     def find_line(self, column: SourceColumn, text: str) -> int:
         return self.lines[column.texts.index(text)]
@@ -58,7 +62,9 @@ def read_document(content: bytes, options: ImportOptions) -> CsvDocument:
     rows = [row for row in records if row.line > header_line and row.line not in skipped_lines]
     _validate_row_count(len(rows))
 
-    header_cells = header.cells if header else [None] * max(len(row.cells) for row in records)
+    header_cells: list[str | None] = (
+        header.cells if header else [None] * max(len(row.cells) for row in records)
+    )
     return CsvDocument(
         encoding=encoding,
         header_line=header_line,
@@ -66,6 +72,7 @@ def read_document(content: bytes, options: ImportOptions) -> CsvDocument:
         lines=[row.line for row in rows],
         columns=_build_columns(header_cells, rows),
         errors=_find_overlong_rows(rows, len(header_cells)),
+        warnings=_find_footer(rows[-1], len(header_cells)) if rows else [],
     )
 
 
@@ -134,3 +141,11 @@ def _find_overlong_rows(rows: list[Record], header_width: int) -> list[LineProbl
         for row in rows
         if any(row.cells[header_width:])
     ]
+
+
+def _find_footer(last_row: Record, header_width: int) -> list[LineProblem]:
+    if any(cell and _TOTALS_LABEL.fullmatch(cell) for cell in last_row.cells):
+        return [LineProblem(last_row.line, "This looks like a row of totals.")]
+    if len(last_row.cells) < header_width:
+        return [LineProblem(last_row.line, "This looks like a note, or the file is cut off.")]
+    return []

@@ -1,6 +1,5 @@
 """Converts a CSV file to row values without writing them. Preview and import share the result."""
 
-import re
 from dataclasses import dataclass, field
 from datetime import tzinfo
 
@@ -24,7 +23,6 @@ from rowpress.tables.text_format import TextFormat
 from rowpress.tables.values import CellValue
 
 _MAX_QUOTED_TEXT_LENGTH = 60
-_TOTALS_LABEL = re.compile(r"(grand )?totals?:?|sum(me)?:?", re.IGNORECASE)
 
 
 @dataclass
@@ -67,7 +65,7 @@ def plan_import(
         rows=[{} for _ in document.lines],
         mapping_errors=find_mapping_errors(list(targets.values()), table),
         errors=list(document.errors),
-        warnings=_find_totals_row(document),
+        warnings=list(document.warnings),
     )
     for source in document.columns:
         if target := targets.get(source.index):
@@ -117,10 +115,3 @@ def _warn_of_outlier(plan: ImportPlan, source: SourceColumn, text_format: TextFo
         name = plan.targets[source.index].name
         message = f'Column "{name}" is imported as text because of "{truncate_text(text)}".'
         plan.warnings.append(LineProblem(plan.document.find_line(source, text), message))
-
-
-def _find_totals_row(document: CsvDocument) -> list[LineProblem]:
-    last_texts = [text for source in document.columns for text in source.texts[-1:] if text]
-    if any(_TOTALS_LABEL.fullmatch(text) for text in last_texts):
-        return [LineProblem(document.lines[-1], "This looks like a row of totals.")]
-    return []

@@ -1,6 +1,7 @@
 """Deletes files and directories. Without `force`, a file that is in use is refused."""
 
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -33,7 +34,9 @@ class FileInUseError(ConflictError):
 
 
 def find_usage(database: Database, entries: list[FileEntry]) -> FileUsage:
-    responses = file_dependents_requested.send(FileEntry, database=database, entries=entries)
+    responses: list[tuple[object, Any]] = file_dependents_requested.send(
+        FileEntry, database=database, entries=entries
+    )
     return FileUsage(
         tables=count_file_uses(database, [entry.path for entry in entries]),
         dependents=[dependent for _, dependents in responses for dependent in dependents],

@@ -1,7 +1,5 @@
 from uuid import UUID
 
-from django.http import HttpRequest, HttpResponseBase
-from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -9,8 +7,6 @@ from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from rowpress.core.errors import ApiError
-from rowpress.core.exception_handler import build_error_response
 from rowpress.core.parsers import OrjsonParser
 from rowpress.core.serializers import validate_data
 from rowpress.databases.object_api import DatabaseScopedViewSet
@@ -29,9 +25,6 @@ from rowpress.files.serializers import (
     FileUploadSerializer,
     FileUsageSerializer,
 )
-from rowpress.files.serving import serve_file
-from rowpress.files.signed_urls import URL_PERIOD_SECONDS, resolve_signed_url
-from rowpress.files.storage import Variant
 from rowpress.files.text_files import read_text, save_text
 from rowpress.files.uploads import store_file
 
@@ -110,13 +103,3 @@ class DirectoryViewSet(ListModelMixin, DatabaseScopedViewSet[Directory]):
     def retrieve_usage(self, request: Request, pk: UUID) -> Response:
         entries = list(self.get_object().get_descendant_files())
         return Response(FileUsageSerializer(find_usage(self.database, entries)).data)
-
-
-@require_safe
-def serve_signed_file(request: HttpRequest, storage_id: UUID, variant: Variant) -> HttpResponseBase:
-    try:
-        entry, _ = resolve_signed_url(storage_id, request.GET.get("token", ""))
-        cache_control = f"private, max-age={URL_PERIOD_SECONDS}, immutable"
-        return serve_file(request, entry, cache_control=cache_control, variant=variant)
-    except ApiError as error:
-        return build_error_response(error)

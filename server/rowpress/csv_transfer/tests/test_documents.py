@@ -26,6 +26,7 @@ LAYOUTS = {
     "padded title": "Menu,,\n,,\n" + DISHES_CSV,
     "title with another delimiter": "Menu, summer\n" + DISHES_CSV.replace(",", ";"),
     "metadata block": "Exported,today,\nBy,owner,\n,,\n" + DISHES_CSV,
+    "group labels": ",Details,\n" + DISHES_CSV,
     "decomposed accents": DISHES_CSV.replace("è", "e\u0300"),
 }
 
@@ -95,6 +96,10 @@ def test_totals_row_gives_a_warning():
     assert plan_csv(DISHES_CSV + "Total,,16\n").warnings == [
         LineProblem(4, "This looks like a row of totals.")
     ]
+
+
+def test_incomplete_last_row_gives_a_warning():
+    assert [warning.line for warning in plan_csv(DISHES_CSV + "Bun,sm").warnings] == [4]
 
 
 def test_headers_become_valid_unique_names():

@@ -75,3 +75,11 @@ def test_token_is_valid_for_one_file_only(client, database, photo, owner):
 
 def test_url_without_a_token_returns_404(client, photo):
     assert client.get(f"/stored-files/{photo.storage_id}/content").status_code == 404
+
+
+def test_style_sheet_for_a_preview_refers_to_signed_urls(client, database, photo, owner):
+    style_sheet = store_test_file(database, "/site.css", b"p { background: url(img/tea.jpg) }")
+
+    response = client.get(f"{build_signed_url(style_sheet, owner.id)}&scope=")
+
+    assert build_signed_url(photo, owner.id) in response.text
