@@ -1,11 +1,13 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const escapeRegExp = require('escape-string-regexp');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro would otherwise crawl and watch the server's virtual environment and uploaded files.
+const blockList = ['build', 'server'].map(
+  directory =>
+    new RegExp(`^${escapeRegExp(path.join(__dirname, directory, path.sep))}`),
+);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList },
+});
