@@ -35,7 +35,14 @@ const ABOVE_SERVICES = [...ABOVE_USE_CASES, 'usecases', 'sync', 'store'];
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'server/', 'generated/', 'android/', 'ios/'],
+  ignorePatterns: [
+    'build/',
+    'server/.venv/',
+    'server/var/',
+    'generated/',
+    'android/',
+    'ios/',
+  ],
   overrides: [
     forbidImports(['index.js', 'App.tsx', 'src/**', 'webview/**'], UNSHIPPED),
     forbidImports(['src/{components,hooks}/**'], ABOVE_COMPONENTS),
