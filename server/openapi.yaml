@@ -1467,6 +1467,77 @@ paths:
           $ref: '#/components/responses/Error'
         '503':
           $ref: '#/components/responses/Error'
+  /keys:
+    get:
+      operationId: keysList
+      parameters:
+      - in: query
+        name: databaseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - keys
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ApiKey'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: keysCreate
+      tags:
+      - keys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiKeyRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedApiKey'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /keys/{id}:
+    delete:
+      operationId: keysDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - keys
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
   /locales:
     get:
       operationId: localesList
@@ -1790,6 +1861,34 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /recordset:
+    post:
+      operationId: recordsetCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - recordset
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordsetOperationRequest'
+      security:
+      - apiKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecordsetResult'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
         '503':
@@ -2620,6 +2719,88 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    ApiKey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        databaseId:
+          type: string
+          format: uuid
+        label:
+          type: string
+          description: Defaults to the device name.
+          maxLength: 100
+        scope:
+          enum:
+          - read
+          - readwrite
+          type: string
+        tableIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: The authorized tables. Null authorizes every table, including
+            future ones.
+          maxItems: 20
+          minItems: 1
+        prefix:
+          type: string
+          readOnly: true
+        revoked:
+          type: boolean
+          readOnly: true
+        lastUsedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - databaseId
+      - id
+      - label
+      - lastUsedAt
+      - prefix
+      - revoked
+      - scope
+      - tableIds
+    ApiKeyRequest:
+      type: object
+      properties:
+        databaseId:
+          type: string
+          format: uuid
+        label:
+          type: string
+          minLength: 1
+          description: Defaults to the device name.
+          maxLength: 100
+        scope:
+          enum:
+          - read
+          - readwrite
+          type: string
+        tableIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: The authorized tables. Null authorizes every table, including
+            future ones.
+          maxItems: 20
+          minItems: 1
+      required:
+      - databaseId
     BatchRequest:
       type: object
       properties:
@@ -3031,6 +3212,65 @@ components:
       - previousType
       - samples
       - type
+    CreatedApiKey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        databaseId:
+          type: string
+          format: uuid
+        label:
+          type: string
+          description: Defaults to the device name.
+          maxLength: 100
+        scope:
+          enum:
+          - read
+          - readwrite
+          type: string
+        tableIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: The authorized tables. Null authorizes every table, including
+            future ones.
+          maxItems: 20
+          minItems: 1
+        prefix:
+          type: string
+          readOnly: true
+        revoked:
+          type: boolean
+          readOnly: true
+        lastUsedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        key:
+          type: string
+          readOnly: true
+          description: The secret. No other response has it.
+      required:
+      - createdAt
+      - databaseId
+      - id
+      - key
+      - label
+      - lastUsedAt
+      - prefix
+      - revoked
+      - scope
+      - tableIds
     CsvAmbiguity:
       type: object
       properties:
@@ -4510,6 +4750,156 @@ components:
       - id
       - isOutdated
       - slug
+    RecordsetDeleteRequest:
+      type: object
+      properties:
+        operation:
+          enum:
+          - delete
+          type: string
+        table:
+          type: string
+          minLength: 1
+        where:
+          type: object
+          additionalProperties: {}
+      required:
+      - operation
+      - table
+      - where
+    RecordsetInsertRequest:
+      type: object
+      properties:
+        operation:
+          enum:
+          - insert
+          type: string
+        table:
+          type: string
+          minLength: 1
+        values:
+          oneOf:
+          - type: object
+            additionalProperties: {}
+          - type: array
+            items:
+              type: object
+              additionalProperties: {}
+      required:
+      - operation
+      - table
+      - values
+    RecordsetOperationRequest:
+      oneOf:
+      - $ref: '#/components/schemas/RecordsetReadRequest'
+      - $ref: '#/components/schemas/RecordsetInsertRequest'
+      - $ref: '#/components/schemas/RecordsetUpdateRequest'
+      - $ref: '#/components/schemas/RecordsetDeleteRequest'
+      - $ref: '#/components/schemas/RecordsetQueryRequest'
+      discriminator:
+        propertyName: operation
+        mapping:
+          read: '#/components/schemas/RecordsetReadRequest'
+          insert: '#/components/schemas/RecordsetInsertRequest'
+          update: '#/components/schemas/RecordsetUpdateRequest'
+          delete: '#/components/schemas/RecordsetDeleteRequest'
+          query: '#/components/schemas/RecordsetQueryRequest'
+    RecordsetQueryRequest:
+      type: object
+      properties:
+        operation:
+          enum:
+          - query
+          type: string
+        sql:
+          type: string
+          minLength: 1
+        name:
+          type: string
+          minLength: 1
+          description: The name of a saved query.
+        params:
+          oneOf:
+          - type: object
+            additionalProperties: {}
+          - type: array
+            items: {}
+      required:
+      - operation
+    RecordsetReadRequest:
+      type: object
+      properties:
+        offset:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          default: 0
+        limit:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+        operation:
+          enum:
+          - read
+          type: string
+        table:
+          type: string
+          minLength: 1
+        where:
+          type: object
+          additionalProperties: {}
+        search:
+          type: string
+          default: ''
+          maxLength: 200
+        orderBy:
+          type: array
+          items:
+            type: string
+            minLength: 1
+        columns:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 100
+      required:
+      - operation
+      - table
+    RecordsetResult:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            type: object
+            additionalProperties: {}
+        totalRowCount:
+          type: integer
+        affectedRowCount:
+          type: integer
+    RecordsetUpdateRequest:
+      type: object
+      properties:
+        operation:
+          enum:
+          - update
+          type: string
+        table:
+          type: string
+          minLength: 1
+        where:
+          type: object
+          additionalProperties: {}
+        values:
+          type: object
+          additionalProperties: {}
+      required:
+      - operation
+      - table
+      - values
+      - where
     ReferenceChoice:
       type: object
       properties:
@@ -5308,6 +5698,9 @@ components:
       - $ref: '#/components/schemas/RowChangedEvent'
       - $ref: '#/components/schemas/ObjectChangedEvent'
   securitySchemes:
+    apiKey:
+      type: http
+      scheme: bearer
     sessionToken:
       type: http
       scheme: bearer

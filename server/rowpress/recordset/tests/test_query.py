@@ -1,0 +1,116 @@
+import pytest
+
+from rowpress.core.tests.concurrency import run_concurrently
+from rowpress.tables.tests.factories import read_column, read_values
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.mark.parametrize(
+    ("condition", "params"), [("price > ?", [6]), ("price > :minimum", {"minimum": 6})]
+)
+def test_select_binds_parameters(reader, condition, params):
+    sql = f"SELECT name.toUpperCase() AS name, price FROM dishes WHERE {condition}"
+
+    response = reader.send_request("query", sql=sql, params=params)
+
+    assert response.json() == {"rows": [{"name": "SOUP", "price": 6.2}]}
+
+
+def test_parameter_stays_text(reader):
+    response = reader.send_request(
+        "query", sql="SELECT name FROM dishes WHERE name = ?", params=["' OR 1=1 --"]
+    )
+
+    assert response.json() == {"rows": []}
+
+
+def test_saved_query_runs_by_name(database, reader):
+    database.saved_queries.create(name="Total", sql="SELECT SUM(price) AS total FROM dishes")
+
+    assert reader.send_request("query", name="total").json() == {"rows": [{"total": 10.5}]}
+
+
+def test_unknown_saved_query_returns_404(reader):
+    assert reader.send_request("query", name="missing").json()["code"] == "query_not_found"
+
+
+def test_repeated_column_names_keep_every_value(reader):
+    response = reader.send_request("query", sql="SELECT 1 AS id, 2 AS id, 3 AS id_2")
+
+    assert response.json()["rows"] == [{"id": 1, "id_3": 2, "id_2": 3}]
+
+
+def test_error_has_its_line(reader):
+    response = reader.send_request("query", sql="SELECT name,\n nme FROM dishes")
+
+    assert (response.status_code, response.json()["details"]["line"]) == (400, 2)
+
+
+@pytest.mark.parametrize(
+    "sql",
+    [
+        "INSERT INTO dishes (name) VALUES ('Pie')",
+        "UPDATE dishes SET stock = 0",
+        "WITH cheap AS (SELECT 1) DELETE FROM dishes",
+        "DROP TABLE dishes",
+    ],
+)
+def test_write_statement_with_read_scope_key_returns_403(reader, dishes, sql):
+    expected_rows = read_values(dishes)
+
+    assert reader.send_request("query", sql=sql).status_code == 403
+    assert read_values(dishes) == expected_rows
+
+
+def test_second_statement_is_refused(writer, dishes):
+    response = writer.send_request("query", sql="SELECT 1; DELETE FROM dishes")
+
+    assert response.status_code == 400
+    assert dishes.rows.count() == 3
+
+
+def test_schema_statement_returns_403_for_a_write_key(writer):
+    assert writer.send_request("query", sql="CREATE TABLE notes (text TEXT)").status_code == 403
+
+
+@pytest.mark.parametrize(
+    "sql",
+    [
+        "SELECT * FROM bookings",
+        "SELECT (SELECT email FROM bookings) FROM dishes",
+        "INSERT INTO dishes (name) SELECT email FROM bookings",
+        "DELETE FROM bookings",
+    ],
+)
+def test_unauthorized_table_is_unknown_to_sql(writer, bookings, sql):
+    assert writer.send_request("query", sql=sql).json()["code"] == "unknown_name"
+
+
+def test_error_does_not_suggest_an_unauthorized_table(reader, bookings):
+    response = reader.send_request("query", sql="SELECT * FROM bokings")
+
+    assert "bookings" not in response.json()["message"]
+
+
+def test_update_statement_rounds_currency(writer, dishes):
+    response = writer.send_request("query", sql="UPDATE dishes SET price = price * 0.25")
+
+    assert response.json() == {"affectedRowCount": 3}
+    assert read_column(dishes, "price") == [63, 45, 155]
+
+
+def test_insert_statement_without_a_required_value_names_the_column(writer, dishes):
+    response = writer.send_request("query", sql="INSERT INTO dishes (stock) VALUES (1)")
+
+    assert response.json()["message"] == 'Column "name" is required.'
+    assert dishes.rows.count() == 3
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_decrements_all_apply(writer, dishes):
+    sql = "UPDATE dishes SET stock = stock - 1 WHERE name = 'Soup'"
+
+    run_concurrently(lambda index: writer.send_request("query", sql=sql), 6)
+
+    assert read_column(dishes, "stock")[-1] == 2
