@@ -18,7 +18,7 @@ from rest_framework.request import Request
 from rest_framework.serializers import BaseSerializer
 from rest_framework.viewsets import GenericViewSet, ModelViewSet
 
-from rowpress.core.errors import ConflictError
+from rowpress.core.errors import ConflictError, InvalidRequestError
 from rowpress.core.models import UUIDModel
 from rowpress.core.serializers import CamelCaseModelSerializer, CamelCaseSerializer, validate_data
 from rowpress.databases.events import ObjectType
@@ -34,7 +34,7 @@ class DatabaseIdSerializer(CamelCaseSerializer):
     database_id = serializers.UUIDField()
 
 
-# `databaseId` is required on creation. In an update it is optional and cannot change.
+# `databaseId` is required on creation. In an update it is optional.
 class DatabaseObjectSerializer(CamelCaseModelSerializer[ModelT]):
     database_id = serializers.UUIDField()
 
@@ -42,11 +42,6 @@ class DatabaseObjectSerializer(CamelCaseModelSerializer[ModelT]):
         fields = super().get_fields()
         fields["databaseId"].required = self.instance is None
         return fields
-
-    def validate_database_id(self, database_id: UUID) -> UUID:
-        if database_id != getattr(self.instance, "database_id", database_id):
-            raise serializers.ValidationError("An object cannot move to another database.")
-        return database_id
 
 
 # Authorizes each request before its action runs, and sets `self.database`.
@@ -63,6 +58,15 @@ class DatabaseScopedViewSet(GenericViewSet[ModelT]):
         if self.action in self.action_map.values():
             self.database = get_authorized_database(
                 request, self.get_database_id(), self.get_minimum_role()
+            )
+            if self.detail and request.method in {"PUT", "PATCH"}:
+                self.validate_unchanged_database_id()
+
+    def validate_unchanged_database_id(self) -> None:
+        data = DatabaseIdSerializer(partial=True).run_validation(self.request.data)
+        if data.get("database_id", self.database.id) != self.database.id:
+            raise InvalidRequestError(
+                "An object cannot move to another database.", field="databaseId"
             )
 
     def get_database_id(self) -> UUID:

@@ -7,7 +7,6 @@ from django.db import connection
 
 from tests.faults.processes import HOST, ChildProcess, SmtpServer, find_free_ports, wait_until
 
-
 POOL_SIZE = 4
 
 

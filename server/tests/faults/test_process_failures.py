@@ -3,7 +3,6 @@ import signal
 from contextlib import contextmanager
 
 import httpx
-import pytest
 from django.db import connection, transaction
 
 from rowpress.core.tests.concurrency import run_concurrently
