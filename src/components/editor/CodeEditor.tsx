@@ -1,4 +1,9 @@
-import { useImperativeHandle, useReducer, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useReducer,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -41,6 +46,8 @@ export interface CodeEditorProps {
   errorLine?: number | null;
   /** The tables and columns that SQL completes. */
   schema?: CompletionSchema;
+  /** A control at the start of the symbol row. */
+  accessory?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -55,6 +62,7 @@ export function CodeEditor({
   readOnly = false,
   errorLine = null,
   schema = {},
+  accessory,
   style,
 }: CodeEditorProps) {
   const { WebView } = useDeviceServices().controls;
@@ -102,6 +110,7 @@ export function CodeEditor({
       />
       {!readOnly && (
         <SymbolRow
+          accessory={accessory}
           language={language}
           onCommand={runCommand}
           onInsert={insertText}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import type {
@@ -22,11 +23,17 @@ const SYMBOLS: Record<CodeLanguage, string[]> = {
 
 interface SymbolRowProps {
   language: CodeLanguage;
+  accessory?: ReactNode;
   onInsert: (text: string) => void;
   onCommand: (command: EditorCommand) => void;
 }
 
-export function SymbolRow({ language, onInsert, onCommand }: SymbolRowProps) {
+export function SymbolRow({
+  language,
+  accessory,
+  onInsert,
+  onCommand,
+}: SymbolRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isKeyboardVisible = useKeyboardVisibility();
@@ -37,6 +44,9 @@ export function SymbolRow({ language, onInsert, onCommand }: SymbolRowProps) {
       role="toolbar"
       style={[styles.row, borderStyle, { backgroundColor: colors.background }]}
     >
+      {accessory ? (
+        <View style={[styles.accessory, borderStyle]}>{accessory}</View>
+      ) : null}
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
@@ -96,5 +106,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
+  accessory: { borderRightWidth: 1 },
   commands: { flexDirection: 'row', borderLeftWidth: 1 },
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { escapeHtml } from '../../../engine/render/html/escaping';
 
 /** Room for a text cell of 64 KB with JSON's escapes. */
 const MAX_MESSAGE_LENGTH = 512 * 1024;
@@ -11,7 +12,6 @@ const MAX_MESSAGES_PER_SECOND = 200;
  * start with `channelId`, which the sandboxed frame cannot read.
  */
 export function createHostPage(html: string, channelId: string): string {
-  const source = html.replaceAll('&', '&amp;').replaceAll('"', '&quot;');
   return `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
@@ -25,7 +25,7 @@ export function createHostPage(html: string, channelId: string): string {
     if (json.length <= ${MAX_MESSAGE_LENGTH}) ReactNativeWebView.postMessage('${channelId}' + json);
   });
 </script>
-<iframe sandbox="allow-scripts allow-forms allow-modals" srcdoc="${source}"></iframe>`;
+<iframe sandbox="allow-scripts allow-forms allow-modals" srcdoc="${escapeHtml(html)}"></iframe>`;
 }
 
 const envelopeSchema = z.object({ data: z.unknown().optional() });

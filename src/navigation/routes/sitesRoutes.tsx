@@ -1,10 +1,21 @@
-import type { ComponentType } from 'react';
-import type { DatabaseTabProps, StackRoutes } from '../types';
+import { PageEditorScreen } from '../../screens/sites/PageEditorScreen';
+import { SiteCodeScreen } from '../../screens/sites/SiteCodeScreen';
+import { SiteEditorScreen } from '../../screens/sites/SiteEditorScreen';
+import type { StackRoutes } from '../types';
 
+export { SitesTab } from '../../screens/sites/SitesTab';
+
+type SiteParams = { databaseId: string; siteId: string };
+
+/** `line` is a line to mark. A page editor without `pageId` adds a page. */
 export type SitesParamList = {
-  SiteEditor: { databaseId: string; siteId?: string };
+  SiteEditor: SiteParams;
+  PageEditor: SiteParams & { pageId?: string; line?: number | null };
+  SiteCode: SiteParams & { source: 'css' | 'headHtml'; line?: number | null };
 };
 
-export const SitesTab: ComponentType<DatabaseTabProps> = () => null;
-
-export const sitesRoutes: StackRoutes<SitesParamList> = {};
+export const sitesRoutes: StackRoutes<SitesParamList> = {
+  SiteEditor: { component: SiteEditorScreen },
+  PageEditor: { component: PageEditorScreen },
+  SiteCode: { component: SiteCodeScreen, titleKey: 'sites.code.title' },
+};

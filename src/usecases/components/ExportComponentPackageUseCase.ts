@@ -1,8 +1,5 @@
-import type { DeviceServices } from '../services/DeviceServices';
-import {
-  MANIFEST_FILE_NAME,
-  type ComponentPackage,
-} from './componentPackage/ComponentPackage';
+import type { DeviceServices } from '../../services/DeviceServices';
+import { MANIFEST_FILE_NAME, type ComponentPackage } from './ComponentPackage';
 
 export type PackageFormat = 'zip' | 'json';
 

@@ -1,5 +1,5 @@
-import { createZip } from '../../dev/zipBytes';
-import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { createZip } from '../../../dev/zipBytes';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { readComponentPackage } from './ReadComponentPackageUseCase';
 
 const MANIFEST = '{"name": "Clock"}';

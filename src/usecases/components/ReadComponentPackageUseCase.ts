@@ -1,11 +1,11 @@
-import type { DeviceServices, LocalFile } from '../services/DeviceServices';
+import type { DeviceServices, LocalFile } from '../../services/DeviceServices';
 import {
   InvalidPackageError,
   MAX_PACKAGE_BYTES,
   type PackageContents,
-} from './componentPackage/ComponentPackage';
-import { parseJsonPackage } from './componentPackage/parseJsonPackage';
-import { readZipPackage } from './componentPackage/readZipPackage';
+} from './ComponentPackage';
+import { parseJsonPackage } from './parseJsonPackage';
+import { readZipPackage } from './readZipPackage';
 
 function isZipFile({ name, mimeType }: LocalFile): boolean {
   return /\.zip$/i.test(name) || mimeType === 'application/zip';

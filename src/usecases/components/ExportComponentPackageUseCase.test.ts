@@ -1,4 +1,4 @@
-import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { exportComponentPackage } from './ExportComponentPackageUseCase';
 import { readComponentPackage } from './ReadComponentPackageUseCase';
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isValidComponentName } from '../../utils/componentName';
 
 export const MAX_PACKAGE_BYTES = 5 * 1024 * 1024;
 export const MAX_ENTRY_COUNT = 50;
@@ -49,7 +50,6 @@ export class InvalidPackageError extends Error {
   }
 }
 
-const MAX_NAME_LENGTH = 60;
 /** The server counts bytes. Counting characters refuses early only what it would refuse too. */
 const MAX_SOURCE_LENGTH = 256 * 1024;
 
@@ -59,11 +59,7 @@ const optionalSourceSchema = sourceSchema
   .transform(text => text ?? '');
 
 const packageSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .max(MAX_NAME_LENGTH)
-    .regex(/^[^{}]+$/),
+  name: z.string().trim().refine(isValidComponentName),
   html: sourceSchema,
   css: optionalSourceSchema,
   js: optionalSourceSchema,

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { ApiClient } from '../../api/apiClient';
+import { ApiError } from '../../api/ApiError';
+import {
+  getSitesResource,
+  HOME_PAGE_PATH,
+  type PageFields,
+  type Site,
+} from '../../api/sitesApi';
+import { useSessionServices } from '../../context/SessionContext';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useDraftEdits } from '../../hooks/useDraftEdits';
+import { useMutation } from '../../hooks/useMutation';
+import { changePage } from '../../usecases/sites/ChangePageUseCase';
+import type { EditorTabs } from '../editor/useEditorTabs';
+
+const draftSchema = z
+  .object({ path: z.string(), title: z.string(), html: z.string() })
+  .partial();
+
+function createBlankPage({ pages }: Site): PageFields {
+  const hasHomePage = pages.some(({ path }) => path === HOME_PAGE_PATH);
+  return {
+    path: hasHomePage ? `/page-${pages.length + 1}` : HOME_PAGE_PATH,
+    title: '',
+    html: '',
+  };
+}
+
+/** Holds the unsaved edits of one page of `site`, or of a new page, and saves or deletes it. */
+export function usePageEditor(
+  site: Site,
+  initialPageId: string | undefined,
+  tabs: EditorTabs<'html', 'preview'>,
+) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { resources } = useSessionServices();
+  const { confirm } = useDialogs();
+  const [fieldError, setFieldError] = useState<string>();
+  // A page's id changes with its path, and another member can delete it. The editor stays open in both cases.
+  const [lastSavedPage, setLastSavedPage] = useState(
+    site.pages.find(({ id }) => id === initialPageId),
+  );
+  const pageId = lastSavedPage?.id;
+  const { path, title, html } =
+    site.pages.find(({ id }) => id === pageId) ??
+    lastSavedPage ??
+    createBlankPage(site);
+  const draft = useDraftEdits(
+    site.databaseId,
+    `site/${site.id}/page/${pageId ?? 'new'}`,
+    { path, title, html },
+    draftSchema,
+  );
+
+  async function sendPage(api: ApiClient, fields: PageFields | null) {
+    const result = await changePage(api, site.id, pageId, fields);
+    resources.upsertItem(getSitesResource(site.databaseId), result.site);
+    return result;
+  }
+
+  async function savePage(api: ApiClient): Promise<void> {
+    setFieldError(undefined);
+    const fields = { ...draft.values, ...(await tabs.getSources()) };
+    const result = await sendPage(api, fields);
+    setLastSavedPage(result.site.pages[result.pageIndex]);
+    draft.markSaved(fields);
+  }
+
+  const save = useMutation(savePage, {
+    successMessage: t('common.saved'),
+    onError(error) {
+      const [firstError] =
+        error instanceof ApiError ? error.getFieldErrors() : [];
+      setFieldError(firstError?.[1]);
+      tabs.selectTab('html');
+      return firstError !== undefined;
+    },
+  });
+
+  const deletion = useMutation(api => sendPage(api, null), {
+    onSuccess() {
+      draft.discardEdits();
+      navigation.goBack();
+    },
+  });
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: t('sites.page.deleteTitle', { path }),
+      message: t('sites.page.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deletion.mutate();
+    }
+  }
+
+  return {
+    draft,
+    save,
+    fieldError,
+    confirmDeletion,
+    isNew: pageId === undefined,
+  };
+}
