@@ -102,7 +102,10 @@ export interface RenderRequest {
 }
 
 export interface RenderResult {
-  /** A component whose template or query fails is left out. So is faulty CSS or JS alone. */
+  /**
+   * Empty if the target's own template or query fails. An included component that fails is left
+   * out, and so is CSS or JS with a syntax error.
+   */
   html: string;
   errors: RenderProblem[];
   warnings: RenderProblem[];

@@ -24,7 +24,8 @@ const COMPONENT_PREVIEW_CSS =
 interface RenderedParts {
   title: string;
   headHtml: string;
-  bodyHtml: string;
+  /** Null if the target's own template or query failed. */
+  bodyHtml: string | null;
   styleElements: string[];
   scriptedComponents: ComponentSource[];
 }
@@ -69,7 +70,9 @@ function renderParts(
     headHtml: page
       ? (renderer.renderTemplate(page.head) ?? '')
       : buildStyleElement(COMPONENT_PREVIEW_CSS),
-    bodyHtml: (page ? renderer.renderTemplate(page.body) : roots.at(-1)) ?? '',
+    bodyHtml: page
+      ? renderer.renderTemplate(page.body)
+      : roots[roots.length - 1],
     styleElements,
     scriptedComponents,
   };
@@ -81,6 +84,9 @@ function assembleOutput(
 ): string {
   const { title, headHtml, bodyHtml, styleElements, scriptedComponents } =
     parts;
+  if (bodyHtml === null) {
+    return '';
+  }
   const isPreview = output.type === 'preview';
   const scripts = scriptedComponents.map(
     isPreview ? buildPreviewScript : buildComponentScript,

@@ -1,5 +1,3 @@
-from importlib import import_module
-
 from django.apps import AppConfig
 
 
@@ -7,4 +5,4 @@ class HostingConfig(AppConfig):
     name = "rowpress.hosting"
 
     def ready(self) -> None:
-        import_module("rowpress.hosting.tasks")
+        from rowpress.hosting import tasks  # noqa: F401 (the import connects the receiver)

@@ -1,8 +1,7 @@
 from pathlib import Path
 
 from django.conf import settings
-from django.http import HttpRequest, HttpResponse, HttpResponseBase, JsonResponse
-from django.shortcuts import get_object_or_404
+from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase, JsonResponse
 from django.views.decorators.http import require_http_methods, require_safe
 
 from rowpress.hosting.form_submission import get_released_form, read_form_key, submit_form
@@ -31,10 +30,13 @@ def serve_embed_loader(request: HttpRequest) -> HttpResponse:
 @require_http_methods(["GET", "HEAD", "POST"])
 @handle_visitor_errors
 def serve_embed(request: HttpRequest, embed_key: str) -> HttpResponseBase:
-    components = Component.objects.values_list("id", "release_id", "database__revision")
-    component_id, release_id, revision = get_object_or_404(
-        components, embed_key=embed_key, release__isnull=False
-    )
+    components = Component.objects.filter(embed_key=embed_key, release__isnull=False)
+    try:
+        component_id, release_id, revision = components.values_list(
+            "id", "release_id", "database__revision"
+        ).get()
+    except Component.DoesNotExist as error:
+        raise Http404 from error
     if request.method == "POST":
         return _submit_embed_form(request, load_release(release_id))
 

@@ -1,4 +1,4 @@
-from django.shortcuts import get_object_or_404
+from django.http import Http404
 
 from rowpress.hosting.addresses import get_base_path
 from rowpress.hosting.form_submission import FormKey, get_released_form
@@ -9,8 +9,11 @@ from rowpress.publishing.models import Site
 
 def get_site_version(slug: str) -> OutputVersion:
     """Raise Http404 unless the site is published. This is a cached page's only query."""
-    sites = Site.objects.values_list("release_id", "database__revision")
-    return OutputVersion(*get_object_or_404(sites, slug=slug, release__isnull=False))
+    sites = Site.objects.filter(slug=slug, release__isnull=False)
+    try:
+        return OutputVersion(*sites.values_list("release_id", "database__revision").get())
+    except Site.DoesNotExist as error:
+        raise Http404 from error
 
 
 def get_page_output(

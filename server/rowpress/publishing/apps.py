@@ -1,5 +1,3 @@
-from importlib import import_module
-
 from django.apps import AppConfig
 
 
@@ -7,4 +5,4 @@ class PublishingConfig(AppConfig):
     name = "rowpress.publishing"
 
     def ready(self) -> None:
-        import_module("rowpress.publishing.schema_impact")
+        from rowpress.publishing import dependents  # noqa: F401 (the import connects the receivers)

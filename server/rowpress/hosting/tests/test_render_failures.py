@@ -2,6 +2,7 @@ import threading
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from django.core.cache import cache
 from django.db import connection
 from django.test import Client
 
@@ -88,6 +89,7 @@ def test_endless_function_does_not_delay_another_databases_page(
     create_dishes(other_database)
     create_test_component(other_database, **MENU)
     publish_test_site(other_database, "{{> menu}}", slug="other-site")
+    cache.clear()
 
     query_started = threading.Event()
     run_statement = rendering.run_statement

@@ -1,4 +1,4 @@
-"""Tells the tables app what a schema change breaks, and refuses one that breaks a live release."""
+"""Reports what a schema change or a file's deletion breaks, and protects live releases."""
 
 from collections.abc import Iterator
 from typing import Any
@@ -6,6 +6,9 @@ from typing import Any
 from django.dispatch import receiver
 
 from rowpress.core.errors import ConflictError
+from rowpress.databases.models import Database
+from rowpress.files.models import FileEntry
+from rowpress.files.signals import FileDependent, file_dependents_requested
 from rowpress.publishing.drafts import ComponentDrafts, build_page_source
 from rowpress.publishing.forms import find_form_problems, find_unfillable_columns
 from rowpress.publishing.models import Release
@@ -13,6 +16,19 @@ from rowpress.publishing.protocol import ReleaseContent
 from rowpress.queries.catalog import build_catalog
 from rowpress.tables.columns import Column
 from rowpress.tables.signals import Dependent, SchemaChange, dependents_requested, schema_changing
+
+
+@receiver(file_dependents_requested)
+def list_file_dependents(
+    database: Database, entries: list[FileEntry], **kwargs: Any
+) -> list[FileDependent]:
+    file_ids = {str(entry.id) for entry in entries}
+    releases = database.releases.values_list("content__fileIds", "site__slug", "component__name")
+    return [
+        FileDependent("site", slug) if slug else FileDependent("component", component_name)
+        for ids_by_path, slug, component_name in releases
+        if file_ids.intersection(ids_by_path.values())
+    ]
 
 
 @receiver(dependents_requested)

@@ -1,6 +1,7 @@
 import pytest
 
 from rowpress.core.errors import ConflictError
+from rowpress.files.tests.factories import store_test_file
 from rowpress.publishing.releases import withdraw_release
 from rowpress.publishing.tests.factories import (
     MENU,
@@ -121,3 +122,13 @@ def test_new_required_column_lists_the_live_form(database, bookings, preview_dep
     columns = [*bookings.columns, {"name": "day", "type": "date", "required": True}]
 
     assert preview_dependents(bookings, columns) == [("my-cafe", False)]
+
+
+def test_file_usage_lists_the_live_releases_that_name_the_file(api_client, database):
+    entry = store_test_file(database, "/paper.svg")
+    publish_test_site(database, css="body { background: url(/paper.svg) }")
+    deploy_test_component(database)
+
+    usage = api_client.get(f"/files/{entry.id}/usage").json()
+
+    assert usage["dependents"] == [{"kind": "site", "name": "my-cafe"}]
