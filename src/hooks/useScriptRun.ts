@@ -21,6 +21,8 @@ export interface ScriptRun {
   progress: ScriptProgress | null;
   /** The report of the last finished run. */
   report: ScriptReport | null;
+  /** Differs for each run. */
+  runNumber: number;
   startRun: (sql: string, isScript: boolean) => Promise<ScriptReport | null>;
   cancelRun: () => void;
 }
@@ -44,6 +46,7 @@ export function useScriptRun(databaseId: string): ScriptRun {
   const engine = useDatabaseEngine(databaseId);
   const [progress, setProgress] = useState<ScriptProgress | null>(null);
   const [report, setReport] = useState<ScriptReport | null>(null);
+  const [runNumber, setRunNumber] = useState(0);
   const abortController = useRef<AbortController>(null);
 
   const cancelRun = () => abortController.current?.abort();
@@ -66,6 +69,7 @@ export function useScriptRun(databaseId: string): ScriptRun {
   });
 
   function confirmStatements(statements: StatementOutline[]): Promise<boolean> {
+    setProgress(null);
     const descriptions = new Set(
       statements.map(statement => describeDestruction(statement, t)),
     );
@@ -85,6 +89,8 @@ export function useScriptRun(databaseId: string): ScriptRun {
       return null;
     }
     abortController.current = new AbortController();
+    setRunNumber(number => number + 1);
+    setReport(null);
     setProgress({ statementCount: 0, statement: null, write: null });
     const newReport = await runScript(services, engine, {
       sql,
@@ -100,5 +106,5 @@ export function useScriptRun(databaseId: string): ScriptRun {
     return newReport;
   }
 
-  return { progress, report, startRun, cancelRun };
+  return { progress, report, runNumber, startRun, cancelRun };
 }

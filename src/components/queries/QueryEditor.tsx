@@ -57,7 +57,8 @@ export function QueryEditor({
   const { colors } = useTheme();
   const schema = useCompletionSchema(databaseId);
   const isKeyboardVisible = useKeyboardVisibility();
-  const { progress, report, startRun, cancelRun } = useScriptRun(databaseId);
+  const { progress, report, runNumber, startRun, cancelRun } =
+    useScriptRun(databaseId);
   const editorRef = useRef<CodeEditorHandle>(null);
   const [errorLine, setErrorLine] = useState<number>();
   const [isResultExpanded, setIsResultExpanded] = useState(false);
@@ -134,6 +135,7 @@ export function QueryEditor({
           {progress && <RunProgress progress={progress} />}
           {!progress && report && (
             <RunReport
+              key={runNumber}
               databaseId={databaseId}
               report={report}
               resultName={savedQuery?.name ?? t('queries.result.defaultName')}

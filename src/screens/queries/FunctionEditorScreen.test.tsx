@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  pressButton,
   renderQueriesScreen,
   typeCode,
 } from '../../../test/support/queryEditor';
+import { pressButton } from '../../../test/support/screenActions';
 import { setUpStubServer, StubError } from '../../../test/support/StubServer';
 
 const server = setUpStubServer();

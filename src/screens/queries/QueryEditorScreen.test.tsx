@@ -2,12 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildSnapshot,
   DISHES,
-  pressButton,
   renderQueriesScreen,
   runSql,
   SNAPSHOT_ROUTE,
   typeCode,
 } from '../../../test/support/queryEditor';
+import { pressButton } from '../../../test/support/screenActions';
 import { setUpStubServer, StubError } from '../../../test/support/StubServer';
 import { CodeEditor } from '../../components/editor/CodeEditor';
 
@@ -123,7 +123,7 @@ describe('saving', () => {
 
     await pressButton('Save');
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Menu');
-    await pressButton('Save');
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
 
     await screen.findByText('Saved');
     expect(server.getRequests('POST /queries')[0].body).toMatchObject({

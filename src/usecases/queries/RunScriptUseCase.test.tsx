@@ -3,11 +3,11 @@ import { DATABASE_ID } from '../../../test/support/appFixtures';
 import {
   BATCH_ROUTE,
   buildSnapshot,
-  pressButton,
   renderQueriesScreen,
   runSql,
   SNAPSHOT_ROUTE,
 } from '../../../test/support/queryEditor';
+import { pressButton } from '../../../test/support/screenActions';
 import {
   LOST_RESPONSE,
   setUpStubServer,
