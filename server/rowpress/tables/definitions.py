@@ -10,7 +10,7 @@ from rowpress.databases.revisions import record_object_change
 from rowpress.tables.column_types import FREE_TEXT_TYPE_NAMES, InvalidOptionsError
 from rowpress.tables.columns import Column, ColumnReference
 from rowpress.tables.constraints import find_file_errors
-from rowpress.tables.errors import InvalidTableError
+from rowpress.tables.errors import DefinitionProblem, InvalidTableError
 from rowpress.tables.locking import LockedSchema, run_locked
 from rowpress.tables.models import Table
 from rowpress.tables.names import NAME_RULE, is_valid_name
@@ -65,26 +65,29 @@ def validate_definition(schema: LockedSchema, table: Table) -> list[Column]:
     """Return the normalized columns of `table`, or raise InvalidTableError with every problem."""
     columns = table.get_columns()
     if not columns:
-        raise InvalidTableError({"columns": "A table needs at least one column."})
+        raise InvalidTableError(
+            [DefinitionProblem("columns", "A table needs at least one column.")]
+        )
     if len(columns) > MAX_COLUMN_COUNT:
         message = f"Limit reached: a table can have {MAX_COLUMN_COUNT} columns."
-        raise InvalidTableError({"columns": message})
+        raise InvalidTableError([DefinitionProblem("columns", message)])
 
-    errors = {}
+    problems = []
     other_names = {other.name.lower() for other in schema.tables.values() if other.id != table.id}
     if not is_valid_name(table.name):
-        errors["name"] = f"This table name is not valid. {NAME_RULE}"
+        problems.append(DefinitionProblem("name", f"This table name is not valid. {NAME_RULE}"))
     elif table.name.lower() in other_names:
-        errors["name"] = f'A table named "{table.name}" already exists.'
+        problems.append(DefinitionProblem("name", f'A table named "{table.name}" already exists.'))
 
     for index, column in enumerate(columns):
         try:
             _validate_identity(column, preceding_columns=columns[:index])
             columns[index] = _normalize_column(schema, table, column)
         except InvalidColumnError as error:
-            errors[f"columns.{index}.{error.field}"] = f'Column "{column.name}": {error}'
-    if errors:
-        raise InvalidTableError(errors)
+            path = f"columns.{index}.{error.field}"
+            problems.append(DefinitionProblem(path, str(error), column.name))
+    if problems:
+        raise InvalidTableError(problems)
     return columns
 
 

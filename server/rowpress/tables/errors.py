@@ -37,12 +37,23 @@ class InvalidRowsError(InvalidRequestError):
         super().__init__(first_error.message, details={"fields": fields, "errors": errors})
 
 
+@dataclass(frozen=True)
+class DefinitionProblem:
+    # A dotted path into the request, such as "columns.2.name".
+    field_path: str
+    message: str
+    column_name: str | None = None
+
+
 class InvalidTableError(InvalidRequestError):
     code = "invalid_table"
 
-    def __init__(self, messages_by_field: dict[str, str]) -> None:
-        fields = {field: [message] for field, message in messages_by_field.items()}
-        super().__init__(next(iter(messages_by_field.values())), details={"fields": fields})
+    def __init__(self, problems: Sequence[DefinitionProblem]) -> None:
+        column_name, message = problems[0].column_name, problems[0].message
+        super().__init__(
+            f'Column "{column_name}": {message}' if column_name else message,
+            details={"fields": {problem.field_path: [problem.message] for problem in problems}},
+        )
 
 
 class InvalidFilterError(InvalidRequestError):

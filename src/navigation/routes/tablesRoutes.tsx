@@ -1,10 +1,38 @@
-import type { ComponentType } from 'react';
-import type { DatabaseTabProps, StackRoutes } from '../types';
+import type { CustomViewField } from '../../components/tables/customView/customViewSources';
+import { CustomTypeEditorScreen } from '../../screens/tables/CustomTypeEditorScreen';
+import { CustomTypeListScreen } from '../../screens/tables/CustomTypeListScreen';
+import { CustomViewEditorScreen } from '../../screens/tables/CustomViewEditorScreen';
+import { TableDesignerScreen } from '../../screens/tables/TableDesignerScreen';
+import type { StackRoutes } from '../types';
+
+export { TablesTab } from '../../screens/tables/TablesTab';
 
 export type TablesParamList = {
   TableDesigner: { databaseId: string; tableId?: string };
+  CustomViewEditor: {
+    databaseId: string;
+    tableId: string;
+    initialField?: CustomViewField;
+  };
+  CustomTypeList: { databaseId: string };
+  CustomTypeEditor: { databaseId: string; customTypeId?: string };
 };
 
-export const TablesTab: ComponentType<DatabaseTabProps> = () => null;
-
-export const tablesRoutes: StackRoutes<TablesParamList> = {};
+export const tablesRoutes: StackRoutes<TablesParamList> = {
+  TableDesigner: {
+    component: TableDesignerScreen,
+    titleKey: 'tables.designer.title',
+  },
+  CustomViewEditor: {
+    component: CustomViewEditorScreen,
+    titleKey: 'tables.customView.title',
+  },
+  CustomTypeList: {
+    component: CustomTypeListScreen,
+    titleKey: 'tables.customTypes.title',
+  },
+  CustomTypeEditor: {
+    component: CustomTypeEditorScreen,
+    titleKey: 'tables.customTypes.title',
+  },
+};

@@ -9,7 +9,12 @@ from rowpress.tables.column_types import InvalidOptionsError
 from rowpress.tables.columns import Column
 from rowpress.tables.conversion import choose_text_format
 from rowpress.tables.definitions import can_reference, validate_definition
-from rowpress.tables.errors import InvalidTableError, StaleVersionError, TableReferencedError
+from rowpress.tables.errors import (
+    DefinitionProblem,
+    InvalidTableError,
+    StaleVersionError,
+    TableReferencedError,
+)
 from rowpress.tables.locking import LockedSchema, run_locked
 from rowpress.tables.models import Table
 from rowpress.tables.schema_changes.plan import MigrationPlan
@@ -46,7 +51,11 @@ class MigrationFailedError(InvalidRequestError):
             {convert_to_camel_case(name): value for name, value in asdict(row).items()}
             for row in rows
         ]
-        details = {"tableId": plan.table.id, "failingRows": failing_rows, "failingRowCount": count}
+        details = {
+            "tableName": plan.table.name,
+            "failingRows": failing_rows,
+            "failingRowCount": count,
+        }
         super().__init__(message, details=details)
 
 
@@ -144,8 +153,9 @@ def _convert_defaults(
         except InvalidOptionsError:
             continue  # validate_definition reports the options.
         except InvalidValueError as error:
-            message = f'Column "{column.name}": The default {error}.'
-            raise InvalidTableError({f"columns.{index}.defaultValue": message}) from error
+            path = f"columns.{index}.defaultValue"
+            problem = DefinitionProblem(path, f"The default {error}.", column.name)
+            raise InvalidTableError([problem]) from error
         new_columns[index] = replace(column, default_value=default_value)
     return new_columns
 

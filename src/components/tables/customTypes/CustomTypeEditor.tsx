@@ -1,0 +1,181 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CustomType } from '../../../api/customTypesApi';
+import { useKeyboardVisibility } from '../../../hooks/useKeyboardVisibility';
+import { usePermissions } from '../../../hooks/usePermissions';
+import { spacing } from '../../../theme/Theme';
+import { SaveButton } from '../../editor/SaveButton';
+import { TabbedEditor } from '../../editor/TabbedEditor';
+import {
+  ActionBar,
+  Button,
+  ScreenHeader,
+  SelectField,
+  Sheet,
+  Skeleton,
+  Text,
+  TextField,
+} from '../../ui';
+import { getColumnTypeOptions } from '../columnTypes';
+import { FailingRowList } from '../impact/FailingRowList';
+import { CustomTypeMenu } from './CustomTypeMenu';
+import { CustomTypeTestSheet } from './CustomTypeTestSheet';
+import { useCustomTypeForm } from './useCustomTypeForm';
+
+const SOURCES = [
+  { name: 'validator', language: 'javascript' },
+  { name: 'inputHtml', language: 'html' },
+] as const;
+
+interface CustomTypeEditorProps {
+  databaseId: string;
+  /** Null for a datatype that has not been saved yet. */
+  savedType: CustomType | null;
+  onSaved: (customType: CustomType) => void;
+  onDeleted: () => void;
+}
+
+export function CustomTypeEditor({
+  databaseId,
+  savedType,
+  onSaved,
+  onDeleted,
+}: CustomTypeEditorProps) {
+  const { t } = useTranslation();
+  const { canEdit, canWrite } = usePermissions(databaseId);
+  const { draft, tabs, errors, failure, save, closeFailure, editFields } =
+    useCustomTypeForm(databaseId, savedType, onSaved);
+  const [isTesting, setIsTesting] = useState(false);
+  const [isEditorFocused, setIsEditorFocused] = useState(false);
+  const isTypingCode = useKeyboardVisibility() && isEditorFocused;
+  const sourceError = errors[tabs.activeTab];
+
+  async function openTest(): Promise<void> {
+    draft.setFields(await tabs.getSources());
+    tabs.hideKeyboard();
+    setIsTesting(true);
+  }
+
+  if (draft.isLoading) {
+    return <Skeleton />;
+  }
+  return (
+    <>
+      <ScreenHeader
+        title={savedType?.name ?? t('tables.customTypes.newType')}
+        isMonospace={savedType !== null}
+      >
+        <SaveButton
+          databaseId={databaseId}
+          hasChanges={draft.hasChanges}
+          save={save}
+        />
+        {savedType && canEdit && (
+          <CustomTypeMenu
+            customType={savedType}
+            onDeleted={() => {
+              draft.discardEdits();
+              onDeleted();
+            }}
+          />
+        )}
+      </ScreenHeader>
+      {!isTypingCode && (
+        <View style={styles.fields}>
+          <View style={styles.fill}>
+            <TextField
+              label={t('common.name')}
+              placeholder={t('tables.customTypes.namePlaceholder')}
+              value={draft.values.name}
+              onChangeText={name => editFields({ name })}
+              error={errors.name}
+              disabled={!canEdit}
+              isMonospace
+            />
+          </View>
+          <View style={styles.fill}>
+            <SelectField
+              label={t('tables.customTypes.baseType')}
+              options={getColumnTypeOptions(t).map(option => ({
+                ...option,
+                icon: undefined,
+              }))}
+              value={draft.values.baseType}
+              onChange={baseType => editFields({ baseType })}
+              error={errors.baseType}
+              disabled={!canEdit}
+              isMonospace
+            />
+          </View>
+        </View>
+      )}
+      <TabbedEditor
+        tabs={tabs}
+        sources={SOURCES.map(({ name, language }) => ({
+          name,
+          language,
+          label: t(`tables.customTypes.${name}`),
+          placeholder: t(`tables.customTypes.${name}Placeholder`),
+          onFocusChange: setIsEditorFocused,
+        }))}
+        panes={[]}
+        values={draft.values}
+        onChange={(name, source) => editFields({ [name]: source })}
+        readOnly={!canEdit}
+        header={
+          <Text
+            role={sourceError ? 'alert' : undefined}
+            variant="caption"
+            color={sourceError ? 'danger' : 'textMuted'}
+            style={styles.hint}
+          >
+            {sourceError ?? t(`tables.customTypes.${tabs.activeTab}Hint`)}
+          </Text>
+        }
+        footer={
+          canEdit && (
+            <ActionBar>
+              <Button
+                icon="play"
+                label={t('tables.customTypes.test')}
+                disabled={!canWrite || !draft.values.validator.trim()}
+                onPress={openTest}
+                style={styles.fill}
+              />
+            </ActionBar>
+          )
+        }
+      />
+      <CustomTypeTestSheet
+        key={draft.values.baseType}
+        databaseId={databaseId}
+        fields={draft.values}
+        isVisible={isTesting}
+        onClose={() => setIsTesting(false)}
+      />
+      {failure && (
+        <Sheet
+          visible={failure.isVisible}
+          title={t('tables.customTypes.failureTitle', {
+            name: failure.tableName,
+          })}
+          onClose={closeFailure}
+        >
+          <FailingRowList {...failure} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  fill: { flex: 1 },
+  hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

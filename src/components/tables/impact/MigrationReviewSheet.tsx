@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import type { SchemaImpact, TableUpdate } from '../../../api/tablesApi';
+import { Button, ListRow, Section, Sheet, Text } from '../../ui';
+import { DependentList } from './DependentList';
+import { FailingRowList } from './FailingRowList';
+import { ImpactItem } from './ImpactItem';
+import { isBlocked } from './schemaImpact';
+
+const DATE_ORDERS = ['dmy', 'mdy'] as const;
+
+interface MigrationReviewSheetProps {
+  impact: SchemaImpact;
+  isVisible: boolean;
+  isPending: boolean;
+  onChooseDateOrder: (dateOrder: TableUpdate['dateOrder']) => void;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function MigrationReviewSheet({
+  impact,
+  isVisible,
+  isPending,
+  onChooseDateOrder,
+  onConfirm,
+  onClose,
+}: MigrationReviewSheetProps) {
+  const { t } = useTranslation();
+  const canSave = !isBlocked(impact);
+  const deletesValues = impact.droppedColumns.length > 0;
+
+  return (
+    <Sheet
+      visible={isVisible}
+      title={t(
+        canSave ? 'tables.impact.reviewTitle' : 'tables.impact.blockedTitle',
+      )}
+      onClose={onClose}
+      footer={
+        canSave ? (
+          <Button
+            variant={deletesValues ? 'danger' : 'primary'}
+            label={t(
+              deletesValues
+                ? 'tables.impact.deleteAndApply'
+                : 'tables.impact.apply',
+            )}
+            isLoading={isPending}
+            onPress={onConfirm}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('common.unsavedChanges.keepEditing')}
+            onPress={onClose}
+          />
+        )
+      }
+    >
+      {impact.hasAmbiguousDates && (
+        <Section title={t('tables.impact.ambiguousDates')}>
+          {DATE_ORDERS.map(dateOrder => (
+            <ListRow
+              key={dateOrder}
+              title={t(`tables.impact.${dateOrder}`)}
+              disabled={isPending}
+              onPress={() => onChooseDateOrder(dateOrder)}
+            />
+          ))}
+        </Section>
+      )}
+      {impact.failingRowCount > 0 && <FailingRowList {...impact} />}
+      {canSave && <ValueChanges {...impact} />}
+      <DependentList dependents={impact.dependents} />
+    </Sheet>
+  );
+}
+
+function ValueChanges({ droppedColumns, convertedColumns }: SchemaImpact) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {droppedColumns.length > 0 && (
+        <Section title={t('tables.impact.droppedColumns')}>
+          {droppedColumns.map(({ name, valueCount, sampleValues }) => (
+            <ImpactItem
+              key={name}
+              description={t('tables.impact.droppedValues', {
+                count: valueCount,
+                samples: sampleValues.join(' · '),
+              })}
+            >
+              <Text color="danger" isMonospace>
+                {name}
+              </Text>
+            </ImpactItem>
+          ))}
+        </Section>
+      )}
+      {convertedColumns.length > 0 && (
+        <Section title={t('tables.impact.convertedColumns')}>
+          {convertedColumns.map(({ name, previousType, type, samples }) => (
+            <ImpactItem
+              key={name}
+              description={samples
+                .map(({ before, after }) => `${before} → ${after}`)
+                .join('\n')}
+            >
+              <Text isMonospace>{name}</Text>
+              <Text variant="label">{`${previousType} → ${type}`}</Text>
+            </ImpactItem>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

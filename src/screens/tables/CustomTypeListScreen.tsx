@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { getCustomTypesResource } from '../../api/customTypesApi';
+import { summarizeCode } from '../../components/queries/summarizeCode';
+import { COLUMN_TYPE_ICONS } from '../../components/tables/columnTypes';
+import { Badge, IconTile, ListRow, ResourceList } from '../../components/ui';
+import { usePermissions } from '../../hooks/usePermissions';
+import { useResource } from '../../hooks/useResource';
+import type { ScreenProps } from '../../navigation/types';
+
+export function CustomTypeListScreen({
+  navigation,
+  route,
+}: ScreenProps<'CustomTypeList'>) {
+  const { databaseId } = route.params;
+  const { t } = useTranslation();
+  const { canEdit, canWrite } = usePermissions(databaseId);
+  const customTypes = useResource(getCustomTypesResource(databaseId));
+
+  const openEditor = (customTypeId?: string) =>
+    navigation.navigate('CustomTypeEditor', { databaseId, customTypeId });
+  const createAddAction = (label: string) =>
+    canEdit
+      ? { label, disabled: !canWrite, onPress: () => openEditor() }
+      : undefined;
+
+  return (
+    <ResourceList
+      resource={customTypes}
+      getKey={customType => customType.id}
+      addButton={createAddAction(t('tables.customTypes.add'))}
+      emptyState={{
+        icon: 'shape-outline',
+        title: t('tables.customTypes.emptyTitle'),
+        message: t('tables.customTypes.emptyMessage'),
+        action: createAddAction(t('tables.customTypes.create')),
+      }}
+      renderItem={({ id, name, baseType, validator }) => (
+        <ListRow
+          leading={<IconTile icon={COLUMN_TYPE_ICONS[baseType]} />}
+          title={name}
+          subtitle={summarizeCode(validator)}
+          trailing={<Badge label={baseType} />}
+          isMonospace
+          isSubtitleMonospace
+          onPress={() => openEditor(id)}
+        />
+      )}
+    />
+  );
+}
