@@ -597,6 +597,32 @@ paths:
           $ref: '#/components/responses/Error'
         '503':
           $ref: '#/components/responses/Error'
+  /databases/{id}/backup:
+    get:
+      operationId: databasesBackupRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - databases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
   /databases/{id}/batch:
     post:
       operationId: databasesBatchCreate
@@ -782,6 +808,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Row'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /databases/from-backup:
+    post:
+      operationId: databasesFromBackupCreate
+      tags:
+      - databases
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/DatabaseFromBackupRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Database'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        '503':
+          $ref: '#/components/responses/Error'
+  /databases/from-template:
+    post:
+      operationId: databasesFromTemplateCreate
+      tags:
+      - databases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DatabaseFromTemplateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Database'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -3919,6 +3993,48 @@ components:
       - tableCount
       - timeZone
       - updatedAt
+    DatabaseFromBackupRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        name:
+          type: string
+          minLength: 3
+          maxLength: 40
+        description:
+          type: string
+          maxLength: 500
+      required:
+      - file
+    DatabaseFromTemplateRequest:
+      type: object
+      properties:
+        template:
+          enum:
+          - cafe
+          - catalogue
+          - tutorial
+          type: string
+        name:
+          type: string
+          minLength: 3
+          maxLength: 40
+        description:
+          type: string
+          maxLength: 500
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        locale:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - name
+      - template
     DatabaseRequest:
       type: object
       properties:

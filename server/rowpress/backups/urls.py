@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rowpress.backups.views import BackupView, DatabaseFromBackupView, DatabaseFromTemplateView
+
+urlpatterns = [
+    path("databases/<uuid:pk>/backup", BackupView.as_view()),
+    path("databases/from-backup", DatabaseFromBackupView.as_view()),
+    path("databases/from-template", DatabaseFromTemplateView.as_view()),
+]
