@@ -1,7 +1,19 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import {
+  createDatabaseFromTemplate,
+  type StarterTemplate,
+} from '../../api/backupsApi';
 import { createDatabase, databasesResource } from '../../api/databasesApi';
-import { FormField, FormScreen, Notice } from '../../components/ui';
+import { TemplateField } from '../../components/backups/TemplateField';
+import {
+  Card,
+  FormField,
+  FormScreen,
+  ListRow,
+  Notice,
+} from '../../components/ui';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutation } from '../../hooks/useMutation';
@@ -9,6 +21,12 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { applyFieldErrors } from '../../utils/applyFieldErrors';
 import { isValidDatabaseName } from '../../utils/databaseName';
+
+const INITIAL_TABS = {
+  cafe: 'Sites',
+  catalogue: 'Components',
+  tutorial: 'Queries',
+} as const;
 
 interface DatabaseFormValues {
   name: string;
@@ -24,22 +42,30 @@ export function CreateDatabaseScreen({
   const form = useForm<DatabaseFormValues>({
     defaultValues: { name: '', description: '' },
   });
+  const [template, setTemplate] = useState<StarterTemplate | null>(null);
   const { allowRemoval } = useUnsavedChangesGuard(form.formState.isDirty);
 
   const creation = useMutation(
-    (api, values: DatabaseFormValues) =>
-      createDatabase(api, {
+    (api, values: DatabaseFormValues) => {
+      const body = {
         ...values,
         timeZone: device.getTimeZone(),
         locale: device.getLocale(),
-      }),
+      };
+      return template
+        ? createDatabaseFromTemplate(api, { ...body, template })
+        : createDatabase(api, body);
+    },
     {
       invalidates: [databasesResource.key],
       onError: error => applyFieldErrors(error, form),
       onSuccess: (database, resources) => {
         resources.upsertItem(databasesResource, database);
         allowRemoval();
-        navigation.replace('DatabaseHome', { databaseId: database.id });
+        navigation.replace('DatabaseHome', {
+          databaseId: database.id,
+          initialTab: template ? INITIAL_TABS[template] : undefined,
+        });
       },
     },
   );
@@ -64,10 +90,9 @@ export function CreateDatabaseScreen({
         placeholder={t('databases.create.namePlaceholder')}
         hint={t('databases.create.nameHint')}
         autoFocus
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('description')}
+        enterKeyHint="done"
       />
+      <TemplateField template={template} onChange={setTemplate} />
       <FormField
         control={form.control}
         name="description"
@@ -76,6 +101,13 @@ export function CreateDatabaseScreen({
         placeholder={t('databases.create.descriptionPlaceholder')}
         multiline
       />
+      <Card>
+        <ListRow
+          icon="backup-restore"
+          title={t('backups.restore.title')}
+          onPress={() => navigation.navigate('RestoreBackup')}
+        />
+      </Card>
       <Notice
         tone="primary"
         title={t('databases.create.planTitle')}
