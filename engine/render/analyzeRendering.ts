@@ -13,7 +13,7 @@ import { parseTarget } from './parseTarget';
 import type { ParsedComponent, ParsedTemplate } from './parseTarget';
 import { ProblemLog } from './ProblemLog';
 import { getScope } from './scope';
-import { validateScript } from './js/componentScript';
+import { parseScript } from './js/componentScript';
 import { normalizeFilePath } from './template/evaluateTemplate';
 import { findNameWarnings } from './template/findNameWarnings';
 import { flattenNodes } from './template/parseTemplate';
@@ -144,7 +144,7 @@ function analyzeTarget(
     );
     analyzeCss(component.css, component);
     problems.catchError({ component, source: 'js' }, () =>
-      validateScript(component.js),
+      parseScript(component.js),
     );
   }
 

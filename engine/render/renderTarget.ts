@@ -13,8 +13,8 @@ import { FORM_CSS } from './html/connectForms';
 import { countUtf8Bytes, validateOutputSize } from './outputLimit';
 import { parseTarget } from './parseTarget';
 import { ProblemLog } from './ProblemLog';
-import { buildComponentScript, validateScript } from './js/componentScript';
-import { buildPreviewReporter, buildPreviewScript } from './js/previewScripts';
+import { buildComponentScript, parseScript } from './js/componentScript';
+import { buildPreviewRuntime, buildPreviewScript } from './js/previewScripts';
 import { SourceRenderer } from './SourceRenderer';
 
 /** Stands in for the typography that a component inherits from a site or an embedding page. */
@@ -60,7 +60,7 @@ function renderParts(
     component =>
       component.js.trim() !== '' &&
       problems.catchError({ component, source: 'js' }, () =>
-        validateScript(component.js),
+        parseScript(component.js),
       ) !== null,
   );
 
@@ -95,13 +95,13 @@ function assembleOutput(
   if (output.type === 'embed') {
     return joinLines([...styleElements, ...body]);
   }
-  const reporter = isPreview
-    ? buildScriptElement(buildPreviewReporter(scriptedComponents))
+  const previewRuntime = isPreview
+    ? buildScriptElement(buildPreviewRuntime(scriptedComponents))
     : '';
   return buildDocument({
     locale,
     title,
-    head: [reporter, headHtml, ...styleElements],
+    head: [previewRuntime, headHtml, ...styleElements],
     body,
   });
 }

@@ -1,18 +1,22 @@
 import { parse } from 'acorn';
+import type { Program } from 'acorn';
 
 import { EngineError } from '../../protocol/EngineError';
 import type { ComponentSource } from '../../protocol/rendering';
 import { getRootSelector, getScope } from '../scope';
 
-/** The user's code starts on the wrapper's first line, so line numbers are the user's own. */
+/**
+ * The user's code starts on the wrapper's first line, so line numbers are the user's own. The inner
+ * block lets that code declare its own `root`.
+ */
 function wrapInFunction(js: string): string {
   return `(function (root) { { ${js}\n} })`;
 }
 
-/** Throws an EngineError with the line of the first syntax error in a component's `js`. */
-export function validateScript(js: string): void {
+/** Parses a component's `js`. Throws an EngineError with the line of the first syntax error. */
+export function parseScript(js: string): Program {
   try {
-    parse(js, {
+    return parse(js, {
       ecmaVersion: 'latest',
       allowReturnOutsideFunction: true,
       allowHashBang: false,

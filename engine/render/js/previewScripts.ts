@@ -1,5 +1,6 @@
 import type { ComponentSource } from '../../protocol/rendering';
 import { buildComponentScript } from './componentScript';
+import { guardLoops, LOOP_GUARD_SCRIPT } from './guardLoops';
 
 /** Runs in the preview document before any user code, and posts each PreviewMessage. */
 const REPORTER_FUNCTION = String.raw`function (componentNames) {
@@ -51,12 +52,13 @@ const REPORTER_FUNCTION = String.raw`function (componentNames) {
   });
 }`;
 
-export function buildPreviewReporter(components: ComponentSource[]): string {
-  return `(${REPORTER_FUNCTION})(${JSON.stringify(components.map(({ name }) => name))});`;
+export function buildPreviewRuntime(components: ComponentSource[]): string {
+  const componentNames = JSON.stringify(components.map(({ name }) => name));
+  return `(${REPORTER_FUNCTION})(${componentNames});\n${LOOP_GUARD_SCRIPT}`;
 }
 
 /**
- * Returns a script that runs the JS of the reporter's component at `index`. The code is in a script
+ * Returns a script that runs the JS of the runtime's component at `index`. The code is in a script
  * element created at run time, whose stack frames count lines from the element's start in every
  * browser; an inline script's frames count from the document's start in WebKit.
  */
@@ -64,6 +66,10 @@ export function buildPreviewScript(
   component: ComponentSource,
   index: number,
 ): string {
-  const text = `${buildComponentScript(component)}\n//# sourceURL=rowpress-component-${index}.js`;
+  const script = buildComponentScript({
+    ...component,
+    js: guardLoops(component.js),
+  });
+  const text = `${script}\n//# sourceURL=rowpress-component-${index}.js`;
   return `document.body.append(Object.assign(document.createElement('script'), ${JSON.stringify({ text })}));`;
 }

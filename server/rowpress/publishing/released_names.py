@@ -4,11 +4,9 @@ from collections.abc import Mapping
 from typing import Any
 
 from rowpress.databases.models import Database
-from rowpress.files.models import FileEntry
-from rowpress.files.storage import read_content
+from rowpress.files.style_sheets import CSS_MIME_TYPE, rewrite_style_sheet
 from rowpress.publishing.models import Release
 from rowpress.publishing.protocol import ReleaseContent, ReleasedTable
-from rowpress.sandbox.jobs import run_sandbox_job
 from rowpress.tables.models import Table
 
 
@@ -27,17 +25,13 @@ def capture_file_ids(database: Database, paths: set[str]) -> dict[str, str]:
     file_ids: dict[str, str] = {}
     while entries := list(database.files.filter(path__in=paths - file_ids.keys())):
         file_ids |= {entry.path: str(entry.id) for entry in entries}
-        paths = {path for entry in entries for path in _find_named_paths(entry)}
+        paths = {
+            path
+            for entry in entries
+            if entry.mime_type == CSS_MIME_TYPE
+            for path in rewrite_style_sheet(entry, "", {})["filePaths"]
+        }
     return file_ids
-
-
-def _find_named_paths(entry: FileEntry) -> list[str]:
-    if entry.mime_type != "text/css":
-        return []
-    css = read_content(entry).decode(errors="replace")
-    request = {"css": css, "path": entry.path, "scope": "", "fileUrls": {}}
-    paths: list[str] = run_sandbox_job(entry.database_id, "rewriteStyleSheet", request)["filePaths"]
-    return paths
 
 
 def build_release_catalog(release: Release) -> dict[str, Any]:
