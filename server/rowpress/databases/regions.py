@@ -4,16 +4,15 @@ import functools
 import re
 import zoneinfo
 
-import babel
+import babel.core
+import babel.dates
 import babel.localedata
 
 # Language, optional script and optional region. Phones append extensions, which are dropped.
 LOCALE_PATTERN = re.compile(
     r"([a-z]{2,3})(-[a-z]{4})?(-[a-z]{2}|-[0-9]{3})?(?:-[a-z0-9]{1,8})*", re.ASCII | re.IGNORECASE
 )
-TIME_ZONE_AREA_PATTERN = re.compile(
-    "(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/|UTC"
-)
+UNKNOWN_TERRITORY = "ZZ"
 
 
 @functools.cache
@@ -33,27 +32,28 @@ def normalize_locale(locale: str) -> str | None:
 
 @functools.cache
 def list_time_zone_options() -> list[dict[str, str]]:
-    """Return the zones by city, without legacy aliases such as US/Eastern."""
-    labels = {
-        name: name.rpartition("/")[2].replace("_", " ")
-        for name in get_time_zone_names()
-        if TIME_ZONE_AREA_PATTERN.match(name)
-    }
-    return _build_options(labels)
+    """Return the canonical zones, by English city and country name."""
+    english = babel.Locale("en")
+    names = {"UTC": "Coordinated Universal Time"}
+    for zone, territory in babel.core.get_global("zone_territories").items():
+        if zone in get_time_zone_names() and territory != UNKNOWN_TERRITORY:
+            city = babel.dates.get_timezone_location(zone, english, return_city=True)
+            names[zone] = f"{city}, {english.territories[territory]}"
+    return _build_options(names)
 
 
 @functools.cache
 def list_locale_options() -> list[dict[str, str]]:
     """Return the locales that have a region, by English name."""
     locales = map(babel.Locale.parse, babel.localedata.locale_identifiers())
-    labels = {
+    names = {
         str(locale).replace("_", "-"): locale.english_name
         for locale in locales
         if locale.territory and not locale.variant and locale.english_name
     }
-    return _build_options(labels)
+    return _build_options(names)
 
 
-def _build_options(labels: dict[str, str]) -> list[dict[str, str]]:
-    options = [{"value": value, "name": label} for value, label in labels.items()]
+def _build_options(names: dict[str, str]) -> list[dict[str, str]]:
+    options = [{"value": value, "name": name} for value, name in names.items()]
     return sorted(options, key=lambda option: (option["name"], option["value"]))

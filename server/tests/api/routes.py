@@ -5,23 +5,27 @@ A string that starts with `$` names a value of the sample data (see `sample_data
 
 from typing import NamedTuple
 
-CALLERS = ["anonymous", "non_member", "pending", "revoked", "viewer", "editor", "owner"]
+CALLERS = ["anonymous", "non_member", "pending", "revoked", "viewer", "editor", "owner", "key"]
 SUCCESS = "success"
 
 # The expected outcome for each of CALLERS.
-PUBLIC = [SUCCESS] * 7
-SIGNED_IN = [401] + [SUCCESS] * 6
-VIEWER = [401, 404, 404, 404, SUCCESS, SUCCESS, SUCCESS]
-EDITOR = [401, 404, 404, 404, 403, SUCCESS, SUCCESS]
-OWNER = [401, 404, 404, 404, 403, 403, SUCCESS]
-COLLABORATOR = [401, 404, 404, 404, SUCCESS, SUCCESS, 400]
-INVITEE = [401, 404, SUCCESS, 404, 404, 404, 404]
-DEVICE_OWNER = [401, 404, 404, 404, 404, 404, SUCCESS]
+PUBLIC = [SUCCESS] * 8
+SIGNED_IN = [401] + [SUCCESS] * 6 + [401]
+VIEWER = [401, 404, 404, 404, SUCCESS, SUCCESS, SUCCESS, 401]
+EDITOR = [401, 404, 404, 404, 403, SUCCESS, SUCCESS, 401]
+OWNER = [401, 404, 404, 404, 403, 403, SUCCESS, 401]
+COLLABORATOR = [401, 404, 404, 404, SUCCESS, SUCCESS, 400, 401]
+INVITEE = [401, 404, SUCCESS, 404, 404, 404, 404, 401]
+DEVICE_OWNER = [401, 404, 404, 404, 404, 404, SUCCESS, 401]
+API_KEY = [401] * 7 + [SUCCESS]
 
 
 class Route(NamedTuple):
     outcomes: list
     body: dict | None = None
+
+    def get_authorized_caller(self):
+        return CALLERS[self.outcomes.index(SUCCESS)]
 
 
 IN_DATABASE = {"databaseId": "$databases"}
@@ -145,4 +149,9 @@ ROUTES = {
     "DELETE /sites/{id}": Route(EDITOR),
     "POST /sites/{id}/publish": Route(EDITOR),
     "POST /sites/{id}/unpublish": Route(EDITOR),
+    # Recordset API
+    "GET /keys": Route(OWNER),
+    "POST /keys": Route(OWNER, IN_DATABASE),
+    "DELETE /keys/{id}": Route(OWNER),
+    "POST /recordset": Route(API_KEY, {"operation": "read", "table": "dishes"}),
 }

@@ -12,6 +12,7 @@ from rowpress.csv_transfer.importing import create_import
 from rowpress.databases.tests.factories import DatabaseFactory, MembershipFactory
 from rowpress.files.tests.factories import store_test_file
 from rowpress.queries.models import CustomFunction, SavedQuery
+from rowpress.recordset.keys import create_key
 from rowpress.tables.tests.factories import build_reference, create_table, insert_rows
 
 CSV_CONTENT = b"name\nSoup\n"
@@ -39,6 +40,7 @@ class SampleData:
             "owner": owner,
         }
         self.tokens = {caller: create_session_token(user, name) for caller, user in users.items()}
+        api_key, self.tokens["key"] = create_key(database.id, scope="readwrite")
         sign_in_email = f"{name}@example.com"
         reset_code(sign_in_email)
         ids = {
@@ -46,6 +48,7 @@ class SampleData:
             "devices": owner.devices.get(name=name).id,
             "members": invitation.id,
             "invitations": invitation.id,
+            "keys": api_key.id,
             "unused_id": uuid4(),
             **create_sample_tables(database),
             **create_sample_objects(database),
@@ -75,6 +78,7 @@ def create_sample_tables(database):
     [row] = insert_rows(dishes, [{"name": "Tea", "category": 1}])
     return {
         "tables": dishes.id,
+        "table_name": dishes.name,
         "columns": dishes.find_column("category").id,
         "rows": row["id"],
         "operations": dishes.change_sets.get().operation_id,

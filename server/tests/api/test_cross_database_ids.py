@@ -44,6 +44,7 @@ BODY_CASES = [
     ("PATCH /components/{id}", {"queryId": "$target.queries"}),
     ("PATCH /components/{id}", {"form": FORM}),
     ("PATCH /components/{id}", {"form": {**FORM, "tableId": "$tables"}}),
+    ("POST /keys", {"databaseId": "$databases", "tableIds": ["$target.tables"]}),
     *[
         (name, {**route.body, "databaseId": "$target.databases"})
         for name, route in ROUTES.items()

@@ -9,7 +9,7 @@ from hypothesis import HealthCheck, Phase, given, seed, settings
 from schemathesis import GenerationMode, checks
 
 from tests.api.openapi_schema import OPERATIONS
-from tests.api.routes import CALLERS, ROUTES, SUCCESS
+from tests.api.routes import ROUTES
 from tests.api.sample_data import get_path_parameters, resolve_placeholders, roll_back_changes
 
 pytestmark = pytest.mark.django_db
@@ -21,7 +21,12 @@ CHECKS = [
     checks.content_type_conformance,
     checks.response_schema_conformance,
 ]
-COLLECTIONS_BY_ID_FIELD = {"databaseId": "databases", "tableId": "tables", "queryId": "queries"}
+SAMPLE_KEYS_BY_FIELD = {
+    "databaseId": "databases",
+    "tableId": "tables",
+    "table": "table_name",
+    "queryId": "queries",
+}
 
 
 @pytest.fixture(autouse=True)
@@ -39,14 +44,15 @@ def replace_ids(data, values):
     if isinstance(data, list):
         return [replace_ids(item, values) for item in data]
     if isinstance(data, dict):
-        ids = {key: values[name] for key, name in COLLECTIONS_BY_ID_FIELD.items() if key in data}
+        ids = {key: values[name] for key, name in SAMPLE_KEYS_BY_FIELD.items() if key in data}
         return {key: replace_ids(item, values) for key, item in data.items()} | ids
     return data
 
 
-def call_and_validate(case, headers):
+def call_and_validate(case, sample):
+    caller = ROUTES[case.operation.label].get_authorized_caller()
     # The WSGI transport does not decompress responses.
-    headers = {**headers, "Accept-Encoding": "identity"}
+    headers = {**sample.build_headers(caller), "Accept-Encoding": "identity"}
     with roll_back_changes():
         return case.call_and_validate(headers=headers, checks=CHECKS)
 
@@ -55,7 +61,6 @@ def call_and_validate(case, headers):
 def test_response_to_a_valid_request_matches_the_schema(sample, route_name):
     operation = OPERATIONS[route_name]
     route = ROUTES[route_name]
-    caller = CALLERS[route.outcomes.index(SUCCESS)]
     body = resolve_placeholders(route.body, sample.values)
     case = operation.Case(
         path_parameters=get_path_parameters(operation.path, sample.values),
@@ -63,7 +68,7 @@ def test_response_to_a_valid_request_matches_the_schema(sample, route_name):
         **({} if body is None else {"body": body}),
     )
 
-    assert call_and_validate(case, sample.build_headers(caller)).status_code < 300
+    assert call_and_validate(case, sample).status_code < 300
 
 
 def has_generated_input(operation):
@@ -94,6 +99,6 @@ def test_response_to_a_generated_request_matches_the_schema(sample, route_name):
     def check_case(case):
         case.query = replace_ids(case.query, sample.values)
         case.body = replace_ids(case.body, sample.values)
-        call_and_validate(case, sample.build_headers("owner"))
+        call_and_validate(case, sample)
 
     check_case()

@@ -27,6 +27,7 @@ class Cluster:
             "SMTP_PORT": str(smtp_port),
             "SMTP_USER": "",
             "SMTP_USE_TLS": "false",
+            "HOSTING_BASE_URL": f"http://{HOST}:{server_ports[0]}/s/",
             "SITES_DOMAIN": "",
             "FILE_STORAGE_DIRECTORY": str(storage_directory),
             "LOG_LEVEL": "WARNING",

@@ -14,6 +14,16 @@ def test_write_succeeds_while_redis_is_down(cluster, clients, table):
     assert_row_count(table, 1)
 
 
+def test_site_is_published_and_served_while_redis_is_down(cluster, clients, database):
+    site = database.sites.create(slug="my-cafe")
+    site.pages.create(position=0, path="/", html="Open today")
+    cluster.redis.kill()
+
+    clients[0].post(f"/sites/{site.id}/publish")
+
+    assert "Open today" in clients[1].get("/s/my-cafe", follow_redirects=True).text
+
+
 def test_health_is_degraded_while_redis_is_down(cluster, clients):
     cluster.redis.kill()
 

@@ -5,6 +5,7 @@ import {
   updateDatabase,
   type Database,
 } from '../../api/databasesApi';
+import type { RegionalSetting } from '../../api/regionsApi';
 import { useSessionServices } from '../../context/SessionContext';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -23,6 +24,7 @@ export function GeneralSection({ database }: { database: Database }) {
   const { prompt } = useDialogs();
   const isOffline = useIsOffline();
   const isOwner = database.role === 'owner';
+  const isEditable = isOwner && !isOffline;
 
   async function saveField(field: 'name' | 'description', text: string) {
     const savedDatabase = await updateDatabase(api, database.id, {
@@ -55,8 +57,11 @@ export function GeneralSection({ database }: { database: Database }) {
     });
   }
 
-  function getOwnerProps(onPress: () => void) {
-    return isOwner ? { onPress, disabled: isOffline } : {};
+  function openRegionalSetting(setting: RegionalSetting) {
+    navigation.navigate('RegionalSetting', {
+      databaseId: database.id,
+      setting,
+    });
   }
 
   return (
@@ -68,13 +73,13 @@ export function GeneralSection({ database }: { database: Database }) {
         icon="database-outline"
         title={t('common.name')}
         subtitle={database.name}
-        {...getOwnerProps(promptForName)}
+        onPress={isEditable ? promptForName : undefined}
       />
       <ListRow
         icon="text"
         title={t('settings.general.description')}
         subtitle={database.description || t('settings.general.noDescription')}
-        {...getOwnerProps(promptForDescription)}
+        onPress={isEditable ? promptForDescription : undefined}
       />
       {REGIONAL_ROWS.map(({ setting, icon }) => (
         <ListRow
@@ -82,12 +87,7 @@ export function GeneralSection({ database }: { database: Database }) {
           icon={icon}
           title={t(`settings.regional.${setting}.title`)}
           subtitle={database[setting]}
-          {...getOwnerProps(() =>
-            navigation.navigate('RegionalSetting', {
-              databaseId: database.id,
-              setting,
-            }),
-          )}
+          onPress={isEditable ? () => openRegionalSetting(setting) : undefined}
         />
       ))}
     </Section>

@@ -12,12 +12,12 @@ export function MemberRow({ member }: { member: Member }) {
 
   return (
     <ListRow
-      icon={isInvitation ? 'email-outline' : 'account-outline'}
       title={isOwner ? t('settings.sharing.you', { name }) : name}
       subtitle={
         isInvitation ? t('settings.sharing.pending') : member.invitedEmail
       }
       trailing={<RoleBadge role={member.role} />}
+      hasChevron={false}
       disabled={isUpdating}
       onPress={isOwner ? undefined : showMemberActions}
     />

@@ -41,8 +41,7 @@ export function ProfileSection({ displayName, email }: ProfileSectionProps) {
         icon="account-outline"
         title={t('settings.account.displayName')}
         subtitle={displayName}
-        disabled={isOffline}
-        onPress={promptForDisplayName}
+        onPress={isOffline ? undefined : promptForDisplayName}
       />
       <ListRow icon="email-outline" title={t('auth.email')} subtitle={email} />
     </Section>

@@ -3,7 +3,7 @@ import { useSessionStore } from '../../context/AppContext';
 import { OptionRow, Section } from '../ui';
 
 const THEME_OPTIONS = [
-  { preference: 'system', icon: 'theme-light-dark' },
+  { preference: 'system', icon: 'circle-half-full' },
   { preference: 'light', icon: 'weather-sunny' },
   { preference: 'dark', icon: 'weather-night' },
 ] as const;

@@ -17,7 +17,7 @@ export function ToolsSection({ databaseId }: { databaseId: string }) {
         icon="function-variant"
         title={t('settings.tools.functions')}
         subtitle={t('settings.tools.functionsSubtitle')}
-        onPress={() => navigation.navigate('FunctionList', { databaseId })}
+        onPress={() => navigation.navigate('Functions', { databaseId })}
       />
       <ListRow
         icon="archive-arrow-down-outline"

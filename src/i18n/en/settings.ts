@@ -72,8 +72,7 @@ export const settings = {
     invite: 'Invite someone',
     you: '{{name}} (you)',
     pending: 'Invitation pending',
-    footer:
-      'Editors can change data, code and sites. Viewers can read everything and run SELECT queries.',
+    footer: 'Tap a person to change their role or revoke their access.',
     emptyTitle: 'Only you have access',
     emptyMessage:
       'Invite a client or a colleague by e-mail, as an editor or a viewer.',

@@ -138,7 +138,9 @@ def test_usage_counts_tables_rows_and_file_bytes(api_client, viewer_client, data
 
 
 def test_time_zones_are_listed_by_city(api_client):
-    assert {"value": "America/New_York", "name": "New York"} in api_client.get("/time-zones").json()
+    time_zones = api_client.get("/time-zones").json()
+
+    assert {"value": "America/New_York", "name": "New York, United States"} in time_zones
 
 
 def test_locales_are_listed_by_english_name(api_client):

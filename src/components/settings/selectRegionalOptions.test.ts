@@ -1,0 +1,25 @@
+import { selectRegionalOptions } from './selectRegionalOptions';
+
+const OPTIONS = [
+  { value: 'fr-CH', name: 'French (Switzerland)' },
+  { value: 'de-DE', name: 'German (Germany)' },
+  { value: 'de-CH', name: 'German (Switzerland)' },
+];
+
+function selectValues(pinnedValues: string[], searchText = '') {
+  return selectRegionalOptions(OPTIONS, pinnedValues, searchText).map(
+    option => option.value,
+  );
+}
+
+it('lists each pinned value first, once', () => {
+  expect(selectValues(['de-CH', 'de-CH'])).toEqual(['de-CH', 'fr-CH', 'de-DE']);
+});
+
+it('includes a pinned value that the options lack', () => {
+  expect(selectValues(['en-BR'])[0]).toBe('en-BR');
+});
+
+it('matches every search word in any order and letter case', () => {
+  expect(selectValues(['de-DE'], 'SWITZ german ')).toEqual(['de-CH']);
+});
