@@ -49,5 +49,6 @@ module.exports = {
     forbidImports(['src/{usecases,sync,store}/**'], ABOVE_USE_CASES),
     forbidImports(['src/{api,repositories,services}/**'], ABOVE_SERVICES),
     forbidImports(['engine/**'], [...UNSHIPPED, 'src', 'webview']),
+    { files: ['server/starter_templates/**'], globals: { root: 'readonly' } },
   ],
 };

@@ -16,7 +16,7 @@ export function BackupScreen({ navigation, route }: ScreenProps<'Backup'>) {
   const { formatByteSize } = useFormatters();
   const { showToast } = useToast();
   const isOffline = useIsOffline();
-  const database = useDatabase(databaseId);
+  const { data: database } = useDatabase(databaseId);
 
   const download = useMutation(
     (api, databaseName: string) =>

@@ -1,0 +1,8 @@
+<dl>
+  {{#rows}}
+  <div>
+    <dt>{{days}}</dt>
+    <dd>{{hours}}</dd>
+  </div>
+  {{/rows}}
+</dl>

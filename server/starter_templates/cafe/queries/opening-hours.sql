@@ -1,0 +1,2 @@
+SELECT days, hours
+FROM opening_hours

@@ -1,0 +1,4 @@
+SELECT name, stock
+FROM products
+WHERE stock < 10
+ORDER BY stock

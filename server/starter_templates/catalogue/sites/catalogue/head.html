@@ -1,0 +1,1 @@
+<link rel="icon" href="{{#fileUrl}}/img/notebook.svg{{/fileUrl}}">

@@ -1,0 +1,6 @@
+{{> header}}
+<main>
+  {{> introduction}}
+  {{> product-grid}}
+</main>
+{{> footer}}

@@ -1,0 +1,6 @@
+{{> header}}
+<main>
+  <h1>Price list</h1>
+  {{> price-list}}
+</main>
+{{> footer}}

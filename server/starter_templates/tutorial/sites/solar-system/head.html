@@ -1,0 +1,1 @@
+<meta name="color-scheme" content="dark">
