@@ -2,7 +2,7 @@
 export interface ExecutionMonitor {
   /** Called regularly from the engine's own loops, and never from inside user code. */
   onProgress(): void;
-  /** Called before each call into user JavaScript. Calls do not nest. */
+  /** Called before each call into user JavaScript that can take long. Calls do not nest. */
   onUserCallStart(): void;
   /** Called when that call returns or throws. */
   onUserCallEnd(): void;

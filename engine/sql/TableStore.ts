@@ -1,42 +1,75 @@
 import isDeepEqual from 'fast-deep-equal';
 import { EngineError } from '../protocol/EngineError';
 import type {
+  CellValue,
   SnapshotRow,
   TableSchema,
   TableSnapshot,
 } from '../protocol/schema';
 
-export const ROW_ID_INDEX = 0;
-export const REVISION_INDEX = 1;
+/** A snapshot row starts with its id and its revision. */
 export const FIRST_CELL_INDEX = 2;
 
 export type LoadedRevision = Pick<TableSnapshot, 'version' | 'dataRevision'>;
 
-interface LoadedTable extends LoadedRevision {
-  columnIds: string[];
-  rows: SnapshotRow[];
+/** One array for each column, so that a scan reads only the columns that it needs, in memory order. */
+export interface LoadedTable extends LoadedRevision {
+  rowIds: string[];
+  revisions: number[];
+  cellsByColumnId: Map<string, CellValue[]>;
   /** Built by the first delta that needs it. */
   indexesByRowId: Map<string, number> | null;
 }
 
+function loadTable({
+  version,
+  dataRevision,
+  columnIds,
+  rows,
+}: TableSnapshot): LoadedTable {
+  const getCells = (columnIndex: number) =>
+    rows.map(row => row[FIRST_CELL_INDEX + columnIndex]);
+  return {
+    version,
+    dataRevision,
+    rowIds: rows.map(([rowId]) => rowId),
+    revisions: rows.map(([, revision]) => revision),
+    cellsByColumnId: new Map(
+      columnIds.map((columnId, index) => [columnId, getCells(index)]),
+    ),
+    indexesByRowId: null,
+  };
+}
+
 function upsertRows(table: LoadedTable, rows: SnapshotRow[]): void {
   table.indexesByRowId ??= new Map(
-    table.rows.map((row, index) => [row[ROW_ID_INDEX], index]),
+    table.rowIds.map((rowId, index) => [rowId, index]),
   );
+  const columns = [...table.cellsByColumnId.values()];
   for (const row of rows) {
-    const index = table.indexesByRowId.get(row[ROW_ID_INDEX]);
-    if (index === undefined) {
-      table.indexesByRowId.set(row[ROW_ID_INDEX], table.rows.length);
-      table.rows.push(row);
-    } else {
-      table.rows[index] = row;
+    const [rowId, revision] = row;
+    let rowIndex = table.indexesByRowId.get(rowId);
+    if (rowIndex === undefined) {
+      rowIndex = table.rowIds.length;
+      table.rowIds.push(rowId);
+      table.indexesByRowId.set(rowId, rowIndex);
+    }
+    table.revisions[rowIndex] = revision;
+    for (let columnIndex = 0; columnIndex < columns.length; columnIndex++) {
+      columns[columnIndex][rowIndex] = row[FIRST_CELL_INDEX + columnIndex];
     }
   }
 }
 
 function deleteRows(table: LoadedTable, rowIds: string[]): void {
   const deletedRowIds = new Set(rowIds);
-  table.rows = table.rows.filter(row => !deletedRowIds.has(row[ROW_ID_INDEX]));
+  const keptFlags = table.rowIds.map(rowId => !deletedRowIds.has(rowId));
+  const isKept = (_: unknown, rowIndex: number) => keptFlags[rowIndex];
+  table.rowIds = table.rowIds.filter(isKept);
+  table.revisions = table.revisions.filter(isKept);
+  for (const [columnId, cells] of table.cellsByColumnId) {
+    table.cellsByColumnId.set(columnId, cells.filter(isKept));
+  }
   table.indexesByRowId = null;
 }
 
@@ -44,25 +77,19 @@ function deleteRows(table: LoadedTable, rowIds: string[]): void {
 export class TableStore {
   private readonly tablesById = new Map<string, LoadedTable>();
 
-  /** Loads a full snapshot or merges a delta. The store takes ownership of `snapshot.rows`. */
+  /** Loads a full snapshot, or merges a delta into the loaded table. */
   applySnapshot(snapshot: TableSnapshot): void {
     const { tableId, version, dataRevision, columnIds, rows, deletedRowIds } =
       snapshot;
     if (!snapshot.isDelta) {
-      this.tablesById.set(tableId, {
-        version,
-        dataRevision,
-        columnIds,
-        rows,
-        indexesByRowId: null,
-      });
+      this.tablesById.set(tableId, loadTable(snapshot));
       return;
     }
     const table = this.tablesById.get(tableId);
     if (
       table?.version !== version ||
       table.dataRevision > dataRevision ||
-      !isDeepEqual(table.columnIds, columnIds)
+      !isDeepEqual([...table.cellsByColumnId.keys()], columnIds)
     ) {
       throw new EngineError(
         'table_not_loaded',
@@ -89,27 +116,18 @@ export class TableStore {
     this.tablesById.delete(tableId);
   }
 
-  /** Returns the rows of a table with their cells in the order of `schema.columns`, matched by id. */
-  getRows(schema: TableSchema): readonly SnapshotRow[] {
+  /** Returns the table for `schema`, which can have older names and fewer columns than the snapshot had. */
+  getTable(schema: TableSchema): LoadedTable {
     const table = this.tablesById.get(schema.id);
-    const cellIndexes = schema.columns.map(
-      column => table?.columnIds.indexOf(column.id) ?? -1,
-    );
-    if (table === undefined || cellIndexes.includes(-1)) {
+    if (
+      table === undefined ||
+      !schema.columns.every(column => table.cellsByColumnId.has(column.id))
+    ) {
       throw new EngineError(
         'table_not_loaded',
         `Table "${schema.name}" is not loaded.`,
       );
     }
-    if (
-      cellIndexes.every((cellIndex, columnIndex) => cellIndex === columnIndex)
-    ) {
-      return table.rows;
-    }
-    return table.rows.map(row => [
-      row[ROW_ID_INDEX],
-      row[REVISION_INDEX],
-      ...cellIndexes.map(index => row[FIRST_CELL_INDEX + index]),
-    ]);
+    return table;
   }
 }

@@ -1,7 +1,6 @@
 export { analyzeStatement } from './analyzeStatement';
 export { callCustomFunction } from './callCustomFunction';
 export type { ExecutionMonitor } from './ExecutionMonitor';
-export { linkCustomFunctions } from './javascript/customFunctions';
 export { findNearestName } from './names';
 export { outlineScript } from './outlineScript';
 export { PlanCache } from './PlanCache';

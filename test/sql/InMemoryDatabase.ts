@@ -3,7 +3,6 @@ import type {
   Catalog,
   CellValue,
   ColumnDefinition,
-  ColumnSchema,
   SnapshotRow,
   TableSchema,
   TableSnapshot,
@@ -23,11 +22,7 @@ import {
   runStatement,
   TableStore,
 } from '../../engine/sql';
-import {
-  FIRST_CELL_INDEX,
-  REVISION_INDEX,
-  ROW_ID_INDEX,
-} from '../../engine/sql/TableStore';
+import { createDelta } from './createDelta';
 
 /** Runs SQL and persists its changes in memory. It fills in defaults, but enforces no column rules. */
 export class InMemoryDatabase {
@@ -124,14 +119,9 @@ export class InMemoryDatabase {
 
   private applySchemaChange(change: SchemaChange): void {
     if (change.operation === 'create') {
-      this.saveTable(
-        { id: randomUUID(), name: change.name, version: 0, columns: [] },
-        change,
-        [],
-      );
+      this.saveTable(null, change);
     } else if (change.operation === 'alter') {
-      const table = this.getTable(change.tableId);
-      this.saveTable(table, change, this.store.getRows(table));
+      this.saveTable(this.getTable(change.tableId), change);
     } else if (change.operation === 'drop') {
       this.removeTable(change.tableId);
     }
@@ -146,31 +136,27 @@ export class InMemoryDatabase {
   }
 
   private saveTable(
-    previous: TableSchema,
+    previous: TableSchema | null,
     definition: { name: string; columns: ColumnDefinition[] },
-    previousRows: readonly SnapshotRow[],
   ): void {
     const columns = definition.columns.map(column => ({
       ...column,
       id: column.id ?? randomUUID(),
     }));
     const table = {
-      id: previous.id,
+      id: previous?.id ?? randomUUID(),
       name: definition.name,
-      version: previous.version + 1,
+      version: (previous?.version ?? 0) + 1,
       columns,
     };
-    const rows = previousRows.map(
-      ([rowId, revision, ...cells]): SnapshotRow => {
-        const getCell = (column: ColumnSchema) => {
-          const index = previous.columns.findIndex(
-            ({ id }) => id === column.id,
-          );
-          return index === -1 ? (column.defaultValue ?? null) : cells[index];
-        };
-        return [rowId, revision, ...columns.map(getCell)];
-      },
-    );
+    const stored = previous && this.store.getTable(previous);
+    const rows = (stored?.rowIds ?? []).map((rowId, rowIndex): SnapshotRow => {
+      const cells = columns.map(({ id, defaultValue = null }) => {
+        const storedCells = stored?.cellsByColumnId.get(id);
+        return storedCells === undefined ? defaultValue : storedCells[rowIndex];
+      });
+      return [rowId, 1, ...cells];
+    });
     this.removeTable(table.id);
     this.catalog = { ...this.catalog, tables: [...this.catalog.tables, table] };
     this.applySnapshot(table, { rows });
@@ -178,49 +164,9 @@ export class InMemoryDatabase {
 
   private applyRowChanges(changes: RowChange[]): void {
     const table = this.getTable(changes[0].tableId);
-    const storedRows = this.store.getRows(table);
-    const cellIndexesByName = new Map(
-      table.columns.map((column, index) => [
-        column.name,
-        FIRST_CELL_INDEX + index,
-      ]),
-    );
-    const rows: SnapshotRow[] = [];
-    const deletedRowIds: string[] = [];
-    let rowIndex = 0;
-    for (const change of changes) {
-      if (change.operation === 'delete') {
-        deletedRowIds.push(change.rowId);
-        continue;
-      }
-      let row: SnapshotRow;
-      if (change.operation === 'insert') {
-        row = createDefaultRow(table, rows.at(-1) ?? storedRows.at(-1));
-      } else {
-        // A statement returns its changes in table order.
-        while (storedRows[rowIndex][ROW_ID_INDEX] !== change.rowId) {
-          rowIndex++;
-        }
-        row = [...storedRows[rowIndex]];
-        row[REVISION_INDEX]++;
-      }
-      for (const name of Object.keys(change.values)) {
-        row[cellIndexesByName.get(name)!] = change.values[name];
-      }
-      rows.push(row);
-    }
-    this.applySnapshot(table, { isDelta: true, rows, deletedRowIds });
+    this.applySnapshot(table, {
+      isDelta: true,
+      ...createDelta(table, this.store.getTable(table), changes),
+    });
   }
-}
-
-function createDefaultRow(
-  table: TableSchema,
-  previousRow: SnapshotRow | undefined,
-): SnapshotRow {
-  const cells = table.columns.map((column, index) =>
-    column.defaultGenerator === 'autoIncrement'
-      ? Number(previousRow?.[FIRST_CELL_INDEX + index] ?? 0) + 1
-      : (column.defaultValue ?? null),
-  );
-  return [randomUUID(), 1, ...cells];
 }

@@ -6,13 +6,16 @@ import { SqlError } from '../SqlError';
 import type { TableStore } from '../TableStore';
 import type { Row } from '../values/types';
 
+/** The index of a stored row, a row of a derived table, or the aggregate states of a group. */
+export type SlotRow = number | readonly unknown[];
+
 /** The state of one run of a plan. */
 export interface ExecutionContext {
   store: TableStore;
   environment: RuntimeEnvironment;
   progress: ProgressCounter;
   /** The current row of each slot. Sources write it and expressions read it. */
-  currentRows: Row[];
+  currentRows: SlotRow[];
   /** The rows of the uncorrelated derived tables that have run. */
   materializedRows: Map<QueryPlan, Row[]>;
 }
@@ -22,6 +25,9 @@ export interface ExecutionContext {
  * time that it is called. Every stage returns false to stop its input early, and true to continue.
  */
 export type Pipeline = () => boolean;
+
+/** Stores each of its rows in its slots and calls `next`, until that returns false. */
+export type RowIterator = (next: Pipeline) => boolean;
 
 export type RowConsumer = (row: Row) => boolean;
 

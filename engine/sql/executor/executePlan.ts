@@ -1,4 +1,4 @@
-import type { CellValue, SnapshotRow } from '../../protocol/schema';
+import type { CellValue } from '../../protocol/schema';
 import type { RowChange, StatementResult } from '../../protocol/statements';
 import type { ProgressCounter } from '../ExecutionMonitor';
 import { MAX_RESULT_ROWS } from '../limits';
@@ -11,10 +11,9 @@ import type {
 } from '../planner/planNodes';
 import type { RuntimeEnvironment } from '../RuntimeEnvironment';
 import { SqlError } from '../SqlError';
-import { REVISION_INDEX, ROW_ID_INDEX, type TableStore } from '../TableStore';
+import type { TableStore } from '../TableStore';
 import { toCellValue } from '../values/cells';
 import type { Row } from '../values/types';
-import { compileTuple } from './compileExpression';
 import { type ExecutionContext, NULL_ROW } from './ExecutionContext';
 import { openCollector } from './openQuery';
 import { openSource } from './openSource';
@@ -49,22 +48,34 @@ function createValuesConverter(
   );
   return row => {
     const values = { ...emptyValues };
-    writes.forEach(({ column, valueType }, index) => {
+    for (let index = 0; index < writes.length; index++) {
+      const { column, valueType } = writes[index];
       values[column.name] = toCellValue(row[index], valueType, column.type);
-    });
+    }
     return values;
   };
 }
 
+/** Calls `createChange` for each row that an UPDATE or DELETE applies to. */
 function mapTargetRows(
-  { source, slot }: TargetRows,
+  { table, source, slot, newValues }: TargetRows,
   context: ExecutionContext,
-  createChange: (row: SnapshotRow) => RowChange,
+  createChange: (
+    rowId: string,
+    expectedRevision: number,
+    values: Row,
+  ) => RowChange,
 ): RowChange[] {
+  const { rowIds, revisions } = context.store.getTable(table);
   const changes: RowChange[] = [];
-  const runSource = openSource(source, context, () => {
-    changes.push(createChange(context.currentRows[slot] as SnapshotRow));
+  function addChange(values: Row): boolean {
+    const rowIndex = context.currentRows[slot] as number;
+    changes.push(createChange(rowIds[rowIndex], revisions[rowIndex], values));
     return true;
+  }
+  const runSource = openSource(source, context, {
+    expression: newValues,
+    consume: addChange,
   });
   runSource();
   return changes;
@@ -76,11 +87,11 @@ function computeRowChanges(
 ): RowChange[] {
   const tableId = node.table.id;
   if (node.kind === 'delete') {
-    return mapTargetRows(node, context, row => ({
+    return mapTargetRows(node, context, (rowId, expectedRevision) => ({
       operation: 'delete',
       tableId,
-      rowId: row[ROW_ID_INDEX],
-      expectedRevision: row[REVISION_INDEX],
+      rowId,
+      expectedRevision,
     }));
   }
   const toValues = createValuesConverter(node.writes);
@@ -90,13 +101,12 @@ function computeRowChanges(
       return { operation: 'insert', tableId, values: toValues(row) };
     });
   }
-  const evaluateRow = compileTuple(node.row, context);
-  return mapTargetRows(node, context, row => ({
+  return mapTargetRows(node, context, (rowId, expectedRevision, values) => ({
     operation: 'update',
     tableId,
-    rowId: row[ROW_ID_INDEX],
-    expectedRevision: row[REVISION_INDEX],
-    values: toValues(evaluateRow()),
+    rowId,
+    expectedRevision,
+    values: toValues(values),
   }));
 }
 

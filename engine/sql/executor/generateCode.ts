@@ -1,115 +1,217 @@
 import type { BoundExpression } from '../planner/BoundExpression';
+import type { SourceNode } from '../planner/planNodes';
 
-/** The expressions whose constant, function or subquery the code receives as `input0`, `input1`, ... */
+type InputKind =
+  | 'constant'
+  | 'column'
+  | 'call'
+  | 'runtimeCall'
+  | 'subquery'
+  | 'scan'
+  | 'lookup'
+  | 'derivedTable'
+  | 'aggregate';
+
+/** A plan node whose value, function or rows the code receives as data. */
 export type CodeInput = Extract<
-  BoundExpression,
-  { kind: 'constant' | 'call' | 'runtimeCall' | 'subquery' }
+  BoundExpression | SourceNode,
+  { kind: InputKind }
 >;
 
-export interface GeneratedCode {
-  /** The body of a function of `rows`, `compareValues` and `inputs` that returns the evaluator. */
-  source: string;
-  inputs: CodeInput[];
-}
+export const CODE_PARAMETERS = [
+  'inputs',
+  'rows',
+  'progress',
+  'consumers',
+  'compareValues',
+  'nullRow',
+];
 
 /**
- * Translates `root` to JavaScript. The source consists only of the fixed text below and integer
- * indexes: no name or value from the statement is ever part of it.
+ * Returns the body of a function of CODE_PARAMETERS. That function returns a Pipeline, which passes
+ * the value of each of `outputs` to its consumer for each row of `source`.
+ *
+ * This is the only code that the engine generates. It consists of the fixed text below and integer
+ * indexes: no name or value from a statement is ever part of it.
  */
-export function generateCode(root: BoundExpression): GeneratedCode {
+export function generateCode(
+  source: SourceNode,
+  outputs: BoundExpression[],
+): { code: string; inputs: CodeInput[] } {
   const inputs: CodeInput[] = [];
-  const temporaries: string[] = [];
-  const temporariesByVariable = new Map<symbol, string>();
+  const declarations: string[] = [];
+  const localsByVariable = new Map<symbol, string>();
+  // The variables and scan loops of the function that is being generated.
+  let locals: string[] = [];
+  let scannedSlots: number[] = [];
+
+  function addDeclaration(
+    keyword: 'const' | 'let',
+    prefix: string,
+    value: string,
+  ): string {
+    const name = `${prefix}${declarations.length}`;
+    declarations.push(`${keyword} ${name} = ${value};`);
+    return name;
+  }
 
   function addInput(node: CodeInput): string {
     inputs.push(node);
-    return `input${inputs.length - 1}`;
+    return addDeclaration('const', node.kind, `inputs[${inputs.length - 1}]`);
   }
 
-  function addTemporary(): string {
-    const name = `value${temporaries.length}`;
-    temporaries.push(name);
+  function addLocal(): string {
+    const name = `value${locals.length}`;
+    locals.push(name);
     return name;
+  }
+
+  /** Declares a Pipeline function with the statements of `emitBody`, and returns its name. */
+  function addPipeline(emitBody: () => string): string {
+    const outerFunction = { locals, scannedSlots };
+    locals = [];
+    scannedSlots = [];
+    const body = emitBody();
+    const localDeclarations = locals.map(name => `let ${name};`).join('');
+    ({ locals, scannedSlots } = outerFunction);
+    return addDeclaration(
+      'const',
+      'pipeline',
+      `() => { ${localDeclarations} ${body} return true; }`,
+    );
+  }
+
+  /** Returns statements that run those of `emitBody` for each row of `node`. */
+  function emitSource(node: SourceNode, emitBody: () => string): string {
+    switch (node.kind) {
+      case 'singleRow':
+        return emitBody();
+      case 'scan': {
+        const index = `index${node.slot}`;
+        scannedSlots.push(node.slot);
+        return `for (let ${index} = 0; ${index} < ${addInput(node)}; ${index}++) {
+          progress.countStep(); rows[${node.slot}] = ${index}; ${emitBody()} }`;
+      }
+      case 'filter':
+        return emitSource(node.input, () => {
+          const tests = node.conditions.map(
+            condition => `${emitValue(condition)} === true`,
+          );
+          return `if (${tests.join(' && ')}) { ${emitBody()} }`;
+        });
+      case 'join':
+        return emitSource(node.left, () => emitSource(node.right, emitBody));
+      case 'leftJoin': {
+        const hasMatch = addDeclaration('let', 'hasMatch', 'false');
+        const body = `if (!${addPipeline(emitBody)}()) return false;`;
+        const nullRows = node.rightSlots.map(
+          slot => `rows[${slot}] = nullRow;`,
+        );
+        return emitSource(
+          node.left,
+          () => `${hasMatch} = false;
+            ${emitSource(node.right, () => `${hasMatch} = true; ${body}`)}
+            if (!${hasMatch}) { ${nullRows.join('')} ${body} }`,
+        );
+      }
+      case 'lookup': {
+        const entryRows = node.slots.map(
+          (slot, index) =>
+            `rows[${slot}] = hashIndex.rows[entry * ${node.slots.length} + ${index}];`,
+        );
+        return `{ const hashIndex = ${addInput(node)}();
+          let entry = hashIndex.firstEntriesByKey.get(${emitValue(node.probeKey)}) ?? -1;
+          for (; entry !== -1; entry = hashIndex.nextEntries[entry]) {
+            progress.countStep(); ${entryRows.join('')} ${emitBody()} } }`;
+      }
+      case 'derivedTable':
+      case 'aggregate':
+        return `if (!${addInput(node)}(${addPipeline(emitBody)})) return false;`;
+    }
   }
 
   /** Evaluates `args` in order, and stops at the first that equals `result` to give that result. */
   function emitShortCircuit(
     args: BoundExpression[],
-    result: string,
+    result: boolean | null,
     emitOtherwise: (values: string[]) => string,
   ): string {
-    const values = args.map(addTemporary);
-    const tests = args.map(
-      (argument, index) =>
-        `(${values[index]} = ${emit(argument)}) === ${result}`,
-    );
-    return tests.length === 0
-      ? emitOtherwise([])
-      : `(${tests.join(' || ')} ? ${result} : ${emitOtherwise(values)})`;
-  }
-
-  function emitLogical(
-    args: BoundExpression[],
-    decidingValue: boolean,
-  ): string {
-    return emitShortCircuit(args, String(decidingValue), values => {
-      const hasNull = values.map(value => `${value} === null`).join(' || ');
-      return `${hasNull} ? null : ${!decidingValue}`;
+    const tests: string[] = [];
+    const values = args.map(argument => {
+      if (argument.kind === 'constant' && argument.value !== result) {
+        return addInput(argument);
+      }
+      const local = addLocal();
+      tests.push(`(${local} = ${emitValue(argument)}) === ${result}`);
+      return local;
     });
+    return `(${tests.join(' || ') || false} ? ${result} : ${emitOtherwise(values)})`;
   }
 
-  function emit(node: BoundExpression): string {
+  function emitValue(node: BoundExpression): string {
     const { args } = node;
     switch (node.kind) {
       case 'constant':
         return addInput(node);
+      case 'column':
+        return scannedSlots.includes(node.slot)
+          ? `${addInput(node)}[index${node.slot}]`
+          : `(rows[${node.slot}] === nullRow ? null : ${addInput(node)}[rows[${node.slot}]])`;
       case 'cell':
         return `rows[${node.slot}][${node.index}]`;
       case 'subquery':
-        return `${addInput(node)}(${args.map(emit).join(', ')})`;
+        return `${addInput(node)}(${args.map(emitValue)})`;
       case 'call':
       case 'runtimeCall': {
-        const emitCall = (values: string[]) =>
-          `${addInput(node)}(${values.join(', ')})`;
+        const emitCall = (values: string[]) => `${addInput(node)}(${values})`;
         return node.acceptsNull
-          ? emitCall(args.map(emit))
-          : emitShortCircuit(args, 'null', emitCall);
+          ? emitCall(args.map(emitValue))
+          : emitShortCircuit(args, null, emitCall);
       }
       case 'compare':
-        return emitShortCircuit(args, 'null', ([left, right]) =>
+        return emitShortCircuit(args, null, ([left, right]) =>
           node.isPrimitive
             ? `${left} ${node.operator} ${right}`
             : `compareValues(${left}, ${right}) ${node.operator} 0`,
         );
       case 'and':
-        return emitLogical(args, false);
       case 'or':
-        return emitLogical(args, true);
-      case 'case':
-        return `(${args.map(emit).reduce((code, part, index) => `${code} ${index % 2 === 1 ? '?' : ':'} ${part}`)})`;
+        return emitShortCircuit(args, node.kind === 'or', values => {
+          const nullTests = values.map(value => `${value} === null`);
+          return `${nullTests.join(' || ')} ? null : ${node.kind === 'and'}`;
+        });
+      case 'case': {
+        const joinParts = (code: string, part: string, index: number) =>
+          `${code} ${index % 2 === 1 ? '?' : ':'} ${part}`;
+        return `(${args.map(emitValue).reduce(joinParts)})`;
+      }
       case 'coalesce':
-        return `(${args.map(emit).join(' ?? ')})`;
+        return `(${args.map(emitValue).join(' ?? ')})`;
       case 'tuple':
-        return `[${args.map(emit).join(', ')}]`;
+        return `[${args.map(emitValue)}]`;
+      case 'sequence':
+        return `(${['null', ...args.map(emitValue)]})`;
       case 'let': {
-        const temporary = addTemporary();
-        temporariesByVariable.set(node.variable, temporary);
-        return `(${temporary} = ${emit(args[0])}, ${emit(args[1])})`;
+        const local = addLocal();
+        localsByVariable.set(node.variable, local);
+        return `(${local} = ${emitValue(args[0])}, ${emitValue(args[1])})`;
       }
       case 'variable':
-        return temporariesByVariable.get(node.variable)!;
+        return localsByVariable.get(node.variable)!;
     }
   }
 
-  const expression = emit(root);
-  const inputDeclarations = inputs
-    .map((_, index) => `const input${index} = inputs[${index}];`)
-    .join('');
-  const temporaryDeclarations = temporaries
-    .map(name => `let ${name};`)
-    .join('');
-  return {
-    source: `${inputDeclarations} return () => { ${temporaryDeclarations} return ${expression}; };`,
-    inputs,
-  };
+  const emitOutputs = () =>
+    outputs
+      .map((output, index) => {
+        const consume = addDeclaration(
+          'const',
+          'consume',
+          `consumers[${index}]`,
+        );
+        return `if (!${consume}(${emitValue(output)})) return false;`;
+      })
+      .join('');
+  const pipeline = addPipeline(() => emitSource(source, emitOutputs));
+  return { code: `${declarations.join('\n')} return ${pipeline};`, inputs };
 }

@@ -1,21 +1,42 @@
-import type { Accumulator } from '../functions/aggregateFunctions';
+import { AggregateState } from '../functions/aggregateFunctions';
 import type { AggregateNode } from '../planner/planNodes';
-import type { Row } from '../values/types';
-import { compileExpression, compileTuple } from './compileExpression';
+import { compareValues } from '../values/comparison';
+import type { Row, Value } from '../values/types';
 import {
   type ExecutionContext,
   NULL_ROW,
-  type Pipeline,
+  type RowIterator,
+  type SlotRow,
+  validateIntermediateRowCount,
 } from './ExecutionContext';
+import { createKeyMap, type KeyMap } from './keyMaps';
 import { openSource } from './openSource';
-import { createRowComparator } from './openSort';
-import { TupleMap } from './TupleMap';
+import { createRowComparator } from './sortRows';
 
 interface Group {
-  key: Row;
+  key: Value;
   /** One row for each input slot, which supplies the columns that are not aggregated. */
-  rows: Row[];
-  accumulators: Accumulator[];
+  rows: SlotRow[];
+  states: AggregateState[];
+}
+
+function sortGroups(
+  groups: Group[],
+  keyLength: number,
+  { progress }: ExecutionContext,
+): Group[] {
+  const sortKeys = Array.from({ length: keyLength }, (_, index) => ({
+    index,
+    isDescending: false,
+    areNullsFirst: true,
+  }));
+  const compareTuples = createRowComparator(sortKeys, progress);
+  return groups.sort(({ key: left }, { key: right }) => {
+    progress.countStep();
+    return keyLength === 1
+      ? compareValues(left, right)
+      : compareTuples(left as Row, right as Row);
+  });
 }
 
 /** Returns a function that runs the input and returns its groups, ordered by key as in SQLite. */
@@ -23,81 +44,73 @@ function openGrouping(
   node: AggregateNode,
   context: ExecutionContext,
 ): () => Group[] {
-  const { inputSlots, calls, keyLength } = node;
-  const evaluateKey = compileTuple(node.groupKey, context);
-  const evaluators = calls.map(({ argument, separator }) => ({
-    evaluateArgument: compileExpression(argument, context),
-    evaluateSeparator: separator && compileExpression(separator, context),
-  }));
-  const compareKeys = createRowComparator(
-    Array.from({ length: keyLength }, (_, index) => ({
-      index,
-      isDescending: false,
-      areNullsFirst: true,
-    })),
-    context.progress,
-  );
-  const getInputRows = () => inputSlots.map(slot => context.currentRows[slot]);
+  const { inputSlots, slot, keyLength } = node;
+  const { currentRows } = context;
+  const getInputRows = () =>
+    inputSlots.map(inputSlot => currentRows[inputSlot]);
   let groups: Group[];
-  let groupsByKey: TupleMap<Group>;
+  let groupsByKey: KeyMap<Group>;
+  let currentGroup: Group;
 
-  function addGroup(key: Row, rows: Row[]): Group {
+  function addGroup(key: Value, rows: SlotRow[]): Group {
     const group = {
       key,
       rows,
-      accumulators: calls.map(call => call.createAccumulator()),
+      states: node.steps.args.map(() => new AggregateState()),
     };
     groups.push(group);
-    groupsByKey.add(key, group);
+    validateIntermediateRowCount(groups.length);
+    groupsByKey.set(key, group);
     return group;
   }
 
-  const runInput = openSource(node.input, context, () => {
-    const key = evaluateKey();
-    const group = groupsByKey.get(key) ?? addGroup(key, getInputRows());
-    for (let index = 0; index < evaluators.length; index++) {
-      const { evaluateArgument, evaluateSeparator } = evaluators[index];
-      const value = evaluateArgument();
-      if (
-        value !== null &&
-        group.accumulators[index].addValue(value, evaluateSeparator?.())
-      ) {
-        group.rows = getInputRows();
-      }
+  function selectGroup(key: Value): boolean {
+    currentGroup = groupsByKey.get(key) ?? addGroup(key, getInputRows());
+    currentRows[slot] = currentGroup.states;
+    return true;
+  }
+
+  function keepExtremeRow(isNewExtremum: Value): boolean {
+    if (isNewExtremum === true) {
+      currentGroup.rows = getInputRows();
     }
     return true;
-  });
+  }
+
+  const runInput = openSource(
+    node.input,
+    context,
+    { expression: node.groupKey, consume: selectGroup },
+    { expression: node.steps, consume: keepExtremeRow },
+  );
 
   return () => {
     groups = [];
-    groupsByKey = new TupleMap(keyLength);
+    groupsByKey = createKeyMap(keyLength);
     runInput();
     if (keyLength === 0 && groups.length === 0) {
       addGroup(
-        [],
+        null,
         inputSlots.map(() => NULL_ROW),
       );
     }
-    return groups.sort((left, right) => compareKeys(left.key, right.key));
+    return groups.length > 1 ? sortGroups(groups, keyLength, context) : groups;
   };
 }
 
 export function openAggregate(
   node: AggregateNode,
   context: ExecutionContext,
-  next: Pipeline,
-): Pipeline {
+): RowIterator {
   const { currentRows, progress } = context;
   const collectGroups = openGrouping(node, context);
-  return () =>
+  return next =>
     collectGroups().every(group => {
       progress.countStep();
       node.inputSlots.forEach((slot, index) => {
         currentRows[slot] = group.rows[index];
       });
-      currentRows[node.slot] = group.accumulators.map(accumulator =>
-        accumulator.getResult(),
-      );
+      currentRows[node.slot] = group.states;
       return next();
     });
 }

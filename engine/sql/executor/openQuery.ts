@@ -1,6 +1,6 @@
+import type { BoundExpression } from '../planner/BoundExpression';
 import type { LimitNode, QueryNode } from '../planner/planNodes';
 import type { Row } from '../values/types';
-import { compileTuple } from './compileExpression';
 import {
   type ExecutionContext,
   type Pipeline,
@@ -18,18 +18,13 @@ export function openQuery(
   consume: RowConsumer,
 ): Pipeline {
   switch (node.kind) {
-    case 'project': {
-      const evaluateRow = compileTuple(node.row, context);
-      return openSource(node.source, context, () => consume(evaluateRow()));
-    }
-    case 'values': {
-      const evaluators = node.rows.map(row => compileTuple(row, context));
-      return () =>
-        evaluators.every(evaluateRow => {
-          context.progress.countStep();
-          return consume(evaluateRow());
-        });
-    }
+    case 'project':
+      return openSource(node.source, context, {
+        expression: node.row,
+        consume,
+      });
+    case 'values':
+      return openValues(node.rows, context, consume);
     case 'distinct':
       return openDistinct(node.columnCount, consume, consumeInput =>
         openQuery(node.input, context, consumeInput),
@@ -62,6 +57,27 @@ export function openCollector(
     runQuery();
     return rows;
   };
+}
+
+/** Generates no code for constant rows, of which an INSERT can have thousands. */
+function openValues(
+  rows: BoundExpression[],
+  context: ExecutionContext,
+  consume: RowConsumer,
+): Pipeline {
+  const pipelines = rows.map(row =>
+    row.kind === 'constant'
+      ? () => consume(row.value as Row)
+      : openSource({ kind: 'singleRow' }, context, {
+          expression: row,
+          consume,
+        }),
+  );
+  return () =>
+    pipelines.every(runRow => {
+      context.progress.countStep();
+      return runRow();
+    });
 }
 
 function openLimit(

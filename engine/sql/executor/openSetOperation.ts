@@ -7,7 +7,7 @@ import {
   validateIntermediateRowCount,
 } from './ExecutionContext';
 import { openQuery } from './openQuery';
-import { TupleSet } from './TupleMap';
+import { TupleSet } from './keyMaps';
 
 /** Passes on the rows of the pipeline that `openInput` returns, without duplicates. */
 export function openDistinct(

@@ -1,6 +1,4 @@
-import type { ProgressCounter } from '../ExecutionMonitor';
-import type { SortKey, SortNode } from '../planner/planNodes';
-import { compareValues } from '../values/comparison';
+import type { SortNode } from '../planner/planNodes';
 import type { Row } from '../values/types';
 import {
   type ExecutionContext,
@@ -9,29 +7,9 @@ import {
   validateIntermediateRowCount,
 } from './ExecutionContext';
 import { openQuery } from './openQuery';
+import { createRowComparator, sortRows } from './sortRows';
 
 const MIN_BUFFER_ROW_COUNT = 64;
-
-export function createRowComparator(
-  keys: SortKey[],
-  progress: ProgressCounter,
-): (left: Row, right: Row) => number {
-  return (left, right) => {
-    progress.countStep();
-    for (let keyIndex = 0; keyIndex < keys.length; keyIndex++) {
-      const { index, isDescending, areNullsFirst } = keys[keyIndex];
-      const order = compareValues(left[index], right[index]);
-      if (order !== 0) {
-        const isReversed =
-          left[index] === null || right[index] === null
-            ? !areNullsFirst
-            : isDescending;
-        return order < 0 === isReversed ? 1 : -1;
-      }
-    }
-    return 0;
-  };
-}
 
 /**
  * Sorts stably. With a LIMIT this is a top-N selection: whenever the buffer holds twice the rows
@@ -49,7 +27,7 @@ export function openSort(
   let lastKeptRow: Row | undefined;
 
   function sortAndTruncate(): void {
-    rows = rows.sort(compareRows).slice(0, maxRowCount);
+    rows = sortRows(rows, keys, context.progress).slice(0, maxRowCount);
     lastKeptRow = rows.at(-1);
   }
 

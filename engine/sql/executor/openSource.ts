@@ -1,122 +1,93 @@
-import type { QueryPlan, SourceNode } from '../planner/planNodes';
-import type { Row } from '../values/types';
-import { compileExpression } from './compileExpression';
+import { compileFunction, type UserFunction } from '../javascript/userCalls';
+import type { BoundExpression } from '../planner/BoundExpression';
+import type { SourceNode } from '../planner/planNodes';
+import { compareValues } from '../values/comparison';
+import type { Value } from '../values/types';
 import {
   type ExecutionContext,
   NULL_ROW,
   type Pipeline,
 } from './ExecutionContext';
+import { CODE_PARAMETERS, type CodeInput, generateCode } from './generateCode';
 import { openAggregate } from './openAggregate';
-import { openLookup } from './openLookup';
-import { openCollector, openQuery } from './openQuery';
+import { openDerivedTable } from './openDerivedTable';
+import { openHashIndex } from './openHashIndex';
+import { openSubquery } from './openSubquery';
 
-/** Returns a pipeline that stores each row of `node` in its slots and then calls `next`. */
-export function openSource(
-  node: SourceNode,
-  context: ExecutionContext,
-  next: Pipeline,
-): Pipeline {
-  switch (node.kind) {
-    case 'singleRow':
-      return next;
-    case 'scan': {
-      const rows = context.store.getRows(node.table);
-      return () => scanRows(rows, node.slot, context, next);
+interface Output {
+  expression: BoundExpression;
+  consume(value: Value): boolean;
+}
+
+interface CompiledCode {
+  createPipeline: UserFunction;
+  inputs: CodeInput[];
+}
+
+/** Keeps the code of cached plans, which the runtime has by then optimized. Each output has one source. */
+const codeByOutput = new WeakMap<BoundExpression, CompiledCode>();
+
+function getCompiledCode(
+  source: SourceNode,
+  outputs: BoundExpression[],
+): CompiledCode {
+  let compiledCode = codeByOutput.get(outputs[0]);
+  if (compiledCode === undefined) {
+    const { code, inputs } = generateCode(source, outputs);
+    compiledCode = {
+      createPipeline: compileFunction(CODE_PARAMETERS, code),
+      inputs,
+    };
+    codeByOutput.set(outputs[0], compiledCode);
+  }
+  return compiledCode;
+}
+
+/** Returns what the generated code receives for `input` in this run. */
+function linkInput(input: CodeInput, context: ExecutionContext): unknown {
+  context.progress.countStep();
+  switch (input.kind) {
+    case 'constant':
+      return input.value;
+    case 'column': {
+      const { rowIds, cellsByColumnId } = context.store.getTable(input.table);
+      return input.columnId === null
+        ? rowIds
+        : cellsByColumnId.get(input.columnId);
     }
-    case 'derivedTable':
-      return openDerivedTable(node.query, node.slot, context, next);
-    case 'filter': {
-      const evaluateCondition = compileExpression(node.condition, context);
-      return openSource(
-        node.input,
-        context,
-        () => evaluateCondition() !== true || next(),
-      );
-    }
-    case 'join':
-      return openSource(
-        node.left,
-        context,
-        openSource(node.right, context, next),
-      );
-    case 'leftJoin':
-      return openSource(
-        node.left,
-        context,
-        openOptionalSource(node.right, node.rightSlots, context, next),
-      );
+    case 'call':
+      return input.apply;
+    case 'runtimeCall':
+      return input.link(context.environment);
+    case 'subquery':
+      return openSubquery(input, context);
+    case 'scan':
+      return context.store.getTable(input.table).rowIds.length;
     case 'lookup':
-      return openLookup(node, context, next);
+      return openHashIndex(input, context);
+    case 'derivedTable':
+      return openDerivedTable(input.query, input.slot, context);
     case 'aggregate':
-      return openAggregate(node, context, next);
+      return openAggregate(input, context);
   }
 }
 
-function scanRows(
-  rows: readonly Row[],
-  slot: number,
-  { currentRows, progress }: ExecutionContext,
-  next: Pipeline,
-): boolean {
-  for (let index = 0; index < rows.length; index++) {
-    progress.countStep();
-    currentRows[slot] = rows[index];
-    if (!next()) {
-      return false;
-    }
-  }
-  return true;
-}
-
-/** Yields the rows of `node`, or one row of NULLs if it has none. */
-function openOptionalSource(
-  node: SourceNode,
-  slots: number[],
+/** Returns a pipeline that evaluates and consumes `outputs`, in order, for each row of `source`. */
+export function openSource(
+  source: SourceNode,
   context: ExecutionContext,
-  next: Pipeline,
+  ...outputs: Output[]
 ): Pipeline {
-  let matchCount = 0;
-  const runMatches = openSource(node, context, () => {
-    matchCount++;
-    return next();
-  });
-  return () => {
-    matchCount = 0;
-    const shouldContinue = runMatches();
-    if (matchCount > 0) {
-      return shouldContinue;
-    }
-    for (const slot of slots) {
-      context.currentRows[slot] = NULL_ROW;
-    }
-    return next();
-  };
-}
-
-function openDerivedTable(
-  query: QueryPlan,
-  slot: number,
-  context: ExecutionContext,
-  next: Pipeline,
-): Pipeline {
-  if (query.root.kind === 'recursion') {
-    // A recursion can be endless, and rely on the LIMIT of the query that reads it.
-    return openQuery(query.root, context, row => {
-      context.currentRows[slot] = row;
-      return next();
-    });
-  }
-  // Opened on first use, so that a WITH table with several references is opened once.
-  let collectRows: (() => Row[]) | undefined;
-  return () => {
-    let rows = context.materializedRows.get(query);
-    if (rows === undefined) {
-      collectRows ??= openCollector(query.root, context);
-      rows = collectRows();
-      if (query.outerSlots.length === 0) {
-        context.materializedRows.set(query, rows);
-      }
-    }
-    return scanRows(rows, slot, context, next);
-  };
+  const { createPipeline, inputs } = getCompiledCode(
+    source,
+    outputs.map(output => output.expression),
+  );
+  return createPipeline(
+    inputs.map(input => linkInput(input, context)),
+    context.currentRows,
+    context.progress,
+    outputs.map(output => output.consume),
+    compareValues,
+    NULL_ROW,
+  ) as Pipeline;
 }

@@ -8,138 +8,113 @@ import { addDecimals, divideDecimals } from '../values/decimals';
 import type { Value, ValueType } from '../values/types';
 import type { Signature } from './ScalarFunction';
 
-/** The state of one aggregate for one group. It receives only non-NULL values. */
-export interface Accumulator<Input = Value> {
-  /** Returns true if `value` is the new minimum or maximum, whose row then represents the group. */
-  addValue(value: Input, separator?: Value): boolean | void;
-  getResult(): Value;
+/** What one aggregate call has accumulated for one group. Each function uses the fields that it needs. */
+export class AggregateState {
+  count = 0;
+  sum = 0;
+  /** The rounding error of `sum`. */
+  compensation = 0;
+  value: Value = null;
+  seenKeys: Set<ComparisonKey> | null = null;
+}
+
+export interface Accumulator {
+  /** Receives each non-NULL value. MIN and MAX return whether it is their new result. */
+  addValue(
+    state: AggregateState,
+    value: Value,
+    separator?: string,
+  ): boolean | void;
+  getResult(state: AggregateState): Value;
 }
 
 export interface AggregateFunction extends Signature {
-  createAccumulator(argumentType: ValueType): Accumulator;
+  getAccumulator(argumentType: ValueType): Accumulator;
+  /** As in SQLite, the row with the minimum or maximum supplies the columns that are not aggregated. */
+  selectsRow?: boolean;
 }
 
-class CountAccumulator implements Accumulator {
-  private count = 0;
-
-  addValue(): void {
-    this.count++;
-  }
-
-  getResult(): Value {
-    return this.count;
-  }
+/** Implements DISTINCT by replacing a repeated value with NULL, which aggregates ignore. */
+export function discardRepeatedValue(
+  state: AggregateState,
+  value: Value,
+): Value {
+  state.seenKeys ??= new Set();
+  const previousSize = state.seenKeys.size;
+  return state.seenKeys.add(toComparisonKey(value)).size > previousSize
+    ? value
+    : null;
 }
 
-type SumResult = (sum: number, count: number) => Value;
+function incrementCount(state: AggregateState): void {
+  state.count++;
+}
 
 /** Uses Kahan-Babuska summation, as SQLite does, so that rounding errors do not accumulate. */
-class RealSumAccumulator implements Accumulator<number> {
-  private sum = 0;
-  private compensation = 0;
-  private count = 0;
-
-  constructor(private readonly computeResult: SumResult) {}
-
-  addValue(value: number): void {
-    const nextSum = this.sum + value;
-    this.compensation +=
-      Math.abs(this.sum) > Math.abs(value)
-        ? this.sum - nextSum + value
-        : value - nextSum + this.sum;
-    this.sum = nextSum;
-    this.count++;
-  }
-
-  getResult(): Value {
-    return this.computeResult(
-      checkNumber(this.sum + this.compensation),
-      this.count,
-    );
-  }
+function addReal(state: AggregateState, value: number): void {
+  const { sum } = state;
+  state.sum += value;
+  state.compensation +=
+    Math.abs(sum) > Math.abs(value)
+      ? sum - state.sum + value
+      : value - state.sum + sum;
+  state.count++;
 }
 
-class DecimalSumAccumulator implements Accumulator<number> {
-  private sum = 0;
-  private count = 0;
-
-  constructor(private readonly computeResult: SumResult) {}
-
-  addValue(value: number): void {
-    this.sum = addDecimals(this.sum, value);
-    this.count++;
-  }
-
-  getResult(): Value {
-    return this.computeResult(this.sum, this.count);
-  }
+function addDecimal(state: AggregateState, value: number): void {
+  state.sum = addDecimals(state.sum, value);
+  state.count++;
 }
 
-class ExtremumAccumulator implements Accumulator {
-  private extremum: Value = null;
-
-  /** `direction` is 1 for the maximum and -1 for the minimum. */
-  constructor(private readonly direction: 1 | -1) {}
-
-  addValue(value: Value): boolean {
-    const isExtremum =
-      this.extremum === null ||
-      this.direction * compareValues(value, this.extremum) > 0;
-    if (isExtremum) {
-      this.extremum = value;
-    }
-    return isExtremum;
-  }
-
-  getResult(): Value {
-    return this.extremum;
-  }
+function appendText(
+  state: AggregateState,
+  text: string,
+  separator = ',',
+): void {
+  state.value = state.value === null ? text : state.value + separator + text;
 }
 
-class ConcatenationAccumulator implements Accumulator<string> {
-  private text: string | null = null;
-
-  addValue(value: string, separator: Value = ','): void {
-    this.text =
-      this.text === null ? value : `${this.text}${separator ?? ''}${value}`;
-  }
-
-  getResult(): Value {
-    return this.text;
-  }
-}
-
-/** Passes each distinct value to `accumulator` once. */
-export class DistinctAccumulator implements Accumulator {
-  private readonly seenKeys = new Set<ComparisonKey>();
-
-  constructor(private readonly accumulator: Accumulator) {}
-
-  addValue(value: Value, separator?: Value): boolean | void {
-    const key = toComparisonKey(value);
-    if (!this.seenKeys.has(key)) {
-      this.seenKeys.add(key);
-      return this.accumulator.addValue(value, separator);
-    }
-  }
-
-  getResult(): Value {
-    return this.accumulator.getResult();
-  }
+function getStateValue(state: AggregateState): Value {
+  return state.value;
 }
 
 function defineSum(
   resultType: Signature['resultType'],
-  computeResult: SumResult,
+  computeResult: (sum: number, count: number) => Value,
   computeDecimalResult = computeResult,
 ): AggregateFunction {
   return {
     parameters: ['number'],
     resultType,
-    createAccumulator: type =>
+    getAccumulator: type =>
       type === 'currency'
-        ? new DecimalSumAccumulator(computeDecimalResult)
-        : new RealSumAccumulator(computeResult),
+        ? {
+            addValue: addDecimal,
+            getResult: ({ sum, count }) => computeDecimalResult(sum, count),
+          }
+        : {
+            addValue: addReal,
+            getResult: ({ sum, compensation, count }) =>
+              computeResult(checkNumber(sum + compensation), count),
+          },
+  };
+}
+
+/** `direction` is 1 for the maximum and -1 for the minimum. */
+function defineExtremum(direction: 1 | -1): AggregateFunction {
+  function addValue(state: AggregateState, value: Value): boolean {
+    const isExtremum =
+      state.value === null || direction * compareValues(value, state.value) > 0;
+    if (isExtremum) {
+      state.value = value;
+    }
+    return isExtremum;
+  }
+  return {
+    parameters: ['any'],
+    resultType: 'firstArgument',
+    selectsRow: true,
+    getAccumulator: () => ({ addValue, getResult: getStateValue }),
   };
 }
 
@@ -147,7 +122,7 @@ const GROUP_CONCAT: AggregateFunction = {
   parameters: ['text'],
   argumentCount: [1, 2],
   resultType: 'text',
-  createAccumulator: () => new ConcatenationAccumulator(),
+  getAccumulator: () => ({ addValue: appendText, getResult: getStateValue }),
 };
 
 export const AGGREGATE_FUNCTIONS: Record<string, AggregateFunction> = {
@@ -155,7 +130,10 @@ export const AGGREGATE_FUNCTIONS: Record<string, AggregateFunction> = {
     parameters: ['any'],
     argumentCount: [0, 1],
     resultType: 'int',
-    createAccumulator: () => new CountAccumulator(),
+    getAccumulator: () => ({
+      addValue: incrementCount,
+      getResult: state => state.count,
+    }),
   },
   SUM: defineSum('firstArgument', (sum, count) => (count === 0 ? null : sum)),
   TOTAL: defineSum('currencyOrNumber', sum => sum),
@@ -164,16 +142,8 @@ export const AGGREGATE_FUNCTIONS: Record<string, AggregateFunction> = {
     (sum, count) => (count === 0 ? null : sum / count),
     divideDecimals,
   ),
-  MIN: {
-    parameters: ['any'],
-    resultType: 'firstArgument',
-    createAccumulator: () => new ExtremumAccumulator(-1),
-  },
-  MAX: {
-    parameters: ['any'],
-    resultType: 'firstArgument',
-    createAccumulator: () => new ExtremumAccumulator(1),
-  },
+  MIN: defineExtremum(-1),
+  MAX: defineExtremum(1),
   GROUP_CONCAT,
   STRING_AGG: GROUP_CONCAT,
 };

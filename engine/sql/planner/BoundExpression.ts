@@ -1,7 +1,9 @@
+import type { TableSchema } from '../../protocol/schema';
 import type {
   Implementation,
   ImplementationFactory,
 } from '../functions/ScalarFunction';
+import { toComparisonKey } from '../values/comparison';
 import type { ValueType } from '../values/types';
 import type { QueryPlan } from './planNodes';
 
@@ -9,7 +11,14 @@ export type RelationalOperator = '===' | '!==' | '<' | '<=' | '>' | '>=';
 
 type Operation =
   | { kind: 'constant'; value: unknown }
-  // Reads from the current row of the table in `slot`.
+  // Reads the current row of a stored table. A `columnId` of null reads the row's id.
+  | {
+      kind: 'column';
+      slot: number;
+      table: TableSchema;
+      columnId: string | null;
+    }
+  // Reads the current row of a derived table, or an aggregate state of the current group.
   | { kind: 'cell'; slot: number; index: number }
   | { kind: 'call'; apply: Implementation; acceptsNull: boolean }
   | { kind: 'runtimeCall'; link: ImplementationFactory; acceptsNull: boolean }
@@ -17,6 +26,8 @@ type Operation =
   | { kind: 'compare'; operator: RelationalOperator; isPrimitive: boolean }
   // The arguments of `case` are condition and result pairs, then the fallback.
   | { kind: 'and' | 'or' | 'case' | 'coalesce' | 'tuple' }
+  // Evaluates every argument, and gives the value of the last.
+  | { kind: 'sequence' }
   // Evaluates its second argument with `variable` set to its first.
   | { kind: 'let'; variable: symbol }
   | { kind: 'variable'; variable: symbol }
@@ -42,6 +53,14 @@ export function createConstant(
 }
 
 export const NULL_CONSTANT = createConstant(null, 'null');
+
+export function createCell(
+  slot: number,
+  index: number,
+  type: ValueType,
+): BoundExpression {
+  return { kind: 'cell', slot, index, type, args: [] };
+}
 
 /** Returns the values of `expressions` if all are constants, and null otherwise. */
 export function getConstantValues(
@@ -92,13 +111,21 @@ export function createTuple(args: BoundExpression[]): BoundExpression {
     : createConstant(values, 'unknown');
 }
 
+/** Returns a hash key for `values`: a primitive for up to one value, and a tuple for more. */
+export function createKey(values: BoundExpression[]): BoundExpression {
+  if (values.length > 1) {
+    return createTuple(values);
+  }
+  return values.length === 0
+    ? createConstant(0, 'int')
+    : createCall(toComparisonKey, values, 'unknown');
+}
+
 export function createLogical(
   kind: 'and' | 'or',
   conditions: BoundExpression[],
 ): BoundExpression {
-  return conditions.length === 1
-    ? conditions[0]
-    : { kind, args: conditions, type: 'bool' };
+  return { kind, args: conditions, type: 'bool' };
 }
 
 /** Lets the expression that `createBody` returns use `value` several times but evaluate it once. */
@@ -106,7 +133,7 @@ export function evaluateOnce(
   value: BoundExpression,
   createBody: (reference: BoundExpression) => BoundExpression,
 ): BoundExpression {
-  if (value.kind === 'constant' || value.kind === 'cell') {
+  if (value.kind === 'constant') {
     return createBody(value);
   }
   const variable = Symbol('variable');
@@ -125,6 +152,7 @@ export function evaluateOnce(
 export function getSlots(expression: BoundExpression): number[] {
   const argumentSlots = expression.args.flatMap(getSlots);
   switch (expression.kind) {
+    case 'column':
     case 'cell':
       return [expression.slot];
     case 'subquery':

@@ -2,6 +2,7 @@ import type { Catalog, ColumnKey, TableSchema } from '../../protocol/schema';
 import type { StatementParameters } from '../../protocol/statements';
 import type { ProgressCounter } from '../ExecutionMonitor';
 import type { Identifier } from '../parser/statementNodes';
+import type { PreparedFunction } from './bindCustomFunction';
 import { getByName } from './identifiers';
 
 function toKeyId({ tableId, columnId }: ColumnKey): string {
@@ -31,7 +32,7 @@ export class PlannerState {
   readonly readTableIds = new Set<string>();
   readonly namedColumns = new ColumnKeySet();
   readonly wildcardColumns = new ColumnKeySet();
-  readonly validatedFunctionNames = new Set<string>();
+  readonly preparedFunctionsByName = new Map<string, PreparedFunction>();
   /** The slot of every column reference bound so far, in order. */
   readonly referencedSlots: number[] = [];
   slotCount = 0;

@@ -2,7 +2,7 @@ import type { ColumnKey } from '../../protocol/schema';
 import type { Expression } from '../parser/expressionNodes';
 import type { BoundExpression } from './BoundExpression';
 import type { PlannerState } from './PlannerState';
-import type { AggregateCall, QueryPlan } from './planNodes';
+import type { QueryPlan } from './planNodes';
 
 export interface ScopeColumn {
   name: string;
@@ -19,10 +19,11 @@ export interface ScopeTable {
   implicitColumns: ScopeColumn[];
 }
 
-/** Collects the aggregate calls of one SELECT. Their results form a row in `slot`. */
+/** Collects the aggregate calls of one SELECT. Their states form a row in `slot`. */
 export interface Aggregation {
   slot: number;
-  calls: AggregateCall[];
+  /** The expressions that add the current row to each call's state. MIN and MAX come last. */
+  steps: BoundExpression[];
 }
 
 export interface CommonTableBinding {

@@ -1,8 +1,4 @@
-import {
-  AGGREGATE_FUNCTIONS,
-  type AggregateFunction,
-  DistinctAccumulator,
-} from '../functions/aggregateFunctions';
+import { AGGREGATE_FUNCTIONS } from '../functions/aggregateFunctions';
 import {
   BUILT_IN_FUNCTION_NAMES,
   isIntrinsicName,
@@ -12,24 +8,15 @@ import type { ScalarFunction } from '../functions/ScalarFunction';
 import { isStandardGlobal, STANDARD_GLOBAL_NAMES } from '../javascript/globals';
 import { findByName } from '../names';
 import type { ExpressionOf } from '../parser/expressionNodes';
-import {
-  createUnknownNameError,
-  createUnsupportedError,
-  SqlError,
-} from '../SqlError';
-import { createCase } from './bindConditional';
-import { bindCondition, bindExpressions } from './bindExpression';
-import {
-  bindCustomFunctionCall,
-  bindGlobalFunctionCall,
-} from './bindJavaScript';
+import { createUnknownNameError, SqlError } from '../SqlError';
+import { bindAggregateCall } from './bindAggregate';
+import { bindCustomFunctionCall } from './bindCustomFunction';
+import { bindExpressions } from './bindExpression';
+import { bindGlobalFunctionCall } from './bindJavaScript';
 import {
   type BoundExpression,
   createCall,
-  createConstant,
   createRuntimeCall,
-  getSlots,
-  NULL_CONSTANT,
 } from './BoundExpression';
 import { INTRINSICS } from './intrinsics';
 import type { Scope } from './Scope';
@@ -105,56 +92,4 @@ function bindBuiltInCall(
   return 'link' in definition
     ? createRuntimeCall(definition.link, args, type, definition)
     : createCall(definition.apply, args, type, definition);
-}
-
-/** Adds the call to the scope's aggregation, and returns the expression that reads its result. */
-function bindAggregateCall(
-  node: CallNode,
-  definition: AggregateFunction,
-  scope: Scope,
-): BoundExpression {
-  const { aggregation } = scope;
-  if (aggregation === null) {
-    throw new SqlError(
-      'invalid_statement',
-      `${node.name.toUpperCase()}() is not allowed here. Aggregates belong in the select list, HAVING or ORDER BY, and cannot be nested.`,
-      node.offset,
-    );
-  }
-  const rowScope = { ...scope, aggregation: null };
-  const args = bindArguments(node, definition, rowScope);
-  const [value = createConstant(1, 'int'), separator = null] = args;
-  const argument =
-    node.filter === null
-      ? value
-      : createCase(
-          [bindCondition(node.filter, rowScope)],
-          [value, NULL_CONSTANT],
-          value.type,
-        );
-  const slots = getSlots(argument);
-  if (
-    slots.length > 0 &&
-    !scope.tables.some(table => slots.includes(table.slot))
-  ) {
-    throw createUnsupportedError(
-      "An aggregate of only an outer query's columns",
-      node.offset,
-    );
-  }
-
-  const createAccumulator = () => {
-    const accumulator = definition.createAccumulator(value.type);
-    return node.isDistinct ? new DistinctAccumulator(accumulator) : accumulator;
-  };
-  const { slot, calls } = aggregation;
-  calls.push({ argument, separator, createAccumulator });
-  scope.planner.referencedSlots.push(slot);
-  return {
-    kind: 'cell',
-    slot,
-    index: calls.length - 1,
-    type: getResultType(definition, args),
-    args: [],
-  };
 }

@@ -6,7 +6,7 @@ import type {
   TableReference,
 } from '../parser/statementNodes';
 import { createUnsupportedError, SqlError } from '../SqlError';
-import { createTuple } from './BoundExpression';
+import { createCell, createTuple } from './BoundExpression';
 import { validateUniqueNames } from './identifiers';
 import type {
   QueryColumn,
@@ -130,16 +130,12 @@ function createCurrentRowQuery(
   columns: QueryColumn[],
   slot: number,
 ): QueryPlan {
-  const row = createTuple(
-    columns.map(({ type }, index) => ({
-      kind: 'cell',
-      slot,
-      index,
-      type,
-      args: [],
-    })),
-  );
-  return { root: { kind: 'values', rows: [row] }, columns, outerSlots: [slot] };
+  const cells = columns.map(({ type }, index) => createCell(slot, index, type));
+  return {
+    root: { kind: 'values', rows: [createTuple(cells)] },
+    columns,
+    outerSlots: [slot],
+  };
 }
 
 function planRecursion(

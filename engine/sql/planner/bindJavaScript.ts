@@ -1,14 +1,7 @@
-import { EngineError } from '../../protocol/EngineError';
-import type { FunctionDefinition } from '../../protocol/schema';
-import {
-  findCallees,
-  validateFunctionSyntax,
-} from '../javascript/customFunctions';
 import { getGlobal } from '../javascript/globals';
 import {
   callMethod,
   getProperty,
-  monitorUserCall,
   type UserFunction,
 } from '../javascript/userCalls';
 import type { Expression, ExpressionOf } from '../parser/expressionNodes';
@@ -22,17 +15,8 @@ import {
 } from '../values/types';
 import { bindExpression, bindExpressions } from './bindExpression';
 import { bindObject, isGlobalMember } from './bindName';
-import {
-  type BoundExpression,
-  createConstant,
-  createRuntimeCall,
-} from './BoundExpression';
-import {
-  bindGlobal,
-  createUserCall,
-  fromJavaScriptValue,
-  toJavaScriptValue,
-} from './javascriptValues';
+import { type BoundExpression, createConstant } from './BoundExpression';
+import { bindGlobal, createUserCall } from './javascriptValues';
 import type { Scope } from './Scope';
 
 type MemberNode = ExpressionOf<'member' | 'methodCall'>;
@@ -181,60 +165,4 @@ export function bindIndexAccess(
     getProperty,
     args,
   );
-}
-
-/** Checks the syntax of `definition` and of every custom function that it can call. */
-function validateCustomFunction(
-  definition: FunctionDefinition,
-  offset: number,
-  scope: Scope,
-): void {
-  const { validatedFunctionNames, catalog } = scope.planner;
-  if (validatedFunctionNames.has(definition.name)) {
-    return;
-  }
-  validatedFunctionNames.add(definition.name);
-  try {
-    validateFunctionSyntax(definition);
-  } catch (error) {
-    throw error instanceof EngineError
-      ? new SqlError(error.code, error.message, offset)
-      : error;
-  }
-  for (const callee of findCallees(definition, catalog.functions)) {
-    validateCustomFunction(callee, offset, scope);
-  }
-}
-
-/** Binds a custom function as a JavaScript value, as in `tags.map(slugify)`. */
-export function bindCustomFunctionValue(
-  definition: FunctionDefinition,
-  offset: number,
-  scope: Scope,
-): BoundExpression {
-  validateCustomFunction(definition, offset, scope);
-  return createRuntimeCall(
-    ({ customFunctions }) =>
-      () =>
-        customFunctions.get(definition.name),
-    [],
-    'unknown',
-  );
-}
-
-export function bindCustomFunctionCall(
-  definition: FunctionDefinition,
-  node: ExpressionOf<'call'>,
-  scope: Scope,
-): BoundExpression {
-  validateCustomFunction(definition, node.offset, scope);
-  const site = { label: `${definition.name}()`, offset: node.offset };
-  const call = createRuntimeCall(
-    ({ customFunctions, monitor }) =>
-      monitorUserCall(monitor, site, customFunctions.get(definition.name)!),
-    bindExpressions(node.args, scope).map(toJavaScriptValue),
-    'unknown',
-    { acceptsNull: true },
-  );
-  return fromJavaScriptValue(call, site);
 }

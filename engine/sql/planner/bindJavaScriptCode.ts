@@ -2,9 +2,9 @@ import { isStandardGlobal } from '../javascript/globals';
 import { compileFunction, type UserFunction } from '../javascript/userCalls';
 import type { ExpressionOf } from '../parser/expressionNodes';
 import { SqlError } from '../SqlError';
-import { bindCustomFunctionValue } from './bindJavaScript';
+import { bindCustomFunctionValue } from './bindCustomFunction';
 import { type BoundExpression, createRuntimeCall } from './BoundExpression';
-import { createUserCall, fromJavaScriptValue } from './javascriptValues';
+import { createUserCall } from './javascriptValues';
 import { findQualifiedColumn, referenceColumn } from './resolveColumn';
 import { getScopeChain, type Scope } from './Scope';
 
@@ -72,13 +72,7 @@ function bindFunctionVariable(
   const definition = scope.planner.catalog.functions.find(
     candidate => candidate.name === name,
   );
-  return (
-    definition &&
-    fromJavaScriptValue(bindCustomFunctionValue(definition, offset, scope), {
-      label: name,
-      offset,
-    })
-  );
+  return definition && bindCustomFunctionValue(definition, offset, scope);
 }
 
 function compileCode(

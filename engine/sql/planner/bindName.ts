@@ -7,10 +7,11 @@ import { findByName } from '../names';
 import type { Expression, ExpressionOf } from '../parser/expressionNodes';
 import type { Identifier } from '../parser/statementNodes';
 import { createUnknownNameError, SqlError } from '../SqlError';
+import { bindCustomFunctionValue } from './bindCustomFunction';
 import { bindExpression } from './bindExpression';
-import { bindCustomFunctionValue, bindPropertyAccess } from './bindJavaScript';
+import { bindPropertyAccess } from './bindJavaScript';
 import { type BoundExpression, createConstant } from './BoundExpression';
-import { bindGlobal, fromJavaScriptValue } from './javascriptValues';
+import { bindGlobal } from './javascriptValues';
 import {
   findImplicitColumn,
   findReferencedColumn,
@@ -49,11 +50,7 @@ function bindJavaScriptName(
   }
   const definition = findByName(scope.planner.catalog.functions, node.name);
   if (definition !== undefined) {
-    const value = bindCustomFunctionValue(definition, node.offset, scope);
-    return fromJavaScriptValue(value, {
-      label: node.name,
-      offset: node.offset,
-    });
+    return bindCustomFunctionValue(definition, node.offset, scope);
   }
   return isStandardGlobal(node.name) ? bindGlobal(node) : undefined;
 }

@@ -1,9 +1,11 @@
-import type { TableSchema } from '../../protocol/schema';
+import type { ColumnType, TableSchema } from '../../protocol/schema';
 import { findByName } from '../names';
-import { FIRST_CELL_INDEX, ROW_ID_INDEX } from '../TableStore';
 import { toMajorUnits } from '../values/decimals';
-import type { ValueType } from '../values/types';
-import { type BoundExpression, createCall } from './BoundExpression';
+import {
+  type BoundExpression,
+  createCall,
+  createCell,
+} from './BoundExpression';
 import type { TableInput } from './planJoins';
 import type { QueryPlan } from './planNodes';
 import type { Scope, ScopeTable } from './Scope';
@@ -13,14 +15,6 @@ export interface BoundTable extends ScopeTable {
   input: TableInput;
 }
 
-function createCell(
-  slot: number,
-  index: number,
-  type: ValueType,
-): BoundExpression {
-  return { kind: 'cell', slot, index, type, args: [] };
-}
-
 export function bindStoredTable(
   table: TableSchema,
   name: string,
@@ -28,8 +22,19 @@ export function bindStoredTable(
 ): BoundTable {
   const slot = planner.allocateSlot();
   planner.readTableIds.add(table.id);
-  const columns = table.columns.map((column, index) => {
-    const cell = createCell(slot, FIRST_CELL_INDEX + index, column.type);
+  const readColumn = (
+    columnId: string | null,
+    type: ColumnType,
+  ): BoundExpression => ({
+    kind: 'column',
+    slot,
+    table,
+    columnId,
+    type,
+    args: [],
+  });
+  const columns = table.columns.map(column => {
+    const cell = readColumn(column.id, column.type);
     const value =
       column.type === 'currency'
         ? createCall(toMajorUnits, [cell], 'currency')
@@ -42,7 +47,7 @@ export function bindStoredTable(
   });
   const rowId = {
     name: 'id',
-    expression: createCell(slot, ROW_ID_INDEX, 'varchar'),
+    expression: readColumn(null, 'varchar'),
     origin: null,
   };
   return {

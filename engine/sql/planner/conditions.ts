@@ -1,10 +1,6 @@
 import type { Expression } from '../parser/expressionNodes';
 import { bindCondition } from './bindExpression';
-import {
-  type BoundExpression,
-  createLogical,
-  getSlots,
-} from './BoundExpression';
+import { type BoundExpression, getSlots } from './BoundExpression';
 import type { SourceNode } from './planNodes';
 import type { Scope } from './Scope';
 
@@ -86,9 +82,6 @@ export function addFilter(
   return {
     kind: 'filter',
     input,
-    condition: createLogical(
-      'and',
-      conditions.map(({ expression }) => expression),
-    ),
+    conditions: conditions.map(({ expression }) => expression),
   };
 }

@@ -1,4 +1,4 @@
-import { createTuple } from './BoundExpression';
+import { createKey } from './BoundExpression';
 import {
   addFilter,
   type Condition,
@@ -142,8 +142,8 @@ function planAccess(
     kind: 'lookup',
     input: source,
     slots,
-    buildKey: createTuple(keyPairs.map(pair => pair.buildKey)),
-    probeKey: createTuple(keyPairs.map(pair => pair.probeKey)),
+    buildKey: createKey(keyPairs.map(pair => pair.buildKey)),
+    probeKey: createKey(keyPairs.map(pair => pair.probeKey)),
     keyLength: keyPairs.length,
   };
   return addFilter(

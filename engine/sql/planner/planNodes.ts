@@ -7,7 +7,6 @@ import type {
   SchemaChange,
   StatementAnalysis,
 } from '../../protocol/statements';
-import type { Accumulator } from '../functions/aggregateFunctions';
 import type { SetOperator } from '../parser/statementNodes';
 import type { ValueType } from '../values/types';
 import type { BoundExpression } from './BoundExpression';
@@ -25,13 +24,7 @@ export interface LookupNode {
   keyLength: number;
 }
 
-export interface AggregateCall {
-  argument: BoundExpression;
-  separator: BoundExpression | null;
-  createAccumulator: () => Accumulator;
-}
-
-/** Yields each group: its aggregate results in `slot`, and one of its rows in `inputSlots`. */
+/** Yields each group: its aggregate states in `slot`, and one of its rows in `inputSlots`. */
 export interface AggregateNode {
   kind: 'aggregate';
   input: SourceNode;
@@ -39,7 +32,8 @@ export interface AggregateNode {
   slot: number;
   groupKey: BoundExpression;
   keyLength: number;
-  calls: AggregateCall[];
+  /** A sequence with one step for each aggregate. If it gives true, the current row represents the group. */
+  steps: BoundExpression;
 }
 
 /**
@@ -50,7 +44,7 @@ export type SourceNode =
   | { kind: 'singleRow' }
   | { kind: 'scan'; table: TableSchema; slot: number }
   | { kind: 'derivedTable'; query: QueryPlan; slot: number }
-  | { kind: 'filter'; input: SourceNode; condition: BoundExpression }
+  | { kind: 'filter'; input: SourceNode; conditions: BoundExpression[] }
   | { kind: 'join'; left: SourceNode; right: SourceNode }
   | {
       kind: 'leftJoin';
@@ -139,6 +133,8 @@ export interface TargetRows {
   table: TableSchema;
   source: SourceNode;
   slot: number;
+  /** The tuple of each row's new values, which is empty for DELETE. */
+  newValues: BoundExpression;
 }
 
 export type StatementNode =
@@ -152,7 +148,6 @@ export type StatementNode =
   | ({
       kind: 'update';
       writes: ColumnWrite[];
-      row: BoundExpression;
     } & TargetRows)
   | ({ kind: 'delete' } & TargetRows)
   | { kind: 'schemaChange'; change: SchemaChange };

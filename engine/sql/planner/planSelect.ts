@@ -3,7 +3,12 @@ import type { OrderingTerm, Select } from '../parser/statementNodes';
 import { SqlError } from '../SqlError';
 import { bindExpression } from './bindExpression';
 import { bindFrom } from './bindFrom';
-import { type BoundExpression, createTuple, getSlots } from './BoundExpression';
+import {
+  type BoundExpression,
+  createKey,
+  createTuple,
+  getSlots,
+} from './BoundExpression';
 import { foldCase } from './comparisonOperands';
 import { addFilter, bindConditions } from './conditions';
 import { planJoins } from './planJoins';
@@ -38,7 +43,7 @@ export function planSelect(
   const fromScope = createChildScope(parent, from);
   const aggregation: Aggregation = {
     slot: parent.planner.allocateSlot(),
-    calls: [],
+    steps: [],
   };
   const outputs = bindSelectList(select, { ...fromScope, aggregation });
 
@@ -50,7 +55,7 @@ export function planSelect(
   const rowScope = { ...fromScope, aliases };
   const rows = planJoins(from.join, bindConditions(select.where, rowScope));
   const { isDistinct } = select;
-  if (select.groupBy.length === 0 && aggregation.calls.length === 0) {
+  if (select.groupBy.length === 0 && aggregation.steps.length === 0) {
     if (select.having !== null) {
       throw new SqlError(
         'invalid_statement',
@@ -70,14 +75,15 @@ export function planSelect(
     kind: 'aggregate',
     input: rows,
     inputSlots: from.tables.map(table => table.slot),
-    groupKey: createTuple(
+    groupKey: createKey(
       select.groupBy.map(term =>
         bindGroupKey(term, outputs, aggregation, rowScope),
       ),
     ),
     keyLength: select.groupBy.length,
-    // HAVING and ORDER BY add their aggregates to the same `calls` array.
-    ...aggregation,
+    slot: aggregation.slot,
+    // HAVING and ORDER BY add their aggregates to the same array.
+    steps: { kind: 'sequence', args: aggregation.steps, type: 'unknown' },
   };
   const source = addFilter(groups, bindConditions(select.having, groupScope));
   return planProjection({ source, outputs, isDistinct }, ordering, groupScope);

@@ -90,7 +90,15 @@ function planTargetRows(
     boundTable.input.source,
     bindConditions(selection.where, scope),
   );
-  return { target: { table, source, slot: boundTable.slot }, scope };
+  return {
+    target: {
+      table,
+      source,
+      slot: boundTable.slot,
+      newValues: createTuple([]),
+    },
+    scope,
+  };
 }
 
 export function planUpdate(
@@ -108,7 +116,7 @@ export function planUpdate(
     column,
     valueType: values[index].type,
   }));
-  return { kind: 'update', ...target, writes, row: createTuple(values) };
+  return { kind: 'update', ...target, writes, newValues: createTuple(values) };
 }
 
 export function planDelete(

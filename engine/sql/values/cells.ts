@@ -61,8 +61,8 @@ export function toCellValue(
   valueType: ValueType,
   columnType: ColumnType,
 ): CellValue {
-  if (value === null) {
-    return null;
+  if (value === null || (columnType === 'int' && valueType === 'int')) {
+    return value as CellValue;
   }
   return (
     convertToColumnType(value, columnType) ??

@@ -25,7 +25,7 @@ function getTypeRank(key: ComparisonKey): number {
 /** Orders values as SQLite does: NULL, then numbers, then text. */
 export function compareValues(left: Value, right: Value): number {
   if (typeof left === 'number' && typeof right === 'number') {
-    return left - right;
+    return left < right ? -1 : Number(left !== right);
   }
   if (typeof left === 'string' && typeof right === 'string') {
     return left < right ? -1 : Number(left !== right);

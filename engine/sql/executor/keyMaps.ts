@@ -3,8 +3,14 @@ import {
   isSameValue,
   toComparisonKey,
 } from '../values/comparison';
-import type { Row } from '../values/types';
+import type { Row, Value } from '../values/types';
 import { validateIntermediateRowCount } from './ExecutionContext';
+
+/** A map from the values of an expression that `createKey` returned. */
+export interface KeyMap<Item> {
+  get(key: Value): Item | undefined;
+  set(key: Value, item: Item): void;
+}
 
 /** Holds the first tuple with a given prefix. Later tuples with that prefix are its children. */
 interface TrieNode<Item> {
@@ -17,42 +23,39 @@ interface TrieNode<Item> {
  * A map whose keys are the first `length` values of tuples, with NULL equal to NULL. It is a trie
  * with one level for each value, which is faster than joining the values into a string key.
  */
-export class TupleMap<Item> {
+class TupleMap<Item> implements KeyMap<Item> {
   private readonly roots = new Map<ComparisonKey, TrieNode<Item>>();
-  private size = 0;
 
   constructor(private readonly length: number) {}
 
   get(tuple: Row): Item | undefined {
-    let node = this.roots.get(this.getKey(tuple, 0));
+    let node = this.roots.get(toComparisonKey(tuple[0]));
     for (
       let index = 1;
       node !== undefined && !this.hasSameSuffix(node.tuple, tuple, index);
       index++
     ) {
-      node = node.children?.get(this.getKey(tuple, index));
+      node = node.children?.get(toComparisonKey(tuple[index]));
     }
     return node?.item;
   }
 
-  /** Adds `tuple`, which must not be in the map. */
-  add(tuple: Row, item: Item): void {
-    validateIntermediateRowCount(++this.size);
+  set(tuple: Row, item: Item): void {
     let siblings = this.roots;
     for (let index = 0; ; index++) {
-      const key = this.getKey(tuple, index);
+      const key = toComparisonKey(tuple[index]);
       const node = siblings.get(key);
       if (node === undefined) {
         siblings.set(key, { tuple, item, children: null });
         return;
       }
+      if (this.hasSameSuffix(node.tuple, tuple, index + 1)) {
+        node.item = item;
+        return;
+      }
       node.children ??= new Map();
       siblings = node.children;
     }
-  }
-
-  private getKey(tuple: Row, index: number): ComparisonKey {
-    return index < this.length ? toComparisonKey(tuple[index]) : null;
   }
 
   private hasSameSuffix(left: Row, right: Row, startIndex: number): boolean {
@@ -65,8 +68,13 @@ export class TupleMap<Item> {
   }
 }
 
+export function createKeyMap<Item>(keyLength: number): KeyMap<Item> {
+  return keyLength > 1 ? new TupleMap(keyLength) : new Map();
+}
+
 export class TupleSet {
   private readonly tuples: TupleMap<true>;
+  private size = 0;
 
   constructor(length: number) {
     this.tuples = new TupleMap(length);
@@ -80,7 +88,8 @@ export class TupleSet {
   add(tuple: Row): boolean {
     const isNew = !this.has(tuple);
     if (isNew) {
-      this.tuples.add(tuple, true);
+      validateIntermediateRowCount(++this.size);
+      this.tuples.set(tuple, true);
     }
     return isNew;
   }
