@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from rowpress.core.errors import ConflictError, InvalidRequestError, NotFoundError
+from rowpress.core.errors import ConflictError, InvalidRequestError, NotFoundError, PlanLimitError
 from rowpress.databases.models import Database
 from rowpress.databases.revisions import record_object_change
 from rowpress.sandbox.errors import JobError
@@ -12,6 +12,8 @@ from rowpress.tables.models import CustomType, Table
 from rowpress.tables.names import NAME_RULE, is_valid_name
 from rowpress.tables.schema_changes.migration import TableUpdate, apply_migration, plan_migration
 from rowpress.tables.values import CellValue, InvalidValueError
+
+MAX_CUSTOM_TYPE_COUNT = 100
 
 # Their rules depend on the options of a column, which a sample value does not have.
 CONFIGURABLE_TYPE_NAMES = frozenset({"enum", "set", "range"})
@@ -30,6 +32,9 @@ def create_custom_type(
     _validate_definition(custom_type)
 
     def apply_creation(schema: LockedSchema) -> None:
+        if len(schema.custom_types) >= MAX_CUSTOM_TYPE_COUNT:
+            message = f"Limit reached: a database can have {MAX_CUSTOM_TYPE_COUNT} datatypes."
+            raise PlanLimitError(message, limit="types", maximum=MAX_CUSTOM_TYPE_COUNT)
         _validate_unique_name(schema, custom_type)
         custom_type.save(force_insert=True)
         record_object_change(schema.database, "type", custom_type.id, "created")

@@ -80,6 +80,7 @@ export const tables = {
     convertedDefault: 'Saving also converts the default, {{value}}.',
     replaceDefault: 'Replace default',
     reference: 'References',
+    referenceSummary: 'References {{name}}',
     referencePlaceholder: 'No table',
     referenceHint: 'Each value must match a row of that table.',
     noReferenceHint:
@@ -101,11 +102,11 @@ export const tables = {
       'Its {{count, number}} rows and its history are deleted for good.',
     failingRows_one: '1 row does not fit',
     failingRows_other: '{{count, number}} rows do not fit',
-    failingRowsHint:
-      'Nothing has been saved. Correct these rows and try again.',
+    failingRowsHint: 'Nothing has been saved. Tap a row to correct it.',
     firstFailingRowsHint:
-      'These are the first {{count}}. Nothing has been saved. Correct them and try again.',
+      'These are the first {{count}}. Nothing has been saved. Tap a row to correct it.',
     rowNumber: 'Row {{rowNumber, number}}',
+    emptyValue: '(empty)',
     ambiguousDates: 'How should 03/04/2027 be read?',
     dmy: 'Day first: 3 April',
     mdy: 'Month first: March 4',

@@ -64,7 +64,9 @@ export function TablesTab({ databaseId }: DatabaseTabProps) {
         <Card>
           {canEdit && (
             <ListRow
-              icon="file-delimited-outline"
+              leading={
+                <IconTile icon="file-delimited-outline" tone="neutral" />
+              }
               title={t('tables.importCsv')}
               subtitle={t('tables.importCsvSummary')}
               disabled={!canWrite}
@@ -72,7 +74,7 @@ export function TablesTab({ databaseId }: DatabaseTabProps) {
             />
           )}
           <ListRow
-            icon="shape-outline"
+            leading={<IconTile icon="shape-outline" tone="neutral" />}
             title={t('tables.customTypes.title')}
             subtitle={t('tables.customTypes.summary')}
             onPress={() =>

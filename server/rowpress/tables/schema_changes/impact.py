@@ -1,5 +1,6 @@
 """Dry runs, which report what a schema change would do and save nothing."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from itertools import islice
@@ -19,6 +20,7 @@ from rowpress.tables.schema_changes.plan import FailingRow, MigrationPlan
 from rowpress.tables.signals import Dependent, SchemaChange, dependents_requested
 
 MAX_SAMPLE_COUNT = 3
+TEMPLATE_NAME_PATTERN = re.compile(r"\{\{[#^&]?([^{}]+)\}\}")
 
 
 @dataclass(frozen=True)
@@ -72,7 +74,11 @@ def preview_migration(table: Table, update: TableUpdate) -> SchemaImpact:
     ]
     return SchemaImpact(
         row_count=plan.table.row_count,
-        dependents=referencing_tables + _request_dependents(describe_change(plan)),
+        dependents=[
+            *referencing_tables,
+            *_find_broken_custom_view(plan),
+            *_request_dependents(describe_change(plan)),
+        ],
         failing_row_count=plan.failing_row_count,
         failing_rows=plan.get_failing_rows(),
         has_ambiguous_dates=plan.has_ambiguous_dates,
@@ -88,6 +94,17 @@ def preview_deletion(table: Table) -> SchemaImpact:
     )
     dependents = referencing_tables + _request_dependents(describe_deletion(table))
     return SchemaImpact(row_count=table.row_count, dependents=dependents)
+
+
+def _find_broken_custom_view(plan: MigrationPlan) -> list[Dependent]:
+    table = plan.new_table
+    old_names = {column.name for column in plan.old_columns.values()}
+    removed_names = old_names - {column.name for column in table.get_columns()}
+    for name in TEMPLATE_NAME_PATTERN.findall(table.custom_html):
+        if name.strip() in removed_names:
+            reason = f'Its custom view uses the column "{name.strip()}".'
+            return [Dependent("table", table.id, table.name, reason)]
+    return []
 
 
 def _request_dependents(change: SchemaChange) -> list[Dependent]:

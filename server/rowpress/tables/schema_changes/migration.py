@@ -52,6 +52,7 @@ class MigrationFailedError(InvalidRequestError):
             for row in rows
         ]
         details = {
+            "tableId": plan.table.id,
             "tableName": plan.table.name,
             "failingRows": failing_rows,
             "failingRowCount": count,

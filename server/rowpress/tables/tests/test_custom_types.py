@@ -50,6 +50,16 @@ def test_invalid_type_is_refused_under_its_field(api_client, postcode, fields, e
     assert list(response.json()["details"]["fields"]) == [expected_field]
 
 
+def test_101st_type_is_refused_with_the_limit(api_client, database):
+    CustomType.objects.bulk_create(
+        CustomType(database=database, name=f"t{index}") for index in range(100)
+    )
+
+    response = api_client.post("/types", POSTCODE | {"databaseId": database.id})
+
+    assert "100 datatypes" in response.json()["message"]
+
+
 def test_value_that_passes_the_validator_is_stored(shops):
     insert_rows(shops, [{"zip": "10115"}, {"zip": None}])
 

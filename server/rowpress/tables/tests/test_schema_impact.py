@@ -4,7 +4,7 @@ import pytest
 
 from rowpress.core.errors import ConflictError
 from rowpress.tables.signals import Dependent, dependents_requested, schema_changing
-from rowpress.tables.tests.factories import insert_rows, read_values
+from rowpress.tables.tests.factories import insert_rows, read_values, set_columns
 
 
 @pytest.fixture
@@ -71,6 +71,14 @@ def test_preview_reports_ambiguous_dates(preview_columns, dishes):
     insert_rows(dishes, [{"name": "03/04/2027"}])
 
     assert preview_columns(dishes.columns[0] | {"type": "date"})["hasAmbiguousDates"] is True
+
+
+def test_preview_lists_a_custom_view_that_uses_a_renamed_column(preview_columns, dishes):
+    set_columns(dishes, dishes.get_columns(), custom_html="{{#rows}}{{ name }}{{/rows}}")
+
+    [dependent] = preview_columns(dishes.columns[0] | {"name": "title"})["dependents"]
+
+    assert dependent["reason"] == 'Its custom view uses the column "name".'
 
 
 def test_receivers_learn_the_dropped_columns_and_the_new_schema(

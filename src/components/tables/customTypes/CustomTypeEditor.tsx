@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CustomType } from '../../../api/customTypesApi';
+import { useTheme } from '../../../context/ThemeContext';
 import { useKeyboardVisibility } from '../../../hooks/useKeyboardVisibility';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { spacing } from '../../../theme/Theme';
@@ -43,6 +44,7 @@ export function CustomTypeEditor({
   onDeleted,
 }: CustomTypeEditorProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { canEdit, canWrite } = usePermissions(databaseId);
   const { draft, tabs, errors, failure, save, closeFailure, editFields } =
     useCustomTypeForm(databaseId, savedType, onSaved);
@@ -82,7 +84,7 @@ export function CustomTypeEditor({
         )}
       </ScreenHeader>
       {!isTypingCode && (
-        <View style={styles.fields}>
+        <View style={[styles.fields, { backgroundColor: colors.surface }]}>
           <View style={styles.fill}>
             <TextField
               label={t('common.name')}
@@ -162,7 +164,11 @@ export function CustomTypeEditor({
           })}
           onClose={closeFailure}
         >
-          <FailingRowList {...failure} />
+          <FailingRowList
+            {...failure}
+            databaseId={databaseId}
+            onOpenRow={closeFailure}
+          />
         </Sheet>
       )}
     </>
@@ -174,7 +180,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   fill: { flex: 1 },
   hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

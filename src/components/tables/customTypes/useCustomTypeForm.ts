@@ -26,6 +26,7 @@ const editsSchema = fieldsSchema.partial();
 
 /** The `details` of a `migration_failed` error, which OpenAPI does not describe. */
 const migrationFailureSchema = z.object({
+  tableId: z.string(),
   tableName: z.string(),
   failingRowCount: z.number(),
   failingRows: z.array(

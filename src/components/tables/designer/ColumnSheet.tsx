@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { spacing } from '../../../theme/Theme';
-import { Button, Sheet, TextField } from '../../ui';
+import { Button, IconButton, Sheet, TextField } from '../../ui';
 import { DefaultField } from './DefaultField';
 import type { DesignError } from './designErrors';
 import { OptionsField } from './OptionsField';
@@ -41,13 +41,18 @@ export function ColumnSheet({ databaseId, editing, errors }: ColumnSheetProps) {
       footer={
         canEdit && (
           <View style={styles.footer}>
+            <IconButton
+              icon="trash-can-outline"
+              color="danger"
+              label={t('tables.column.remove')}
+              onPress={editing.removeColumn}
+            />
             {!draft.savedColumn && (
               <Button
                 variant="secondary"
                 label={t('tables.column.addAnother')}
                 disabled={!draft.name.trim()}
                 onPress={editing.addColumn}
-                style={styles.button}
               />
             )}
             <Button
@@ -77,20 +82,12 @@ export function ColumnSheet({ databaseId, editing, errors }: ColumnSheetProps) {
           <DefaultField {...fieldProps} error={getError('defaultValue')} />
         )}
         <ReferenceField {...fieldProps} error={getError('reference')} />
-        {canEdit && (
-          <Button
-            variant="plainDanger"
-            icon="trash-can-outline"
-            label={t('tables.column.remove')}
-            onPress={editing.removeColumn}
-          />
-        )}
       </Fragment>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: spacing.sm },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   button: { flex: 1 },
 });

@@ -103,7 +103,7 @@ export function TableDesigner({
         scrollRef={scrollRef}
         action={canEdit ? saveAction : undefined}
       >
-        {isOutdated && (
+        {isOutdated && !save.isPending && (
           <Notice
             tone="warning"
             title={t('tables.designer.outdatedTitle')}
@@ -154,6 +154,7 @@ export function TableDesigner({
       <ColumnSheet databaseId={databaseId} editing={editing} errors={errors} />
       {save.review && (
         <MigrationReviewSheet
+          scope={{ databaseId, tableId: save.review.tableId }}
           impact={save.review.impact}
           isVisible={save.review.isVisible}
           isPending={save.isPending}

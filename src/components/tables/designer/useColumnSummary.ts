@@ -3,7 +3,8 @@ import { getCustomTypesResource } from '../../../api/customTypesApi';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useResource } from '../../../hooks/useResource';
 import { formatCell } from '../../../i18n/formatCell';
-import type { ColumnDraft } from './columnDrafts';
+import { parseChoiceList } from '../choiceList';
+import { hasChoices, type ColumnDraft } from './columnDrafts';
 import {
   findReferenceTarget,
   useReferenceTargets,
@@ -28,11 +29,12 @@ export function useColumnSummary(
     const defaultText = formatCell(type, defaultValue, formatters);
     return [
       customType?.name ?? draft.type,
+      hasChoices(draft.type) && parseChoiceList(draft.choiceList).join(', '),
       draft.required && t('tables.column.required'),
       draft.unique && t('tables.column.unique'),
       draft.defaultGenerator && t(`tables.column.${draft.defaultGenerator}`),
       defaultText && t('tables.column.defaultSummary', { value: defaultText }),
-      target && `→ ${target.name}`,
+      target && t('tables.column.referenceSummary', { name: target.name }),
     ]
       .filter(Boolean)
       .join(' · ');

@@ -1,18 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { TableScope } from '../../../api/rowsApi';
 import type { FailingRow } from '../../../api/tablesApi';
+import type { RootNavigation } from '../../../navigation/types';
 import { Section, Text } from '../../ui';
 import { ImpactItem } from './ImpactItem';
 
-interface FailingRowListProps {
+interface FailingRowListProps extends TableScope {
   failingRows: FailingRow[];
   failingRowCount: number;
+  /** Called before a row's form opens, so that the enclosing sheet can close. */
+  onOpenRow: () => void;
 }
 
 export function FailingRowList({
+  databaseId,
+  tableId,
   failingRows,
   failingRowCount,
+  onOpenRow,
 }: FailingRowListProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+
+  function openRow(rowId: string): void {
+    onOpenRow();
+    navigation.navigate('RowForm', { databaseId, tableId, rowId });
+  }
+
   return (
     <Section
       title={t('tables.impact.failingRows', { count: failingRowCount })}
@@ -25,13 +40,17 @@ export function FailingRowList({
       }
     >
       {failingRows.map(({ rowId, rowNumber, rowLabel, value, message }) => (
-        <ImpactItem key={rowId} description={message}>
+        <ImpactItem
+          key={rowId}
+          description={message}
+          onPress={() => openRow(rowId)}
+        >
           <Text variant="label" numberOfLines={1}>
             {t('tables.impact.rowNumber', { rowNumber })}
             {rowLabel && rowLabel !== value ? ` · ${rowLabel}` : ''}
           </Text>
           <Text variant="code" color="danger" numberOfLines={2}>
-            {value || t('common.null')}
+            {value || t('tables.impact.emptyValue')}
           </Text>
         </ImpactItem>
       ))}

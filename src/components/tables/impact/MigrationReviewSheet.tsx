@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { TableScope } from '../../../api/rowsApi';
 import type { SchemaImpact, TableUpdate } from '../../../api/tablesApi';
 import { Button, ListRow, Section, Sheet, Text } from '../../ui';
 import { DependentList } from './DependentList';
@@ -9,6 +10,7 @@ import { isBlocked } from './schemaImpact';
 const DATE_ORDERS = ['dmy', 'mdy'] as const;
 
 interface MigrationReviewSheetProps {
+  scope: TableScope;
   impact: SchemaImpact;
   isVisible: boolean;
   isPending: boolean;
@@ -18,6 +20,7 @@ interface MigrationReviewSheetProps {
 }
 
 export function MigrationReviewSheet({
+  scope,
   impact,
   isVisible,
   isPending,
@@ -69,7 +72,9 @@ export function MigrationReviewSheet({
           ))}
         </Section>
       )}
-      {impact.failingRowCount > 0 && <FailingRowList {...impact} />}
+      {impact.failingRowCount > 0 && (
+        <FailingRowList {...impact} {...scope} onOpenRow={onClose} />
+      )}
       {canSave && <ValueChanges {...impact} />}
       <DependentList dependents={impact.dependents} />
     </Sheet>

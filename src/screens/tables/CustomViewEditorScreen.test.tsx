@@ -1,0 +1,39 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../test/support/renderScreen';
+import { buildTable, TABLE_SCOPE } from '../../../test/support/rowFixtures';
+import { pressButton } from '../../../test/support/screenActions';
+import { setUpStubServer } from '../../../test/support/StubServer';
+import { UPDATE_ROUTE } from '../../../test/support/tableDesigner';
+
+const server = setUpStubServer();
+
+beforeEach(async () => {
+  const table = buildTable({ customCss: 'p { color: red }' });
+  server.setResponse('GET /tables', [table]);
+  server.setResponse(UPDATE_ROUTE, table);
+  await renderScreen('CustomViewEditor', TABLE_SCOPE, { server });
+});
+
+async function saveAndGetUpdate() {
+  await pressButton('Save');
+  await screen.findByText('Saved');
+  return server.getRequests(UPDATE_ROUTE)[0].body;
+}
+
+it('saves only the edited source', async () => {
+  fireEvent(await screen.findByLabelText('HTML'), 'change', '<p>{{name}}</p>');
+
+  expect(await saveAndGetUpdate()).toEqual({
+    version: 1,
+    customHtml: '<p>{{name}}</p>',
+  });
+});
+
+it('writes a starter template without replacing existing CSS', async () => {
+  await pressButton('Start from columns');
+
+  expect(await saveAndGetUpdate()).toEqual({
+    version: 1,
+    customHtml: expect.stringContaining('<h2>{{name}}</h2>'),
+  });
+});
