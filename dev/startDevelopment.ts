@@ -57,11 +57,18 @@ function listProcesses({ host, apiPort, metroPort, hasRedis }: Environment) {
   return processes.map(item => ({ ...item, env: SERVER_VARIABLES }));
 }
 
+function printAddresses({ host, apiPort, previewPort }: Environment): void {
+  console.log(`Browser preview: http://${LOOPBACK_HOST}:${previewPort}`);
+  console.log(`Server address for the app: http://${host}:${apiPort}`);
+}
+
 async function startDevelopment(): Promise<void> {
   const environment = loadEnvironment();
   await checkPorts(environment);
   runPreparationStep(BUILD_EMBEDDED_COMMAND);
   runPreparationStep(PREPARE_DATABASE_COMMAND);
+
+  printAddresses(environment);
 
   const { result } = concurrently(listProcesses(environment), {
     cwd: ROOT_DIRECTORY,

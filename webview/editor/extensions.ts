@@ -8,6 +8,7 @@ import { createLanguageSupport } from './languages';
 import type { EditorOptions } from './messages';
 import { plainPunctuation } from './plainPunctuation';
 import { createTheme } from './theme';
+import { wrappedLineIndentation } from './wrappedLineIndentation';
 
 export const baseExtensions: Extension = [
   lineNumbers(),
@@ -18,6 +19,7 @@ export const baseExtensions: Extension = [
   autocompletion({ icons: false, selectOnOpen: false }),
   keymap.of([...defaultKeymap, ...historyKeymap]),
   EditorView.lineWrapping,
+  wrappedLineIndentation,
   errorLineField,
   plainPunctuation,
 ];

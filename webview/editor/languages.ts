@@ -8,7 +8,8 @@ import { html } from '@codemirror/lang-html';
 import { javascript } from '@codemirror/lang-javascript';
 import { sql, SQLDialect } from '@codemirror/lang-sql';
 import type { Extension } from '@codemirror/state';
-import { Decoration, MatchDecorator, ViewPlugin } from '@codemirror/view';
+import { Decoration, MatchDecorator } from '@codemirror/view';
+import { createMatchPlugin } from './createMatchPlugin';
 import type { CodeLanguage, CompletionSchema } from './messages';
 
 /** Lists only what the engine supports, so that completion offers nothing else. */
@@ -47,22 +48,11 @@ function createColumnSource(schema: CompletionSchema): CompletionSource {
   );
 }
 
-const templateTagDecorator = new MatchDecorator({
-  regexp: /\{\{\{?[^{}]*\}?\}\}/g,
-  decoration: Decoration.mark({ class: 'cm-templateTag' }),
-});
-
-const templateTagHighlighting = ViewPlugin.define(
-  view => ({
-    decorations: templateTagDecorator.createDeco(view),
-    update(update) {
-      this.decorations = templateTagDecorator.updateDeco(
-        update,
-        this.decorations,
-      );
-    },
+const templateTagHighlighting = createMatchPlugin(
+  new MatchDecorator({
+    regexp: /\{\{\{?[^{}]*\}?\}\}/g,
+    decoration: Decoration.mark({ class: 'cm-templateTag' }),
   }),
-  { decorations: plugin => plugin.decorations },
 );
 
 export function createLanguageSupport(

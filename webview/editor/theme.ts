@@ -52,10 +52,9 @@ export function createTheme({
         minWidth: '32px',
         padding: '0 4px 0 8px',
       },
-      '.cm-placeholder': { color: colors.textMuted },
+      '.cm-placeholder': { color: colors.textMuted, fontStyle: 'italic' },
       '.cm-errorLine': {
-        backgroundColor: colors.dangerSoft,
-        boxShadow: `inset 2px 0 ${colors.danger}`,
+        background: `linear-gradient(90deg, ${colors.danger} 2px, ${colors.dangerSoft} 0) border-box`,
       },
       '.cm-templateTag, &.cm-focused .cm-matchingBracket': {
         borderRadius: '3px',

@@ -4,11 +4,10 @@ import {
   undeployComponent,
   type Component,
 } from '../../api/componentsApi';
-import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useMutation } from '../../hooks/useMutation';
 import { usePermissions } from '../../hooks/usePermissions';
-import { useToast } from '../../hooks/useToast';
 import type { Problem } from '../preview/ProblemRow';
 import { ProblemSection } from '../preview/ProblemSection';
 import { Button, Section, Sheet, Text } from '../ui';
@@ -30,9 +29,8 @@ export function EmbedSheet({
 }: EmbedSheetProps) {
   const { id, databaseId, snippet, publishedSites } = component;
   const { t } = useTranslation();
-  const { sharing } = useDeviceServices();
+  const copyText = useCopyText();
   const { confirm } = useDialogs();
-  const { showToast } = useToast();
   const { canEdit, canWrite } = usePermissions(databaseId);
 
   const undeployment = useMutation(api => undeployComponent(api, id), {
@@ -55,11 +53,6 @@ export function EmbedSheet({
     }
   }
 
-  function copySnippet() {
-    sharing.copyText(snippet);
-    showToast(t('common.copied'));
-  }
-
   return (
     <Sheet
       visible={visible}
@@ -78,7 +71,7 @@ export function EmbedSheet({
         <Button
           label={t('common.copy')}
           icon="content-copy"
-          onPress={copySnippet}
+          onPress={() => copyText(snippet)}
         />
       </Section>
       {canEdit && publishedSites.length > 0 && (

@@ -21,7 +21,7 @@ export function PageDetailsFields({
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={[styles.container, { backgroundColor: colors.surface }]}>
+    <View style={[styles.container, { borderColor: colors.border }]}>
       <View style={styles.row}>
         <View style={styles.field}>
           <TextField
@@ -52,7 +52,7 @@ export function PageDetailsFields({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs, padding: spacing.sm, paddingBottom: 0 },
+  container: { gap: spacing.xs, padding: spacing.sm, borderBottomWidth: 1 },
   row: { flexDirection: 'row', gap: spacing.sm },
   field: { flex: 1 },
 });

@@ -31,7 +31,7 @@ export const components = {
     failing: 'Errors',
   },
   placeholders: {
-    html: 'Repeats for each row',
+    html: 'For example:',
     css: 'Styles this component only',
     js: "root is this component's element",
   },
@@ -123,7 +123,8 @@ export const components = {
       tooManyEntries: 'A package can have at most 50 files.',
       unreadable: '{{subject}} is damaged or password-protected.',
       notUtf8: '{{subject}} is not UTF-8 text.',
-      notJsonObject: '{{subject}} does not hold a valid JSON object.',
+      invalidJson: 'Invalid JSON in {{subject}}',
+      notJsonObject: '{{subject}} must hold one JSON object.',
       missingFile: 'It has no {{subject}}.',
       ambiguousFile:
         'It has several .{{subject}} files. Name one under "{{subject}}" in manifest.json.',

@@ -103,14 +103,14 @@ function SiteEditor({ navigation, site }: SiteEditorProps) {
           {site.pages.map(page => (
             <ListRow
               key={page.id}
-              title={page.path}
-              subtitle={page.title || t('sites.page.untitled')}
+              title={page.title || t('sites.page.untitled')}
+              subtitle={page.path}
               icon={
                 page.path === HOME_PAGE_PATH
                   ? 'home-outline'
                   : 'file-document-outline'
               }
-              isMonospace
+              isSubtitleMonospace
               onPress={() =>
                 navigation.navigate('PageEditor', {
                   ...siteParams,

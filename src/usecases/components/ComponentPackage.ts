@@ -29,6 +29,7 @@ export type InvalidPackageReason =
   | 'tooManyEntries'
   | 'unreadable'
   | 'notUtf8'
+  | 'invalidJson'
   | 'notJsonObject'
   | 'missingFile'
   | 'ambiguousFile'
@@ -39,7 +40,7 @@ export type InvalidPackageReason =
 
 export class InvalidPackageError extends Error {
   readonly reason: InvalidPackageReason;
-  /** The file name or key that `reason` applies to. */
+  /** The file name or key that `reason` applies to. For `invalidJson`, also the parser's message. */
   readonly subject: string;
 
   constructor(reason: InvalidPackageReason, subject = '') {
@@ -59,7 +60,10 @@ const optionalSourceSchema = sourceSchema
   .transform(text => text ?? '');
 
 const packageSchema = z.object({
-  name: z.string().trim().refine(isValidComponentName),
+  name: z
+    .string()
+    .transform(name => name.replace(/\s+/g, ' ').trim())
+    .refine(isValidComponentName),
   html: sourceSchema,
   css: optionalSourceSchema,
   js: optionalSourceSchema,

@@ -12,14 +12,25 @@ export function validateText(text: string, fileName: string): string {
   return text.replace(/^\uFEFF/, '');
 }
 
+function parseJsonFile(json: string, fileName: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw new InvalidPackageError(
+      'invalidJson',
+      `${fileName}: ${(error as SyntaxError).message}`,
+    );
+  }
+}
+
 export function parseJsonObject(
   text: string,
   fileName: string,
 ): Record<string, unknown> {
-  const json = validateText(text, fileName);
-  try {
-    return jsonObjectSchema.parse(JSON.parse(json));
-  } catch {
+  const value = parseJsonFile(validateText(text, fileName), fileName);
+  const result = jsonObjectSchema.safeParse(value);
+  if (!result.success) {
     throw new InvalidPackageError('notJsonObject', fileName);
   }
+  return result.data;
 }

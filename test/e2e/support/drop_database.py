@@ -13,6 +13,13 @@ if not database_name.endswith("_e2e"):
         f'DATABASE_URL names "{database_name}", which does not end in "_e2e".'
     )
 
-with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
+try:
+    connection = psycopg.connect(database_url, dbname="postgres", autocommit=True)
+except psycopg.OperationalError as error:
+    raise SystemExit(
+        f"Cannot connect to PostgreSQL. Check DATABASE_URL.\n{error}"
+    ) from error
+
+with connection:
     statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
     connection.execute(statement.format(sql.Identifier(database_name)))

@@ -1,15 +1,7 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { pressButton } from './appActions';
+import { getCodeEditor, pressButton } from './appActions';
 import { createUniqueName, type TestApi } from './TestApi';
-
-export const PHOTO_WIDTH = 40;
-export const PHOTO = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAACgAAAAeAQMAAABkE86eAAAAA1BMVEW+eDJHi0y+AAAADElEQVR42mNgGHoAAAC0AAGxr1xMAAAAAElFTkSuQmCC',
-  'base64',
-);
+import { PHOTO } from './visitorFixtures';
 
 /** Creates the database "Shop" with a table of dishes and a saved query that reads it. */
 export async function createMenu(api: TestApi) {
@@ -62,6 +54,7 @@ export async function addNamedObject(
 }
 
 export async function insertFromMenu(page: Page, itemName: string) {
+  await expect(getCodeEditor(page, 'HTML')).toBeVisible();
   await pressButton(page, 'Insert');
   await pressRow(page.getByRole('dialog'), itemName);
 }
@@ -82,17 +75,4 @@ export async function publishSite(page: Page): Promise<string> {
 
 export function readClipboard(page: Page): Promise<string> {
   return page.evaluate(() => navigator.clipboard.readText());
-}
-
-/** Opens `html` in `visitor` from a loopback origin of its own, like a client's static site. */
-export async function openStaticPage(visitor: Page, html: string) {
-  const server = createServer((_request, response) => {
-    response.setHeader('Content-Type', 'text/html; charset=utf-8');
-    response.end(`<!doctype html>${html}`);
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  visitor.once('close', () => server.close());
-  await visitor.goto(
-    `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-  );
 }

@@ -1,0 +1,108 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  buildPage,
+  buildSite,
+  renderPublishingScreen,
+} from '../../../test/support/publishingFixtures';
+import { typeCode } from '../../../test/support/queryEditor';
+import { pressButton } from '../../../test/support/screenActions';
+import { setUpStubServer, StubError } from '../../../test/support/StubServer';
+
+const UPDATE_ROUTE = 'PATCH /sites/site-1';
+
+const server = setUpStubServer();
+let site;
+
+/** Like the server, derives each page's id from its path. */
+function storePages(pages) {
+  site = buildSite({
+    pages: pages.map(page => buildPage({ id: page.path, ...page })),
+  });
+  return site;
+}
+
+async function renderEditor(pageId) {
+  storePages([{ path: '/' }, { path: '/menu' }]);
+  server.setResponse('GET /sites', () => [site]);
+  server.setResponse('GET /sites/site-1', () => site);
+  server.setDefaultResponse(UPDATE_ROUTE, ({ body }) => storePages(body.pages));
+  await renderPublishingScreen('PageEditor', server, {
+    params: { siteId: site.id, pageId },
+  });
+  await screen.findByLabelText('Path');
+}
+
+async function savePage() {
+  await pressButton('Save');
+  await screen.findByRole('button', {
+    name: 'Save',
+    disabled: true,
+    busy: false,
+  });
+}
+
+it('appends a new page', async () => {
+  await renderEditor(undefined);
+  fireEvent.changeText(screen.getByLabelText('Path'), '/hours');
+
+  await savePage();
+
+  expect(site.pages.map(page => page.path)).toEqual(['/', '/menu', '/hours']);
+});
+
+it('keeps a page that another device changed meanwhile', async () => {
+  await renderEditor('/menu');
+  await typeCode('HTML', 'Local edit');
+  storePages([{ path: '/', html: 'Remote edit' }, { path: '/menu' }]);
+
+  await savePage();
+
+  expect(site.pages.map(page => page.html)).toEqual([
+    'Remote edit',
+    'Local edit',
+  ]);
+});
+
+it('goes on editing the same page after its path changed', async () => {
+  await renderEditor('/menu');
+  fireEvent.changeText(screen.getByLabelText('Path'), '/food');
+  await savePage();
+
+  await typeCode('HTML', 'Soup');
+  await savePage();
+
+  expect(site.pages).toMatchObject([
+    { path: '/' },
+    { path: '/food', html: 'Soup' },
+  ]);
+});
+
+it("shows the server's reason for refusing a path, and keeps the input", async () => {
+  const fields = { pages: ['Two pages have the path /.'] };
+  server.setResponse(
+    UPDATE_ROUTE,
+    new StubError(400, 'invalid_request', '', { fields }),
+  );
+  await renderEditor('/menu');
+  fireEvent.changeText(screen.getByLabelText('Path'), '/');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Two pages have the path /.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Path')).toHaveDisplayValue('/');
+});
+
+it('deletes the page after a confirmation', async () => {
+  await renderEditor('/menu');
+
+  await pressButton('More');
+  await pressButton('Delete page');
+  await pressButton('Delete');
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Path')).not.toBeOnTheScreen(),
+  );
+  expect(site.pages).toMatchObject([{ path: '/' }]);
+});
