@@ -35,12 +35,14 @@ function omitEqualFields<Fields extends object>(
 /**
  * Holds unsaved edits on top of `savedFields`, persists them, and asks before the screen discards
  * them. A field that was not edited follows the server, and a save does not overwrite it.
+ * With `confirmsRemoval` off, the screen closes without asking and the edits stay stored.
  */
 export function useDraftEdits<Fields extends object>(
   databaseId: string,
   draftName: string,
   savedFields: Fields,
   schema: ZodType<Partial<Fields>>,
+  { confirmsRemoval = true } = {},
 ): DraftEdits<Fields> {
   const {
     isLoading,
@@ -54,7 +56,10 @@ export function useDraftEdits<Fields extends object>(
   const getChanges = (latestFields?: Partial<Fields>) =>
     omitEqualFields<Fields>({ ...edits, ...latestFields }, savedFields);
   const hasChanges = Object.keys(getChanges()).length > 0;
-  const { allowRemoval } = useUnsavedChangesGuard(hasChanges, clearDraft);
+  const { allowRemoval } = useUnsavedChangesGuard(
+    hasChanges && confirmsRemoval,
+    clearDraft,
+  );
 
   useEffect(() => {
     if (currentEdits && hasChanges) {

@@ -15,7 +15,6 @@ export interface WebViewProps {
   /** Called when the system ends the page's process. Remount with a new `key` to recover. */
   onProcessTerminated?(): void;
   accessibilityLabel?: string;
-  scrollEnabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }

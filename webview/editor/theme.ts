@@ -60,6 +60,8 @@ export function createTheme({
         borderRadius: '3px',
         backgroundColor: colors.primarySoft,
       },
+      // A completion that was requested just before the editor lost the focus still opens.
+      '&:not(.cm-focused) .cm-tooltip': { display: 'none' },
       '.cm-tooltip': {
         overflow: 'hidden',
         border: `1px solid ${colors.border}`,

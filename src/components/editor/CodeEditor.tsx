@@ -46,6 +46,7 @@ export interface CodeEditorProps {
   errorLine?: number | null;
   /** The tables and columns that SQL completes. */
   schema?: CompletionSchema;
+  hasSymbolRow?: boolean;
   /** A control at the start of the symbol row. */
   accessory?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -62,6 +63,7 @@ export function CodeEditor({
   readOnly = false,
   errorLine = null,
   schema = {},
+  hasSymbolRow = true,
   accessory,
   style,
 }: CodeEditorProps) {
@@ -108,7 +110,7 @@ export function CodeEditor({
         onProcessTerminated={remountPage}
         testID="code-editor"
       />
-      {!readOnly && (
+      {hasSymbolRow && !readOnly && (
         <SymbolRow
           accessory={accessory}
           language={language}

@@ -28,7 +28,6 @@ export function NativeWebView({
   onMessage,
   onProcessTerminated,
   accessibilityLabel,
-  scrollEnabled = true,
   style,
   testID,
 }: WebViewProps) {
@@ -56,14 +55,13 @@ export function NativeWebView({
       domStorageEnabled={false}
       hideKeyboardAccessoryView
       keyboardDisplayRequiresUserAction={false}
-      nestedScrollEnabled={scrollEnabled}
+      nestedScrollEnabled
       onContentProcessDidTerminate={() => onProcessTerminated?.()}
       onMessage={event => onMessage?.(event.nativeEvent.data)}
       onRenderProcessGone={() => onProcessTerminated?.()}
       onShouldStartLoadWithRequest={isNavigationAllowed}
       originWhitelist={ALL_ORIGINS}
       overScrollMode="never"
-      scrollEnabled={scrollEnabled}
       setBuiltInZoomControls={false}
       source={source}
       style={styles.webView}
