@@ -25,6 +25,11 @@ class SourceColumn:
     header: str
     texts: list[str | None]
 
+    @property
+    def header_without_unit(self) -> str:
+        """For example, "Price" for the header "Price (EUR)"."""
+        return self.header.partition("(")[0].rstrip()
+
     @cached_property
     def distinct_texts(self) -> list[str]:
         """The non-empty texts in order of first occurrence."""

@@ -47,7 +47,10 @@ def create_import(database: Database, content: bytes) -> CsvImport:
 
 def suggest_table_name(database: Database, file_name: str) -> str:
     used_names = list(database.tables.values_list("name", flat=True))
-    return derive_name(PurePosixPath(file_name).stem, "imported", used_names)
+    # A name without spaces needs no quoting in SQL.
+    return derive_name(
+        PurePosixPath(file_name).stem.lower().replace(" ", "_"), "imported", used_names
+    )
 
 
 def prepare_import(request: ImportRequest) -> ImportPlan:

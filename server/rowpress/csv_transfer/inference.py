@@ -44,7 +44,7 @@ def find_outlier(source: SourceColumn, text_format: TextFormat) -> str | None:
 
 def _get_candidate_types(source: SourceColumn) -> list[str]:
     for header_pattern, type_names in _CANDIDATE_TYPES_BY_HEADER.items():
-        if re.search(header_pattern, source.header, re.IGNORECASE):
+        if re.search(header_pattern, source.header_without_unit, re.IGNORECASE):
             return type_names
     return _CANDIDATE_TYPES
 

@@ -48,8 +48,10 @@ def match_existing_columns(
 
     columns_by_key = {get_match_key(column.name): column for column in table.get_columns()}
     for source in sorted(unmapped_sources, key=lambda source: not table.find_column(source.header)):
-        column = table.find_column(source.header) or columns_by_key.get(
-            get_match_key(source.header)
+        column = (
+            table.find_column(source.header)
+            or columns_by_key.get(get_match_key(source.header))
+            or columns_by_key.get(get_match_key(source.header_without_unit))
         )
         if column and column not in targets.values():
             targets[source.index] = column

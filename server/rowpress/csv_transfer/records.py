@@ -6,18 +6,20 @@ from collections import Counter
 from collections.abc import Iterator
 from contextlib import suppress
 from io import StringIO
-from itertools import islice
+from itertools import dropwhile, islice
 from typing import NamedTuple
 
 from rowpress.csv_transfer.errors import InvalidCsvError
 from rowpress.csv_transfer.escaping import unescape_cell
 
 SAMPLE_RECORD_COUNT = 50
+_SAMPLE_LENGTH = 100_000
 
 # A tie goes to the earlier one, as commas also occur in text and in numbers.
 _DELIMITERS = ["\t", ";", ",", "|"]
 _DELIMITER_DECLARATION = re.compile(r'"?sep=([\t;,|])"?(?=[\r\n])', re.IGNORECASE)
 _SINGLE_DECIMAL_COMMA_COLUMN = re.compile(r"[^\t;,|\r\n]+(?:[\r\n]+-?[\d.]+(?:,\d+)?)+\s*")
+_MIN_SPLIT_RECORD_SHARE = 0.75
 
 
 class Record(NamedTuple):
@@ -40,7 +42,7 @@ def read_records(text: str) -> Iterator[Record]:
     """Yield each record that has a value. Excel's `sep=` line overrides delimiter detection."""
     if declaration := _DELIMITER_DECLARATION.match(text):
         return _split_records(text[declaration.end() :], declaration[1])
-    return _split_records(text, _detect_delimiter(text))
+    return _split_records(text, _detect_delimiter(text[:_SAMPLE_LENGTH]))
 
 
 def get_modal_width(records: list[Record]) -> int:
@@ -81,7 +83,15 @@ def _score_delimiter(text: str, delimiter: str) -> float:
     with suppress(InvalidCsvError):
         records.extend(islice(_split_records(text, delimiter), SAMPLE_RECORD_COUNT))
     split_records = [record for record in records if len(record.cells) > 1]
-    if not split_records:
+    if not split_records or _is_single_column(records):
         return 0
     modal_width = get_modal_width(split_records)
     return sum(len(record.cells) == modal_width for record in records) / len(records)
+
+
+def _is_single_column(records: list[Record]) -> bool:
+    """Distinguish one column whose values contain the delimiter from a table below a title."""
+    body = list(dropwhile(lambda record: len(record.cells) == 1, records))
+    split_count = sum(len(record.cells) > 1 for record in body)
+    has_table_body = split_count > 1 and split_count >= _MIN_SPLIT_RECORD_SHARE * len(body)
+    return len(records[0].cells) == 1 and not has_table_body

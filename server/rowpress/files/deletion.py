@@ -1,5 +1,6 @@
 """Deletes files and directories. Without `force`, a file that is in use is refused."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -34,7 +35,7 @@ class FileInUseError(ConflictError):
 
 
 def find_usage(database: Database, entries: list[FileEntry]) -> FileUsage:
-    responses: list[tuple[object, Any]] = file_dependents_requested.send(
+    responses: Sequence[tuple[object, Any]] = file_dependents_requested.send(
         FileEntry, database=database, entries=entries
     )
     return FileUsage(

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import Any
 
-from PIL import Image, ImageOps, ImageSequence, JpegImagePlugin
+from PIL import ExifTags, Image, ImageOps, ImageSequence, JpegImagePlugin
 from pillow_heif import register_heif_opener
 
 from rowpress.core.errors import InvalidRequestError, TooLargeError
@@ -22,7 +22,15 @@ _INPUT_FORMATS = ["JPEG", "PNG", "GIF", "WEBP", "AVIF", "HEIF", "BMP", "ICO"]
 # Pillow reports a JPEG that embeds a depth or gain map as MPO.
 _OUTPUT_FORMATS = {"HEIF": "JPEG", "MPO": "JPEG"}
 _METADATA_KEY = re.compile("exif|xmp|raw profile", re.IGNORECASE)
-_DECODING_ERRORS = (OSError, EOFError, RuntimeError, SyntaxError, ValueError)
+_DECODING_ERRORS = (
+    OSError,
+    EOFError,
+    IndexError,
+    MemoryError,
+    RuntimeError,
+    SyntaxError,
+    ValueError,
+)
 _DOWNSCALE_FACTOR = 0.8
 
 # A decoded image takes up to 256 MB, so only this many are in memory per process.
@@ -78,7 +86,7 @@ def _decode_image(image: Image.Image, content: bytes) -> ProcessedImage:
     # A PNG can have metadata after its pixels, so `info` is complete only after loading.
     image.load()
     has_metadata = any(_METADATA_KEY.search(str(key)) for key in image.info)
-    ImageOps.exif_transpose(image, in_place=True)
+    _apply_orientation(image)
     thumbnail = _encode_thumbnail(image)
 
     if is_heic or has_metadata:
@@ -93,6 +101,14 @@ def _decode_image(image: Image.Image, content: bytes) -> ProcessedImage:
         thumbnail=thumbnail,
         new_suffix=".jpg" if is_heic else None,
     )
+
+
+def _apply_orientation(image: Image.Image) -> None:
+    # exif_transpose serializes the remaining tags, and fails on a malformed one.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def _validate_pixel_count(pixel_count: int) -> None:

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { FileSystemEntry } from '../../api/filesApi';
-import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useCopyText } from '../../hooks/useCopyText';
 import { usePermissions } from '../../hooks/usePermissions';
-import { useToast } from '../../hooks/useToast';
 import type { SheetAction } from '../../store/overlayStore';
 import { sizes } from '../../theme/Theme';
 import { getBaseName } from '../../utils/filePaths';
@@ -26,16 +25,10 @@ export function EntryMenu({
 }: EntryMenuProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { sharing } = useDeviceServices();
-  const { showToast } = useToast();
+  const copyText = useCopyText();
   const { canEdit, canWrite } = usePermissions(entry.databaseId);
   const move = useEntryMove(entry);
   const deletion = useEntryDeletion(entry, onDeleted);
-
-  function copyPath(): void {
-    sharing.copyText(entry.path);
-    showToast(t('common.copied'));
-  }
 
   if (move.isPending || deletion.isPending) {
     return (
@@ -54,7 +47,11 @@ export function EntryMenu({
       title={entry.path}
       actions={[
         ...leadingActions,
-        { label: t('files.copyPath'), icon: 'content-copy', onPress: copyPath },
+        {
+          label: t('files.copyPath'),
+          icon: 'content-copy',
+          onPress: () => copyText(entry.path),
+        },
         canEdit && {
           label: t('common.rename'),
           icon: 'rename-outline',

@@ -23,12 +23,11 @@ export const csv = {
   },
   ambiguity: {
     question: 'What does "{{text}}" on line {{line}} mean?',
-    footer: 'Choose one to continue. It applies to every value like this.',
+    footer: 'Your answer applies to all similar values.',
   },
   columns: {
     title: 'Columns',
-    newTableFooter:
-      'Tap a column to rename it, change its type or leave it out.',
+    newTableFooter: 'Tap a column to change it or leave it out.',
     existingTableFooter: 'Tap a column to choose where its values go.',
     unnamed: 'Column {{number}}',
     mapping: '{{source}} → {{target}}',

@@ -21,7 +21,10 @@ export function DirectoryScreen({
       {directory => (
         <>
           <ScreenHeader title={getBaseName(directory.path)} isMonospace>
-            <EntryMenu entry={directory} onDeleted={navigation.goBack} />
+            <EntryMenu
+              entry={directory}
+              onDeleted={() => navigation.isFocused() && navigation.goBack()}
+            />
           </ScreenHeader>
           <DirectoryBrowser
             databaseId={databaseId}

@@ -27,7 +27,7 @@ export function ImageViewerScreen({
           <ScreenHeader title={getBaseName(file.path)} isMonospace>
             <EntryMenu
               entry={file}
-              onDeleted={navigation.goBack}
+              onDeleted={() => navigation.isFocused() && navigation.goBack()}
               leadingActions={[
                 file.isText && {
                   label: t('files.openSource'),

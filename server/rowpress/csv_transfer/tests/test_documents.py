@@ -62,6 +62,11 @@ def test_single_column_of_decimal_commas_is_not_split():
     assert get_column_values(plan_csv("value\n4,5\n3,25\n")) == [4.5, 3.25]
 
 
+@pytest.mark.parametrize("texts", [["Tea, green", "Bun"], ["Bun", "Tea, green"]])
+def test_single_column_with_an_unquoted_comma_is_not_split(texts):
+    assert get_column_values(plan_csv("\n".join(["value", *texts]))) == texts
+
+
 def test_short_row_is_padded_with_null():
     assert plan_csv("a,b,c\nx\n").rows == [{"a": "x", "b": None, "c": None}]
 

@@ -144,6 +144,16 @@ def test_image_above_64_megapixels_is_refused_by_its_header(size):
         process_image(bytes(content))
 
 
+def test_photo_with_a_malformed_exif_tag_is_accepted():
+    rational_tag, ascii_tag = b"\0\2\0\5", b"\0\2\0\2"
+    exif = build_exif(orientation=6)
+    assert rational_tag in exif
+
+    processed_image = process_image(build_image(exif=exif.replace(rational_tag, ascii_tag)))
+
+    assert (processed_image.width, processed_image.height) == (30, 40)
+
+
 def test_truncated_image_is_refused():
     with pytest.raises(DamagedImageError):
         process_image(build_rotated_photo()[:-500])

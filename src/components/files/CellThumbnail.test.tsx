@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { DATABASE_ID } from '../../../test/support/appFixtures';
+import { buildPhoto } from '../../../test/support/fileFixtures';
+import { renderInSession } from '../../../test/support/renderScreen';
+import { setUpStubServer } from '../../../test/support/StubServer';
+import { CellThumbnail } from './CellThumbnail';
+
+const server = setUpStubServer();
+const photo = buildPhoto();
+
+it.each([
+  {
+    origin: 'the file list',
+    value: photo.path,
+    expectedUrl: photo.thumbnailUrl,
+  },
+  {
+    origin: 'the row',
+    value: photo.path,
+    thumbnailUrl: 'https://example.com/row',
+    expectedUrl: 'https://example.com/row',
+  },
+  {
+    origin: 'a URL cell',
+    value: 'https://example.com/tea.jpg',
+    expectedUrl: 'https://example.com/tea.jpg',
+  },
+])(
+  'takes its image from $origin',
+  async ({ value, thumbnailUrl, expectedUrl }) => {
+    server.setResponse('GET /files', [photo]);
+
+    await renderInSession(
+      <CellThumbnail
+        databaseId={DATABASE_ID}
+        value={value}
+        thumbnailUrl={thumbnailUrl}
+        size={32}
+      />,
+      { server },
+    );
+
+    expect(
+      await screen.findByTestId('thumbnail', { includeHiddenElements: true }),
+    ).toHaveProp('source', { uri: expectedUrl });
+  },
+);
