@@ -37,7 +37,7 @@ function openMaterializedTable(
     if (rows === undefined) {
       collectRows ??= openCollector(query.root, context);
       rows = collectRows();
-      if (query.outerSlots.length === 0) {
+      if (query.outerValues.length === 0) {
         materializedRows.set(query, rows);
       }
     }

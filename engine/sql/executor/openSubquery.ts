@@ -10,7 +10,10 @@ import {
   type ExecutionContext,
   validateIntermediateRowCount,
 } from './ExecutionContext';
+import { createKeyMap } from './keyMaps';
 import { openQuery } from './openQuery';
+
+const MAX_MEMOIZED_RESULTS = 10_000;
 
 type SubqueryExpression = Extract<BoundExpression, { kind: 'subquery' }>;
 
@@ -47,35 +50,44 @@ function openKeySet(
   };
 }
 
-/** An uncorrelated subquery has the same result for every outer row, so it runs once. */
-function memoizeIfUncorrelated<Result>(
+/** Runs a subquery once for each distinct key, and every time if it is correlated but has no key. */
+function memoizeByKey<Result>(
   query: QueryPlan,
-  run: () => Result,
-): () => Result {
-  if (query.outerSlots.length > 0) {
-    return run;
+  hasKey: boolean,
+  runQuery: () => Result,
+): (key?: Value) => Result {
+  if (query.outerValues.length > 0 && !hasKey) {
+    return runQuery;
   }
-  let memo: { result: Result } | undefined;
-  return () => {
-    memo ??= { result: run() };
-    return memo.result;
+  const resultsByKey = createKeyMap<Result>(query.outerValues.length);
+  let resultCount = 0;
+  return (key = null) => {
+    let result = resultsByKey.get(key);
+    if (result === undefined) {
+      result = runQuery();
+      if (++resultCount <= MAX_MEMOIZED_RESULTS) {
+        resultsByKey.set(key, result);
+      }
+    }
+    return result;
   };
 }
 
-/** Returns the function that evaluates a subquery. For IN, it takes the left operand. */
+/** Returns the function that evaluates a subquery from the value of its argument. */
 export function openSubquery(
-  { mode, query }: SubqueryExpression,
+  { mode, query, args }: SubqueryExpression,
   context: ExecutionContext,
-): (operand: Value) => Value {
+): (argument: Value) => Value {
   if (mode === 'in') {
-    const getKeys = memoizeIfUncorrelated(query, openKeySet(query, context));
+    const getKeys = memoizeByKey(query, false, openKeySet(query, context));
     return operand => isInKeySet(operand, getKeys());
   }
-  const getFirstRow = memoizeIfUncorrelated(
+  const getFirstRow = memoizeByKey(
     query,
+    args.length > 0,
     openFirstRow(query, context),
   );
   return mode === 'exists'
-    ? () => getFirstRow() !== null
-    : () => getFirstRow()?.[0] ?? null;
+    ? key => getFirstRow(key) !== null
+    : key => getFirstRow(key)?.[0] ?? null;
 }

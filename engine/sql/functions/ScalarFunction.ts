@@ -21,6 +21,9 @@ export interface Signature {
   acceptsNull?: boolean;
 }
 
-/** A pure function has `apply`. One that depends on the run has `link`. */
+/** A pure function has `apply`. One that depends on the run has `link`, and is volatile if it varies within the run. */
 export type ScalarFunction = Signature &
-  ({ apply: Implementation } | { link: ImplementationFactory });
+  (
+    | { apply: Implementation }
+    | { link: ImplementationFactory; isVolatile?: boolean }
+  );

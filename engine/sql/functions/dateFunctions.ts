@@ -87,20 +87,20 @@ function defineLocalTimeFunction(
   return {
     parameters: [],
     resultType,
-    link: ({ currentTime, getZoneOffset }) => {
-      const text = format(currentTime + getZoneOffset(currentTime));
-      return () => text;
-    },
+    link:
+      ({ currentTime, getZoneOffset }) =>
+      () =>
+        format(currentTime + getZoneOffset(currentTime)),
   };
 }
 
 const CURRENT_TIMESTAMP: ScalarFunction = {
   parameters: [],
   resultType: 'datetime',
-  link: ({ currentTime }) => {
-    const text = formatDateTime(currentTime);
-    return () => text;
-  },
+  link:
+    ({ currentTime }) =>
+    () =>
+      formatDateTime(currentTime),
 };
 
 export const DATE_FUNCTIONS: Record<string, ScalarFunction> = {

@@ -60,6 +60,7 @@ export const NUMBER_FUNCTIONS: Record<string, ScalarFunction> = {
   RANDOM: {
     parameters: [],
     resultType: 'int',
+    isVolatile: true,
     link: () => () => Math.floor((Math.random() - 0.5) * 2 ** 48),
   },
 };

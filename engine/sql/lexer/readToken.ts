@@ -23,13 +23,20 @@ const WORD = /[\p{L}_][\p{L}\p{M}\p{N}_$]*/uy;
 const NUMBER = /0x[\da-f]+|(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?/iy;
 const PARAMETER = /\?\d*|[:@$]\w+/y;
 const SYMBOL = /<>|<=|>=|<<|>>|!=|==|=>|->|\|\||[-+*/%=<>(),.;&|~[\]{]/y;
-/** `[unit price]` is a name, whereas `tags[index]` and `['a', 'b']` are JavaScript. */
-const BRACKETED_NAME = /(?<![\p{L}\p{N}_)\]"'])\[[\p{L}_][\p{L}\p{N}_ ]*\]/uy;
-const TYPOGRAPHIC_QUOTES = '‘’‚‛“”„‟«»‹›´′″';
+const BRACKETED_NAME = /\[[\p{L}_][\p{L}\p{N}_ ]*\]/uy;
+const OPERAND_END = /[\p{L}\p{N}_)\]"']/u;
+const TYPOGRAPHIC_QUOTE = /[‘’‚‛“”„‟«»‹›´′″]/;
 
 function matchAt(pattern: RegExp, sql: string, offset: number): string | null {
   pattern.lastIndex = offset;
   return pattern.test(sql) ? sql.slice(offset, pattern.lastIndex) : null;
+}
+
+/** `[unit price]` is a name, whereas `tags[index]` and `['a', 'b']` are JavaScript. */
+function matchBracketedName(sql: string, offset: number): string | null {
+  const canBeName =
+    sql[offset] === '[' && !OPERAND_END.test(sql.charAt(offset - 1));
+  return canBeName ? matchAt(BRACKETED_NAME, sql, offset) : null;
 }
 
 function skipWhitespaceAndComments(sql: string, offset: number): number {
@@ -60,7 +67,18 @@ function readQuotedToken(sql: string, start: number): Token {
     closingIndex = sql.indexOf(quote, closingIndex + 2);
   }
   if (closingIndex === -1) {
-    return createToken('invalid', `The closing ${quote} is missing.`, start, 1);
+    const [line] = sql.slice(start).split('\n', 1);
+    const substitute = TYPOGRAPHIC_QUOTE.exec(line);
+    const advice =
+      substitute === null
+        ? ''
+        : ` The typographic quote ${substitute[0]} does not replace it.`;
+    return createToken(
+      'invalid',
+      `The closing ${quote} is missing.${advice}`,
+      start,
+      1,
+    );
   }
   const value = sql
     .slice(start + 1, closingIndex)
@@ -74,7 +92,7 @@ function readInvalidCharacter(sql: string, start: number): Token {
   const character = String.fromCodePoint(codePoint);
   const code = `U+${codePoint.toString(16).toUpperCase().padStart(4, '0')}`;
   const label = /\p{C}/u.test(character) ? code : `${character} (${code})`;
-  const message = TYPOGRAPHIC_QUOTES.includes(character)
+  const message = TYPOGRAPHIC_QUOTE.test(character)
     ? `Unexpected typographic quote ${label}. Use ' around text and " around names.`
     : `Unexpected character ${label}.`;
   return createToken('invalid', message, start, character.length);
@@ -111,8 +129,7 @@ export function readToken(sql: string, offset: number): Token {
           number.length,
         );
   }
-  const bracketedName =
-    sql[start] === '[' ? matchAt(BRACKETED_NAME, sql, start) : null;
+  const bracketedName = matchBracketedName(sql, start);
   if (bracketedName !== null) {
     return createToken(
       'quotedName',

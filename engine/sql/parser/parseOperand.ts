@@ -158,7 +158,15 @@ function parseNumber(tokens: TokenStream): Expression {
   if (!Number.isFinite(value)) {
     throw new SqlError('invalid_value', 'The number is too large.', offset);
   }
-  return { kind: 'literal', value, isDecimal: /^\d*[.e]/i.test(text), offset };
+  const isDecimal = /^\d*[.e]/i.test(text);
+  if (!isDecimal && !Number.isSafeInteger(value)) {
+    throw new SqlError(
+      'limit_exceeded',
+      `The integer exceeds the limit of ${Number.MAX_SAFE_INTEGER}. Put it in single quotes to keep it as text.`,
+      offset,
+    );
+  }
+  return { kind: 'literal', value, isDecimal, offset };
 }
 
 function parseParameter(tokens: TokenStream): Expression {

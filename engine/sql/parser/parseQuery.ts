@@ -1,4 +1,5 @@
 import { createUnsupportedError } from '../SqlError';
+import type { Expression } from './expressionNodes';
 import { parseExpression, parseOptionalClause } from './parseExpression';
 import { parseFrom } from './parseFrom';
 import type {
@@ -149,9 +150,20 @@ function parseSelectItem(tokens: TokenStream): SelectItem {
     tokens.expect('.', '*');
     return { kind: 'wildcard', table, offset };
   }
+  return {
+    kind: 'expression',
+    ...parseExpressionWithText(tokens),
+    alias: tokens.parseAlias(),
+  };
+}
+
+function parseExpressionWithText(tokens: TokenStream): {
+  expression: Expression;
+  text: string;
+} {
+  const { start } = tokens.current;
   const expression = parseExpression(tokens);
-  const text = tokens.sql.slice(offset, tokens.consumedEnd);
-  return { kind: 'expression', expression, text, alias: tokens.parseAlias() };
+  return { expression, text: tokens.sql.slice(start, tokens.consumedEnd) };
 }
 
 function parseByClause<Term>(
@@ -167,7 +179,7 @@ function parseByClause<Term>(
 }
 
 function parseOrderingTerm(tokens: TokenStream): OrderingTerm {
-  const expression = parseExpression(tokens);
+  const { expression, text } = parseExpressionWithText(tokens);
   const isDescending = !tokens.accept('ASC') && tokens.accept('DESC');
   let areNullsFirst = !isDescending;
   if (tokens.accept('NULLS', 'FIRST')) {
@@ -175,7 +187,7 @@ function parseOrderingTerm(tokens: TokenStream): OrderingTerm {
   } else if (tokens.accept('NULLS', 'LAST')) {
     areNullsFirst = false;
   }
-  return { expression, isDescending, areNullsFirst };
+  return { expression, text, isDescending, areNullsFirst };
 }
 
 function parseLimit(

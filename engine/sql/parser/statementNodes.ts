@@ -62,6 +62,7 @@ export type QueryBody = Select | Values | Compound;
 
 export interface OrderingTerm {
   expression: Expression;
+  text: string;
   isDescending: boolean;
   areNullsFirst: boolean;
 }

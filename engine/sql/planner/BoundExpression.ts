@@ -31,6 +31,7 @@ type Operation =
   // Evaluates its second argument with `variable` set to its first.
   | { kind: 'let'; variable: symbol }
   | { kind: 'variable'; variable: symbol }
+  // The argument of `in` is its left operand. That of other modes, if any, is a key to memoize by.
   | { kind: 'subquery'; mode: 'scalar' | 'exists' | 'in'; query: QueryPlan };
 
 /** An expression whose names are resolved and whose implicit conversions are explicit. */
@@ -156,7 +157,10 @@ export function getSlots(expression: BoundExpression): number[] {
     case 'cell':
       return [expression.slot];
     case 'subquery':
-      return [...argumentSlots, ...expression.query.outerSlots];
+      return [
+        ...argumentSlots,
+        ...expression.query.outerValues.flatMap(getSlots),
+      ];
     default:
       return argumentSlots;
   }

@@ -3,6 +3,7 @@ import type { StatementParameters } from '../../protocol/statements';
 import type { ProgressCounter } from '../ExecutionMonitor';
 import type { Identifier } from '../parser/statementNodes';
 import type { PreparedFunction } from './bindCustomFunction';
+import type { BoundExpression } from './BoundExpression';
 import { getByName } from './identifiers';
 
 function toKeyId({ tableId, columnId }: ColumnKey): string {
@@ -33,8 +34,10 @@ export class PlannerState {
   readonly namedColumns = new ColumnKeySet();
   readonly wildcardColumns = new ColumnKeySet();
   readonly preparedFunctionsByName = new Map<string, PreparedFunction>();
-  /** The slot of every column reference bound so far, in order. */
-  readonly referencedSlots: number[] = [];
+  /** Every column reference and aggregate result bound so far, in order. */
+  readonly referencedValues: BoundExpression[] = [];
+  /** How many of the expressions bound so far can give different results for the same row. */
+  volatileExpressionCount = 0;
   slotCount = 0;
   expressionDepth = 0;
 

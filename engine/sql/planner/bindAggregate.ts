@@ -91,6 +91,11 @@ export function bindAggregateCall(
   } else {
     steps.unshift(step);
   }
-  scope.planner.referencedSlots.push(slot);
-  return createCall(getResult, [state], getResultType(definition, args));
+  const result = createCall(
+    getResult,
+    [state],
+    getResultType(definition, args),
+  );
+  scope.planner.referencedValues.push(result);
+  return result;
 }

@@ -4,7 +4,10 @@ import {
   isIntrinsicName,
   SCALAR_FUNCTIONS,
 } from '../functions/builtInFunctions';
-import type { ScalarFunction } from '../functions/ScalarFunction';
+import type {
+  ImplementationFactory,
+  ScalarFunction,
+} from '../functions/ScalarFunction';
 import { isStandardGlobal, STANDARD_GLOBAL_NAMES } from '../javascript/globals';
 import { findByName } from '../names';
 import type { ExpressionOf } from '../parser/expressionNodes';
@@ -17,6 +20,7 @@ import {
   type BoundExpression,
   createCall,
   createRuntimeCall,
+  getConstantValues,
 } from './BoundExpression';
 import { INTRINSICS } from './intrinsics';
 import type { Scope } from './Scope';
@@ -89,7 +93,29 @@ function bindBuiltInCall(
 ): BoundExpression {
   const args = bindArguments(node, definition, scope);
   const type = getResultType(definition, args);
-  return 'link' in definition
-    ? createRuntimeCall(definition.link, args, type, definition)
-    : createCall(definition.apply, args, type, definition);
+  if ('apply' in definition) {
+    return createCall(definition.apply, args, type, definition);
+  }
+  const constants = getConstantValues(args);
+  if (definition.isVolatile) {
+    scope.planner.volatileExpressionCount++;
+  } else if (constants !== null && !constants.includes(null)) {
+    return createRuntimeCall(
+      callOncePerRun(definition.link, constants),
+      [],
+      type,
+    );
+  }
+  return createRuntimeCall(definition.link, args, type, definition);
+}
+
+/** Avoids evaluating a call such as `DATE('now', '-7 days')` for every row. */
+function callOncePerRun(
+  link: ImplementationFactory,
+  constants: unknown[],
+): ImplementationFactory {
+  return environment => {
+    const result = Reflect.apply(link(environment), undefined, constants);
+    return () => result;
+  };
 }

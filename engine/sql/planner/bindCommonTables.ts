@@ -20,7 +20,7 @@ import {
   planBody,
   planLimit,
   planQuery,
-  trackOuterSlots,
+  trackOuterValues,
 } from './planQuery';
 import type { Scope } from './Scope';
 
@@ -54,7 +54,7 @@ function planCommonTable(table: CommonTable, scope: Scope): QueryPlan {
       query.orderBy[0].expression.offset,
     );
   }
-  return trackOuterSlots(scope.planner, () => {
+  return trackOuterValues(scope.planner, () => {
     const queryScope = bindCommonTables(query.commonTables, scope);
     return planLimit(query, queryScope, () =>
       planRecursion(table, body, queryScope),
@@ -134,7 +134,7 @@ function createCurrentRowQuery(
   return {
     root: { kind: 'values', rows: [createTuple(cells)] },
     columns,
-    outerSlots: [slot],
+    outerValues: cells,
   };
 }
 

@@ -17,7 +17,7 @@ import {
   bindInList,
   bindLike,
 } from './bindPredicate';
-import { bindExists, bindInQuery, bindScalarSubquery } from './bindSubquery';
+import { bindFirstRowSubquery, bindInQuery } from './bindSubquery';
 import {
   type BoundExpression,
   createCall,
@@ -36,6 +36,9 @@ export function bindExpression(
   validateDepth(planner.expressionDepth++, node.offset);
   const expression = bindNode(node, scope);
   planner.expressionDepth--;
+  if (expression.javascriptValue !== undefined) {
+    planner.volatileExpressionCount++;
+  }
   return expression;
 }
 
@@ -103,9 +106,8 @@ function bindNode(node: Expression, scope: Scope): BoundExpression {
     case 'inQuery':
       return bindInQuery(node, scope);
     case 'exists':
-      return bindExists(node, scope);
     case 'subquery':
-      return bindScalarSubquery(node, scope);
+      return bindFirstRowSubquery(node, scope);
     case 'case':
       return bindCase(node, scope);
     case 'cast':

@@ -2,7 +2,11 @@ import type { ExpressionOf } from '../parser/expressionNodes';
 import { SqlError } from '../SqlError';
 import { bindExpression } from './bindExpression';
 import { bindDerivedTable } from './bindTable';
-import { type BoundExpression, createTuple } from './BoundExpression';
+import {
+  type BoundExpression,
+  createKey,
+  createTuple,
+} from './BoundExpression';
 import { convertOperands } from './comparisonOperands';
 import type { QueryPlan } from './planNodes';
 import { planQuery } from './planQuery';
@@ -23,11 +27,33 @@ function planSingleColumnQuery(
   return query;
 }
 
-export function bindScalarSubquery(
-  node: ExpressionOf<'subquery'>,
+/** Returns the values that determine the result of `query`, if they are usable as a hash key. */
+function getMemoKeys({ outerValues }: QueryPlan): BoundExpression[] {
+  // Keys do not distinguish true from 1, or a set from its text.
+  const isHashable = outerValues.every(
+    ({ type }) => type !== 'unknown' && type !== 'set',
+  );
+  return outerValues.length > 0 && isHashable ? [createKey(outerValues)] : [];
+}
+
+/** Binds a scalar subquery or EXISTS, which need only the first row of their query. */
+export function bindFirstRowSubquery(
+  node: ExpressionOf<'subquery' | 'exists'>,
   scope: Scope,
 ): BoundExpression {
-  const query = planSingleColumnQuery(node, scope);
+  const { planner } = scope;
+  const previousVolatileCount = planner.volatileExpressionCount;
+  const query =
+    node.kind === 'exists'
+      ? planQuery(node.query, scope)
+      : planSingleColumnQuery(node, scope);
+  const args =
+    planner.volatileExpressionCount === previousVolatileCount
+      ? getMemoKeys(query)
+      : [];
+  if (node.kind === 'exists') {
+    return { kind: 'subquery', mode: 'exists', query, type: 'bool', args };
+  }
   const [{ type, origin }] = query.columns;
   return {
     kind: 'subquery',
@@ -35,20 +61,7 @@ export function bindScalarSubquery(
     query,
     type,
     hasAffinity: origin !== null,
-    args: [],
-  };
-}
-
-export function bindExists(
-  node: ExpressionOf<'exists'>,
-  scope: Scope,
-): BoundExpression {
-  return {
-    kind: 'subquery',
-    mode: 'exists',
-    query: planQuery(node.query, scope),
-    type: 'bool',
-    args: [],
+    args,
   };
 }
 

@@ -71,7 +71,7 @@ export function bindDerivedTable(
   { planner }: Scope,
 ): BoundTable {
   const slot = planner.allocateSlot();
-  planner.referencedSlots.push(...query.outerSlots);
+  planner.referencedValues.push(...query.outerValues);
   const columns = query.columns.map(
     ({ name: columnName, type, origin }, index) => ({
       name: columnName,
@@ -91,7 +91,7 @@ export function bindDerivedTable(
       kind: 'table',
       source: { kind: 'derivedTable', query, slot },
       slots: [slot],
-      isCorrelated: query.outerSlots.length > 0,
+      isCorrelated: query.outerValues.length > 0,
     },
   };
 }

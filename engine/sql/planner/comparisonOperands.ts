@@ -42,11 +42,16 @@ function convertTemporalOperand(
   operand: BoundExpression,
   other: BoundExpression,
 ): BoundExpression {
-  if (operand.type === 'datetime' || (isDate(operand) && isDate(other))) {
+  // A column, cast or date function has its type's format, whereas `COALESCE(sold, '2027-01-01')` need not.
+  const formatType =
+    operand.hasAffinity || operand.kind === 'runtimeCall'
+      ? operand.type
+      : 'text';
+  if (formatType === 'datetime' || (isDate(operand) && isDate(other))) {
     return operand;
   }
   return createCall(
-    operand.type === 'date' ? toMidnight : toDateTimeOrSelf,
+    formatType === 'date' ? toMidnight : toDateTimeOrSelf,
     [operand],
     operand.type,
   );

@@ -118,8 +118,8 @@ export interface Relation {
 }
 
 export interface QueryPlan extends Relation {
-  /** The slots of enclosing queries that this one reads. If there are none, it runs only once. */
-  outerSlots: number[];
+  /** The columns of enclosing queries that this one reads. If there are none, it runs only once. */
+  outerValues: BoundExpression[];
 }
 
 /** A column that a statement writes, and the type of the expression written to it. */

@@ -1,6 +1,8 @@
+import { findByName, isSameName } from '../names';
 import type { Expression } from '../parser/expressionNodes';
 import type {
   Compound,
+  OrderingTerm,
   Query,
   QueryBody,
   Values,
@@ -11,7 +13,7 @@ import { unifyTypes, type Value } from '../values/types';
 import { bindCommonTables } from './bindCommonTables';
 import { bindExpression, bindExpressions } from './bindExpression';
 import { bindDerivedTable } from './bindTable';
-import { createTuple } from './BoundExpression';
+import { createTuple, getSlots } from './BoundExpression';
 import type { PlannerState } from './PlannerState';
 import type { QueryColumn, QueryPlan, Relation } from './planNodes';
 import { type Ordering, planProjection, planSelect } from './planSelect';
@@ -21,7 +23,7 @@ import { validateColumnCount } from './selectList';
 const NO_ORDERING: Ordering = { terms: [], maxRowCount: Infinity };
 
 export function planQuery(query: Query, parent: Scope): QueryPlan {
-  return trackOuterSlots(parent.planner, () => {
+  return trackOuterValues(parent.planner, () => {
     const scope = bindCommonTables(query.commonTables, parent);
     return planLimit(query, scope, maxRowCount =>
       planOrderedBody(query.body, { terms: query.orderBy, maxRowCount }, scope),
@@ -29,18 +31,21 @@ export function planQuery(query: Query, parent: Scope): QueryPlan {
   });
 }
 
-/** Runs `plan`, and finds the slots that it reads but did not allocate. */
-export function trackOuterSlots(
+/** Runs `plan`, and finds the values that it reads from slots that it did not allocate. */
+export function trackOuterValues(
   planner: PlannerState,
   plan: () => Relation,
 ): QueryPlan {
   const firstOwnSlot = planner.slotCount;
-  const firstReferenceIndex = planner.referencedSlots.length;
+  const firstReferenceIndex = planner.referencedValues.length;
   const relation = plan();
-  const outerSlots = planner.referencedSlots
-    .slice(firstReferenceIndex)
-    .filter(slot => slot < firstOwnSlot);
-  return { ...relation, outerSlots: [...new Set(outerSlots)] };
+  const references = new Set(
+    planner.referencedValues.slice(firstReferenceIndex),
+  );
+  const outerValues = [...references].filter(value =>
+    getSlots(value).some(slot => slot < firstOwnSlot),
+  );
+  return { ...relation, outerValues };
 }
 
 /** Applies the LIMIT and OFFSET of `query` to the relation that `planInput` returns. */
@@ -87,6 +92,36 @@ function evaluateRowCount(
   return count < 0 ? null : count;
 }
 
+/** Returns `term` as a column number if it repeats an item of one of the SELECTs in `body`. */
+function toOrdinalTerm(
+  term: OrderingTerm,
+  body: QueryBody,
+): OrderingTerm | undefined {
+  if (body.kind === 'compound') {
+    return toOrdinalTerm(term, body.left) ?? toOrdinalTerm(term, body.right);
+  }
+  if (
+    body.kind === 'values' ||
+    !body.items.every(item => item.kind === 'expression')
+  ) {
+    return undefined;
+  }
+  const match =
+    body.items.find(({ alias }) => isSameName(alias ?? '', term.text)) ??
+    body.items.find(({ text }) => isSameName(text, term.text));
+  const { offset } = term.expression;
+  return (
+    match && {
+      ...term,
+      expression: {
+        kind: 'literal',
+        value: body.items.indexOf(match) + 1,
+        offset,
+      },
+    }
+  );
+}
+
 function planOrderedBody(
   body: QueryBody,
   ordering: Ordering,
@@ -100,7 +135,7 @@ function planOrderedBody(
   }
   // The ORDER BY of a compound query applies to `SELECT * FROM (body)`.
   const table = bindDerivedTable(
-    trackOuterSlots(scope.planner, () => planBody(body, scope)),
+    trackOuterValues(scope.planner, () => planBody(body, scope)),
     '',
     scope,
   );
@@ -109,9 +144,14 @@ function planOrderedBody(
     tables: [table],
     columns: table.columns,
   });
+  const terms = ordering.terms.map(term =>
+    term.expression.kind === 'literal' || findByName(outputs, term.text)
+      ? term
+      : (toOrdinalTerm(term, body) ?? term),
+  );
   return planProjection(
     { source: table.input.source, outputs, isDistinct: false },
-    ordering,
+    { ...ordering, terms },
     tableScope,
   );
 }

@@ -19,6 +19,7 @@ import {
   findOrdinalIndex,
   findOutputIndex,
   type OutputColumn,
+  validateColumnCount,
 } from './selectList';
 
 export interface Ordering {
@@ -120,7 +121,11 @@ function bindSortValue(
     return foldCase(bindSortValue(term.operand, outputs, scope));
   }
   const index = findOutputIndex(term, outputs);
-  return index === -1 ? bindExpression(term, scope) : outputs[index].expression;
+  if (index === -1) {
+    return bindExpression(term, scope);
+  }
+  scope.planner.namedColumns.addKey(outputs[index].origin);
+  return outputs[index].expression;
 }
 
 /** Plans the result rows. A sort value that is not a result column is appended until they are sorted. */
@@ -135,6 +140,7 @@ export function planProjection(
       const value = bindSortValue(expression, outputs, scope);
       if (!values.includes(value)) {
         values.push(value);
+        validateColumnCount(values.length, expression.offset);
       }
       return { index: values.indexOf(value), isDescending, areNullsFirst };
     },

@@ -2,7 +2,7 @@ import { findByName, isSameName } from '../names';
 import type { Expression } from '../parser/expressionNodes';
 import type { Identifier } from '../parser/statementNodes';
 import { SqlError } from '../SqlError';
-import { type BoundExpression, getSlots } from './BoundExpression';
+import type { BoundExpression } from './BoundExpression';
 import {
   getScopeChain,
   type Scope,
@@ -77,6 +77,6 @@ export function referenceColumn(
   { planner }: Scope,
 ): BoundExpression {
   planner.namedColumns.addKey(column.origin);
-  planner.referencedSlots.push(...getSlots(column.expression));
+  planner.referencedValues.push(column.expression);
   return column.expression;
 }

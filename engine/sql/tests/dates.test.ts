@@ -1,0 +1,86 @@
+import {
+  createMenuDatabase,
+  getStatementError,
+  selectValue,
+} from '../../../test/sql/fixtures';
+import { InMemoryDatabase } from '../../../test/sql/InMemoryDatabase';
+
+describe('the current time of 2027-06-10T22:30:00Z', () => {
+  it.each([
+    ['CURRENT_DATE', 'UTC', '2027-06-10'],
+    ['CURRENT_DATE', 'Europe/Berlin', '2027-06-11'],
+    ['CURRENT_TIME', 'America/St_Johns', '20:00:00'],
+    ['CURRENT_TIMESTAMP', 'Europe/Berlin', '2027-06-10T22:30:00Z'],
+    ["DATE('now')", 'Europe/Berlin', '2027-06-10'],
+    ["TIME('now', 'localtime')", 'Europe/Berlin', '00:30:00'],
+    ["DATETIME(CURRENT_DATE, 'utc')", 'Europe/Berlin', '2027-06-10T22:00:00Z'],
+  ])('gives %s in %s as %s', (expression, timeZone, expected) => {
+    expect(selectValue(expression, new InMemoryDatabase({ timeZone }))).toBe(
+      expected,
+    );
+  });
+});
+
+describe('dates and datetimes', () => {
+  it.each(['Pacific/Tongatapu', 'America/Los_Angeles'])(
+    'leaves a date unchanged in %s',
+    timeZone => {
+      expect(
+        selectValue(
+          'DATE(added) FROM products',
+          createMenuDatabase({ timeZone }),
+        ),
+      ).toBe('2027-03-01');
+    },
+  );
+
+  it.each([
+    "added = '2027-03-01'",
+    "added = '2027-03-01T00:00:00Z'",
+    "added < '2027-03-01 00:01'",
+    'added < sold',
+    "added >= '2027-03'",
+    "added IN ('2027-03-01', '2027-03-02 10:00')",
+    "sold = '2027-06-10 17:30'",
+    "sold = '2027-06-10T19:30:00+02:00'",
+    "sold IN ('2027-06-10 17:30')",
+    "sold BETWEEN '2027-06-10 17:00' AND '2027-06-10 18:00'",
+    'added = new Date(added)',
+    "COALESCE(NULLIF(sold, sold), '2027-03-01') = added",
+    "COALESCE(NULLIF(added, added), 'none') = 'none'",
+  ])('finds %s true', condition => {
+    expect(selectValue(`${condition} FROM products`)).toBe(true);
+  });
+
+  it.each([
+    ['CAST(sold AS DATE)', '2027-06-10'],
+    ['CAST(added AS DATETIME)', '2027-03-01T00:00:00Z'],
+    ["CAST('2027-02-30' AS DATE)", null],
+    ["DATE('soon')", null],
+    ["DATE(added, '-1 day')", '2027-02-28'],
+    ["DATE(sold, 'start of month', '+1 month', '-1 day')", '2027-06-30'],
+    ["DATE(added, 'weekday 0')", '2027-03-07'],
+    ["DATE(added, '+99999999 years', 'localtime')", null],
+    ["DATETIME(86400, 'unixepoch')", '1970-01-02T00:00:00Z'],
+    [
+      "STRFTIME('%d.%m.%Y %H:%M, day %j, week %W', sold)",
+      '10.06.2027 17:30, day 161, week 23',
+    ],
+    ["JULIANDAY('2027-03-11') - JULIANDAY(added)", 10],
+    ['YEAR(added)', 2027],
+  ])('evaluates %s to %p', (expression, expected) => {
+    expect(selectValue(`${expression} FROM products`)).toBe(expected);
+  });
+
+  it('refuses arithmetic on a date and names the alternative', () => {
+    expect(getStatementError('SELECT CURRENT_DATE - 7').message).toContain(
+      "DATE(value, '+1 day')",
+    );
+  });
+
+  it('names an unknown modifier', () => {
+    expect(
+      getStatementError("SELECT DATE('now', 'next week')").message,
+    ).toContain("'next week'");
+  });
+});
