@@ -48,22 +48,16 @@ def update_custom_type(custom_type: CustomType) -> None:
     _validate_definition(custom_type)
 
     def apply_update(schema: LockedSchema) -> None:
-        if custom_type.id not in schema.custom_types:
+        saved_type = schema.custom_types.get(custom_type.id)
+        if saved_type is None:
             raise NotFoundError
         _validate_unique_name(schema, custom_type)
         schema.custom_types[custom_type.id] = custom_type
-        plans = [
-            plan_migration(
-                schema,
-                table,
-                TableUpdate(table.version, columns=table.get_columns()),
-                rechecked_column_ids=[column.id for column in columns],
-            )
-            for table in schema.tables.values()
-            if (columns := _get_columns_of_type(table, custom_type.id))
-        ]
-        for plan in plans:
-            apply_migration(schema, plan)
+        if (
+            custom_type.base_type != saved_type.base_type
+            or custom_type.validator != saved_type.validator
+        ):
+            _migrate_columns_of_type(schema, custom_type.id)
         custom_type.save()
         record_object_change(schema.database, "type", custom_type.id, "updated")
 
@@ -100,6 +94,22 @@ def check_sample_value(
     if not failures:
         return None
     return failures[0].error_message or "The expression did not return true."
+
+
+def _migrate_columns_of_type(schema: LockedSchema, custom_type_id: UUID) -> None:
+    """Plan every table before applying any, so that the sandbox validates all values at once."""
+    plans = [
+        plan_migration(
+            schema,
+            table,
+            TableUpdate(table.version, columns=table.get_columns()),
+            rechecked_column_ids=[column.id for column in columns],
+        )
+        for table in schema.tables.values()
+        if (columns := _get_columns_of_type(table, custom_type_id))
+    ]
+    for plan in plans:
+        apply_migration(schema, plan)
 
 
 def _validate_definition(custom_type: CustomType) -> None:

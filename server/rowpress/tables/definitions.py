@@ -61,6 +61,15 @@ def add_tables(schema: LockedSchema, tables: Sequence[Table]) -> None:
         record_object_change(schema.database, "table", table.id, "created")
 
 
+def save_new_version(locked_database: Database, table: Table) -> None:
+    """Save a changed definition. A snapshot delta cannot span two versions."""
+    table.version += 1
+    table.data_revision += 1
+    table.delta_base_revision = table.data_revision
+    table.save()
+    record_object_change(locked_database, "table", table.id, "updated")
+
+
 def validate_definition(schema: LockedSchema, table: Table) -> list[Column]:
     """Return the normalized columns of `table`, or raise InvalidTableError with every problem."""
     columns = table.get_columns()

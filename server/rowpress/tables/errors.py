@@ -82,7 +82,7 @@ class RowExistsError(ConflictError):
 
 class StaleVersionError(ConflictError):
     code = "stale_version"
-    message = "The design of this table was changed by someone else. Reload it and try again."
+    message = "The design of this table was changed by someone else. Check it and try again."
 
 
 class TableReferencedError(ConflictError):

@@ -10,9 +10,10 @@ from django.utils import timezone
 from rowpress.core.errors import ConflictError
 from rowpress.databases.events import publish_row_changes
 from rowpress.databases.models import Database
-from rowpress.databases.revisions import increment_revision, record_object_change
+from rowpress.databases.revisions import increment_revision
 from rowpress.tables.column_types import FILE_TYPE_NAMES
 from rowpress.tables.columns import Column
+from rowpress.tables.definitions import save_new_version
 from rowpress.tables.models import ChangeSet, RowChange, Table
 from rowpress.tables.rows import omit_null_cells, save_rows
 from rowpress.tables.values import Cells
@@ -108,12 +109,8 @@ def _rewrite_defaults(
     new_defaults = _rewrite_cells(defaults, column_ids, new_paths)
     if new_defaults == defaults:
         return
-    table.columns = [
-        replace(column, default_value=new_defaults[column.id]).to_json() for column in columns
-    ]
-    table.version += 1
-    table.save(update_fields=["columns", "version"])
-    record_object_change(database, "table", table.id, "updated")
+    table.set_columns(replace(column, default_value=new_defaults[column.id]) for column in columns)
+    save_new_version(database, table)
 
 
 def _rewrite_change_log(database: Database, new_paths: PathMapping) -> None:

@@ -35,7 +35,7 @@ class Table(DatabaseObject):
     custom_js = models.TextField(blank=True)
     # Incremented by each change to the definition above.
     version = models.PositiveIntegerField(default=1)
-    # Incremented by each change to the rows or the columns.
+    # Incremented by each change to the rows or the definition.
     data_revision = models.PositiveBigIntegerField(default=0)
     # The oldest data_revision from which a snapshot delta can be built.
     delta_base_revision = models.PositiveBigIntegerField(default=0)

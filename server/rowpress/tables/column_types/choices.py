@@ -73,7 +73,11 @@ class SetType(ChoiceType[list[str]]):
     name = "set"
 
     def validate(self, value: object) -> list[str]:
-        if not isinstance(value, list) or any(item not in self.choices for item in value):
+        if (
+            not isinstance(value, list)
+            or len(value) > MAX_CHOICE_COUNT
+            or any(item not in self.choices for item in value)
+        ):
             raise InvalidValueError(f"must be a list of values from: {self.describe_choices()}")
         return list(dict.fromkeys(value))
 

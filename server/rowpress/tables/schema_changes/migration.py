@@ -4,11 +4,10 @@ from dataclasses import asdict, dataclass, replace
 
 from rowpress.core.errors import InvalidRequestError
 from rowpress.core.serializers import convert_to_camel_case
-from rowpress.databases.revisions import record_object_change
 from rowpress.tables.column_types import InvalidOptionsError
 from rowpress.tables.columns import Column
 from rowpress.tables.conversion import choose_text_format
-from rowpress.tables.definitions import can_reference, validate_definition
+from rowpress.tables.definitions import can_reference, save_new_version, validate_definition
 from rowpress.tables.errors import (
     DefinitionProblem,
     InvalidTableError,
@@ -106,9 +105,7 @@ def apply_migration(schema: LockedSchema, plan: MigrationPlan) -> None:
         columns = _clear_dropped_labels(table, target=plan.new_table)
         if table.id != plan.table.id and columns != table.get_columns():
             table.set_columns(columns)
-            table.version += 1
-            table.save(update_fields=["columns", "version"])
-            record_object_change(schema.database, "table", table.id, "updated")
+            save_new_version(schema.database, table)
 
 
 def describe_change(plan: MigrationPlan) -> SchemaChange:

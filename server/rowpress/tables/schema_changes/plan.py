@@ -7,7 +7,6 @@ from uuid import UUID
 import orjson
 from django.utils import timezone
 
-from rowpress.databases.revisions import record_object_change
 from rowpress.tables.columns import Column
 from rowpress.tables.constraints import (
     count_values,
@@ -17,6 +16,7 @@ from rowpress.tables.constraints import (
 )
 from rowpress.tables.conversion import choose_text_format
 from rowpress.tables.defaults import DefaultValueGenerator
+from rowpress.tables.definitions import save_new_version
 from rowpress.tables.locking import LockedSchema
 from rowpress.tables.models import Row, Table
 from rowpress.tables.references import choose_label_column
@@ -108,16 +108,10 @@ class MigrationPlan:
         return failing_rows
 
     def save(self) -> None:
-        table = self.new_table
-        table.version += 1
-        if table.columns != self.table.columns:
-            table.data_revision += 1
-            table.delta_base_revision = table.data_revision
-        table.auto_increment_values = self._defaults.auto_increment_values
-        table.save()
+        self.new_table.auto_increment_values = self._defaults.auto_increment_values
+        save_new_version(self._schema.database, self.new_table)
         if self.new_values:
             self._save_rows()
-        record_object_change(self._schema.database, "table", table.id, "updated")
 
     def _generate_values(self, column: Column) -> list[CellValue]:
         return [self._defaults.generate_value(column) for _ in self.rows]

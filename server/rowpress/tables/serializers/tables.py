@@ -5,6 +5,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from rowpress.core.serializers import CamelCaseModelSerializer, CamelCaseSerializer
+from rowpress.tables.column_types.choices import MAX_CHOICE_COUNT
 from rowpress.tables.columns import Column, ColumnReference, DefaultGenerator
 from rowpress.tables.definitions import MAX_COLUMN_COUNT
 from rowpress.tables.models import Table
@@ -19,7 +20,9 @@ from rowpress.tables.text_format import DateOrder
 
 
 class ColumnOptionsSerializer(CamelCaseSerializer):
-    values = serializers.ListField(child=serializers.CharField(), required=False)
+    values = serializers.ListField(
+        child=serializers.CharField(), required=False, max_length=MAX_CHOICE_COUNT
+    )
     min = serializers.FloatField(required=False)
     max = serializers.FloatField(required=False)
     step = serializers.FloatField(required=False)

@@ -154,6 +154,13 @@ def test_changed_base_type_converts_the_columns_that_use_it(api_client, shops, p
     assert shops.columns[0]["type"] == "int"
 
 
+def test_renaming_a_type_does_not_check_existing_rows(api_client, shops, postcode):
+    insert_rows(shops, [{"zip": "10115"}])
+    CustomType.objects.update(validator="Date.now() < 0")
+
+    assert api_client.patch(f"/types/{postcode.id}", {"name": "zip"}).status_code == 200
+
+
 def test_type_in_use_cannot_be_deleted(api_client, shops, postcode):
     response = api_client.delete(f"/types/{postcode.id}")
 

@@ -15,6 +15,7 @@ from rowpress.tables.tests.factories import (
     create_table,
     delete_row,
     insert_rows,
+    set_columns,
     update_row,
     write_changes,
 )
@@ -51,6 +52,12 @@ def test_delta_has_only_the_changes_since_the_revision(api_client, dishes, tea):
 
 def test_schema_change_requires_a_full_snapshot(dishes, tea):
     change_column(dishes, "stock", type="number")
+
+    assert build_snapshot(dishes, tea["revision"])["isDelta"] is False
+
+
+def test_delta_never_spans_two_table_versions(dishes, tea):
+    set_columns(dishes, dishes.get_columns(), name="menu")
 
     assert build_snapshot(dishes, tea["revision"])["isDelta"] is False
 

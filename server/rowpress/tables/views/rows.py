@@ -1,7 +1,7 @@
 import hashlib
 from uuid import UUID
 
-import orjson
+from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -34,7 +34,7 @@ class RowPageView(APIView):
     @extend_schema(
         operation_id="rows_list", parameters=[RowPageQuerySerializer], responses=RowPageSerializer
     )
-    def get(self, request: Request, pk: UUID, table_id: UUID) -> Response:
+    def get(self, request: Request, pk: UUID, table_id: UUID) -> HttpResponse:
         database = get_authorized_database(request, pk, Role.VIEWER)
         user = get_request_user(request)
         # Every write increments the revision. The user matters because URLs are signed for one.
@@ -45,7 +45,8 @@ class RowPageView(APIView):
             query = validate_data(RowPageQuerySerializer, request.query_params)
             body = render_json(read_row_page(_get_table(database, table_id), user.id, **query))
             set_cached(cache_key, body, PAGE_CACHE_TIMEOUT_SECONDS)
-        return Response(orjson.Fragment(body))
+        # Under ASGI, rendering a DRF Response costs one more thread switch.
+        return HttpResponse(body, content_type="application/json")
 
 
 class RowView(APIView):
