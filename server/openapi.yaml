@@ -3045,6 +3045,7 @@ components:
           type: array
           items:
             type: string
+          maxItems: 500
         min:
           type: number
           format: double
@@ -3062,6 +3063,7 @@ components:
           items:
             type: string
             minLength: 1
+          maxItems: 500
         min:
           type: number
           format: double
