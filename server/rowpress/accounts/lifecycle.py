@@ -5,7 +5,7 @@ from django.db import transaction
 
 from rowpress.accounts.codes import consume_code, reset_code
 from rowpress.accounts.models import MAX_DISPLAY_NAME_LENGTH, User
-from rowpress.accounts.sessions import create_session_token, get_signed_in_devices, sign_out_device
+from rowpress.accounts.sessions import SIGNED_IN_DEVICES, create_session_token, sign_out_device
 from rowpress.accounts.signals import account_deleting
 from rowpress.accounts.tasks import deliver_sign_in_code
 from rowpress.core.errors import UnauthenticatedError
@@ -44,7 +44,7 @@ def lock_user(user: User) -> None:
 @transaction.atomic
 def delete_account(user: User) -> None:
     lock_user(user)
-    for device in get_signed_in_devices().filter(user=user):
+    for device in SIGNED_IN_DEVICES.filter(user=user):
         sign_out_device(device)
     account_deleting.send(sender=User, user=user)
     user.delete()

@@ -19,7 +19,7 @@ from rowpress.accounts.serializers import (
     SignInSerializer,
     UserSerializer,
 )
-from rowpress.accounts.sessions import get_signed_in_devices, sign_out_device
+from rowpress.accounts.sessions import SIGNED_IN_DEVICES, sign_out_device
 from rowpress.core.serializers import validate_data
 from rowpress.core.throttling import get_client_address
 
@@ -66,7 +66,7 @@ class AccountView(RetrieveUpdateDestroyAPIView[User]):
 
 
 class DeviceViewSet(mixins.ListModelMixin, mixins.DestroyModelMixin, GenericViewSet[Device]):
-    queryset = get_signed_in_devices().order_by("-last_used_at")
+    queryset = SIGNED_IN_DEVICES.order_by("-last_used_at")
     serializer_class = DeviceSerializer
     lookup_value_converter = "uuid"
 

@@ -2,6 +2,7 @@
 
 import logging
 import math
+import sys
 from collections.abc import Iterator
 from typing import Any, cast
 
@@ -45,7 +46,8 @@ def handle_unknown_route(request: HttpRequest, exception: Exception) -> JsonResp
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:
-    return build_error_response(ApiError())
+    # Django does not pass the exception to this handler.
+    return build_error_response(convert_exception(sys.exception()) or ApiError())
 
 
 def build_error_response(error: ApiError) -> JsonResponse:
@@ -53,7 +55,7 @@ def build_error_response(error: ApiError) -> JsonResponse:
     return JsonResponse(error.to_dict(), status=error.status_code, headers=error.headers)
 
 
-def convert_exception(exception: Exception) -> ApiError | None:
+def convert_exception(exception: BaseException | None) -> ApiError | None:
     match exception:
         case ApiError():
             return exception
@@ -78,7 +80,7 @@ def convert_exception(exception: Exception) -> ApiError | None:
             # A PostgreSQL restart breaks every pooled connection. CONN_HEALTH_CHECKS would find
             # them one at a time, with an exponential delay after each.
             cast(DatabaseWrapper, connection).pool.check()
-            return UnavailableError()
+            return UnavailableError("The server cannot reach its PostgreSQL database. Try again.")
     return None
 
 

@@ -8,6 +8,9 @@ from rest_framework.parsers import BaseParser
 
 from rowpress.core.errors import InvalidRequestError
 
+# orjson parses 1,024 levels but serializes only 255.
+MAX_JSON_DEPTH = 64
+
 
 class OrjsonParser(BaseParser):
     media_type = "application/json"
@@ -30,9 +33,26 @@ def parse_json(document: bytes) -> Any:
         data = orjson.loads(document)
     except orjson.JSONDecodeError as error:
         raise InvalidRequestError(f"Invalid JSON: {error}.", code="invalid_json") from error
+    _validate_depth(data)
     if rb"\u0000" in document:
         _validate_no_nul_character(data)
     return data
+
+
+def _validate_depth(data: Any) -> None:
+    level = [data]
+    for _ in range(MAX_JSON_DEPTH):
+        level = [
+            item
+            for value in level
+            if isinstance(value, (dict, list))
+            for item in (value.values() if isinstance(value, dict) else value)
+        ]
+        if not level:
+            return
+    raise InvalidRequestError(
+        f"Invalid JSON: it exceeds {MAX_JSON_DEPTH} levels of nesting.", code="invalid_json"
+    )
 
 
 def _validate_no_nul_character(data: Any) -> None:

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from django.core.exceptions import ObjectDoesNotExist
 from django.db.models import Count, F, QuerySet
 from rest_framework.request import Request
 
@@ -19,25 +20,27 @@ def get_member_databases(user: User) -> QuerySet[Database]:
 
 
 def get_authorized_database(request: Request, database_id: UUID, minimum_role: Role) -> Database:
-    """Return the database if the caller has at least `minimum_role` in it."""
-    return get_authorized_membership(request, database_id, minimum_role).database
+    """Return the database if the caller has at least `minimum_role` in it.
 
-
-def get_authorized_membership(
-    request: Request, database_id: UUID, minimum_role: Role
-) -> Membership:
-    """Return the caller's active membership. A non-member gets the same 404 as an unknown id."""
+    A non-member gets the same NotFoundError as an unknown `database_id`.
+    """
     try:
-        membership = Membership.objects.select_related("database").get(
-            database_id=database_id,
-            user_id=get_request_user(request).id,
-            status=MembershipStatus.ACTIVE,
-        )
-    except Membership.DoesNotExist as error:
+        database = Database.objects.get(id=database_id)
+        role = _get_role(database, get_request_user(request))
+    except ObjectDoesNotExist as error:
         raise NotFoundError from error
 
-    if minimum_role != Role.VIEWER and membership.role == Role.VIEWER:
+    if minimum_role != Role.VIEWER and role == Role.VIEWER:
         raise ReadOnlyError
-    if minimum_role == Role.OWNER and membership.role != Role.OWNER:
+    if minimum_role == Role.OWNER and role != Role.OWNER:
         raise OwnerOnlyError
-    return membership
+    return database
+
+
+def _get_role(database: Database, user: User) -> str:
+    # Most requests are the owner's, and this saves them a query.
+    if database.owner_id == user.id:
+        return Role.OWNER
+    return Membership.objects.values_list("role", flat=True).get(
+        database_id=database.id, user_id=user.id, status=MembershipStatus.ACTIVE
+    )

@@ -15,7 +15,7 @@ from rowpress.core.serializers import validate_data
 from rowpress.databases import lifecycle, regions, sharing
 from rowpress.databases.models import Database, Membership, MembershipStatus, Role
 from rowpress.databases.object_api import DatabaseScopedViewSet
-from rowpress.databases.permissions import get_authorized_membership, get_member_databases
+from rowpress.databases.permissions import get_authorized_database, get_member_databases
 from rowpress.databases.serializers import (
     DatabaseSerializer,
     InvitationSerializer,
@@ -36,7 +36,7 @@ class DatabaseViewSet(ModelViewSet[Database]):
 
     def get_object(self) -> Database:
         if self.action != "retrieve":
-            get_authorized_membership(self.request, self.kwargs["pk"], Role.OWNER)
+            get_authorized_database(self.request, self.kwargs["pk"], Role.OWNER)
         return super().get_object()
 
     def perform_create(self, serializer: BaseSerializer[Database]) -> None:
@@ -55,7 +55,9 @@ class DatabaseViewSet(ModelViewSet[Database]):
     @action(detail=True, methods=["post"])
     def leave(self, request: Request, pk: UUID) -> Response:
         """End the caller's own membership."""
-        sharing.revoke_membership(get_authorized_membership(request, pk, Role.VIEWER))
+        database = get_authorized_database(request, pk, Role.VIEWER)
+        membership = get_object_or_404(Membership, database=database, user=request.user)
+        sharing.revoke_membership(membership)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -7,6 +7,7 @@ from typing import Any
 import django_stubs_ext
 import environ  # type: ignore[import-untyped]  # django-environ has no type information.
 from corsheaders.defaults import default_headers
+from django.core.exceptions import ImproperlyConfigured
 
 django_stubs_ext.monkeypatch()
 
@@ -78,12 +79,17 @@ CORS_EXPOSE_HEADERS = ["content-disposition", "etag", "retry-after"]
 DATABASES: dict[str, dict[str, Any]] = {
     "default": env.db("DATABASE_URL", default="postgres:///rowpress")
 }
+if not DATABASES["default"].get("NAME"):
+    raise ImproperlyConfigured(
+        "DATABASE_URL must have the form postgres://user:password@host/name."
+    )
 DATABASES["default"]["OPTIONS"] = {
     "connect_timeout": 5,
     "pool": {
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-        "timeout": 20,
+        # Below the app's 15 s request timeout, so that the 503 response reaches it.
+        "timeout": 12,
     },
     **DATABASES["default"].get("OPTIONS", {}),
 }

@@ -149,6 +149,10 @@ ROUTES = {
     "DELETE /sites/{id}": Route(EDITOR),
     "POST /sites/{id}/publish": Route(EDITOR),
     "POST /sites/{id}/unpublish": Route(EDITOR),
+    # Backups
+    "GET /databases/{id}/backup": Route(VIEWER),
+    "POST /databases/from-backup": Route(SIGNED_IN, {"file": "$backup_content"}),
+    "POST /databases/from-template": Route(SIGNED_IN, {"template": "cafe", "name": "Café"}),
     # Recordset API
     "GET /keys": Route(OWNER),
     "POST /keys": Route(OWNER, IN_DATABASE),

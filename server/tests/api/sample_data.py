@@ -8,6 +8,7 @@ from rest_framework.test import APIClient
 
 from rowpress.accounts.codes import generate_code, reset_code
 from rowpress.accounts.sessions import create_session_token
+from rowpress.backups.export import export_database
 from rowpress.csv_transfer.importing import create_import
 from rowpress.databases.tests.factories import DatabaseFactory, MembershipFactory
 from rowpress.files.tests.factories import store_test_file
@@ -58,6 +59,7 @@ class SampleData:
             "sign_in_code": generate_code(sign_in_email),
             "file_path": database.files.get().path,
             "csv_content": CSV_CONTENT,
+            "backup_content": export_database(database),
         }
 
     def build_headers(self, caller):
