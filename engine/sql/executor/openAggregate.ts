@@ -50,7 +50,7 @@ function openGrouping(
     inputSlots.map(inputSlot => currentRows[inputSlot]);
   let groups: Group[];
   let groupsByKey: KeyMap<Group>;
-  let currentGroup: Group;
+  let currentGroup: Group | undefined;
 
   function addGroup(key: Value, rows: SlotRow[]): Group {
     const group = {
@@ -65,13 +65,16 @@ function openGrouping(
   }
 
   function selectGroup(key: Value): boolean {
-    currentGroup = groupsByKey.get(key) ?? addGroup(key, getInputRows());
-    currentRows[slot] = currentGroup.states;
+    // Consecutive rows often have the same key, as after a join or without GROUP BY.
+    if (currentGroup?.key !== key) {
+      currentGroup = groupsByKey.get(key) ?? addGroup(key, getInputRows());
+      currentRows[slot] = currentGroup.states;
+    }
     return true;
   }
 
   function keepExtremeRow(isNewExtremum: Value): boolean {
-    if (isNewExtremum === true) {
+    if (isNewExtremum === true && currentGroup !== undefined) {
       currentGroup.rows = getInputRows();
     }
     return true;
@@ -86,6 +89,7 @@ function openGrouping(
 
   return () => {
     groups = [];
+    currentGroup = undefined;
     groupsByKey = createKeyMap(keyLength);
     runInput();
     if (keyLength === 0 && groups.length === 0) {

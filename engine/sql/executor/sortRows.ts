@@ -43,65 +43,92 @@ function getRadixDigit(text: string, offset: number): number {
   return text.charCodeAt(offset) * CODE_UNIT_COUNT + secondCodeUnit;
 }
 
+/** Groups `positions` by the digit at `offset` of their text. */
 function groupByDigit(
-  rows: Row[],
-  index: number,
+  positions: number[],
+  texts: string[],
   offset: number,
   progress: ProgressCounter,
-): Map<number, Row[]> {
-  const rowsByDigit = new Map<number, Row[]>();
-  for (const row of rows) {
+): Map<number, number[]> {
+  const positionsByDigit = new Map<number, number[]>();
+  for (const position of positions) {
     progress.countStep();
-    const digit = getRadixDigit(row[index] as string, offset);
-    const bucket = rowsByDigit.get(digit);
+    const digit = getRadixDigit(texts[position], offset);
+    const bucket = positionsByDigit.get(digit);
     if (bucket === undefined) {
-      rowsByDigit.set(digit, [row]);
+      positionsByDigit.set(digit, [position]);
     } else {
-      bucket.push(row);
+      bucket.push(position);
     }
   }
-  return rowsByDigit;
+  return positionsByDigit;
 }
 
-/**
- * Returns `rows` in stable sorted order. If the first key is text, this is a most-significant-digit
- * radix sort, which reads a common prefix once for each row and not once for each comparison.
- */
+/** A most-significant-digit radix sort: it reads a common prefix once for each row, not for each comparison. */
+function sortByText(
+  rows: Row[],
+  keys: SortKey[],
+  progress: ProgressCounter,
+): Row[] {
+  const compareRows = createRowComparator(keys, progress);
+  const [{ index, isDescending }] = keys;
+  const direction = isDescending ? -1 : 1;
+  const texts = rows.map(row => row[index] as string);
+  const sortedRows: Row[] = [];
+
+  function comparePositions(left: number, right: number): number {
+    progress.countStep();
+    if (texts[left] === texts[right]) {
+      return compareRows(rows[left], rows[right]);
+    }
+    return texts[left] < texts[right] ? -direction : direction;
+  }
+
+  function appendSorted(positions: number[], offset: number): void {
+    if (positions.length < MIN_RADIX_ROW_COUNT || offset >= MAX_RADIX_OFFSET) {
+      for (const position of positions.length > 1
+        ? positions.sort(comparePositions)
+        : positions) {
+        sortedRows.push(rows[position]);
+      }
+      return;
+    }
+    const buckets = groupByDigit(positions, texts, offset, progress);
+    const digits = new Float64Array([...buckets.keys()]).sort();
+    for (const digit of isDescending ? digits.reverse() : digits) {
+      appendSorted(
+        buckets.get(digit)!,
+        digit === END_OF_TEXT ? MAX_RADIX_OFFSET : offset + 2,
+      );
+    }
+  }
+
+  appendSorted(
+    rows.map((_, position) => position),
+    0,
+  );
+  return sortedRows;
+}
+
+/** Returns `rows` in stable sorted order. */
 export function sortRows(
   rows: Row[],
   keys: SortKey[],
   progress: ProgressCounter,
 ): Row[] {
   const compareRows = createRowComparator(keys, progress);
-  const [{ index, isDescending, areNullsFirst }] = keys;
-  if (
-    !rows.every(row => typeof row[index] === 'string' || row[index] === null)
-  ) {
+  const [{ index, areNullsFirst }] = keys;
+  const textRows = rows.filter(row => typeof row[index] === 'string');
+  const nullRows =
+    textRows.length === rows.length
+      ? []
+      : rows.filter(row => row[index] === null);
+  if (textRows.length + nullRows.length < rows.length) {
     return rows.sort(compareRows);
   }
-
-  const textRows: Row[] = [];
-  function appendSorted(bucket: Row[], offset: number): void {
-    if (bucket.length < MIN_RADIX_ROW_COUNT || offset >= MAX_RADIX_OFFSET) {
-      bucket.sort(compareRows).forEach(row => textRows.push(row));
-      return;
-    }
-    const entries = [...groupByDigit(bucket, index, offset, progress)];
-    entries.sort(([left], [right]) =>
-      isDescending ? right - left : left - right,
-    );
-    for (const [digit, digitRows] of entries) {
-      appendSorted(
-        digitRows,
-        digit === END_OF_TEXT ? MAX_RADIX_OFFSET : offset + 2,
-      );
-    }
-  }
-
-  const nullRows = rows.filter(row => row[index] === null).sort(compareRows);
-  appendSorted(
-    nullRows.length === 0 ? rows : rows.filter(row => row[index] !== null),
-    0,
-  );
-  return areNullsFirst ? nullRows.concat(textRows) : textRows.concat(nullRows);
+  const sortedTextRows = sortByText(textRows, keys, progress);
+  nullRows.sort(compareRows);
+  return areNullsFirst
+    ? nullRows.concat(sortedTextRows)
+    : sortedTextRows.concat(nullRows);
 }

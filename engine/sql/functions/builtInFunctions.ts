@@ -36,6 +36,13 @@ export function isIntrinsicName(
   return INTRINSIC_NAMES.some(name => name === upperCaseName);
 }
 
+/** Returns whether `name` is a standard aggregate, which a custom function must not replace. */
+export function isReservedFunctionName(name: string): boolean {
+  return ['COUNT', 'SUM', 'AVG', 'MIN', 'MAX', 'GROUP_CONCAT'].includes(
+    name.toUpperCase(),
+  );
+}
+
 export function isBuiltInFunction(name: string): boolean {
   return BUILT_IN_FUNCTION_NAMES.includes(name.toUpperCase());
 }

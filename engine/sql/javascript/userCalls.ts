@@ -21,7 +21,7 @@ export function compileFunction(
   ) as UserFunction;
 }
 
-function describeThrownValue(error: unknown): string {
+export function describeThrownValue(error: unknown): string {
   try {
     return String(error instanceof Error ? error.message : error);
   } catch {

@@ -20,7 +20,15 @@ type UnsupportedFeature = [feature: string, advice?: string];
 
 /** SQL that the engine lacks, by the token at which the parser stops. */
 export const UNSUPPORTED_FEATURES = new Map<string, UnsupportedFeature>([
-  ['&', ['The bitwise operator &', 'Use AND to combine conditions.']],
+  ['===', ['The operator ===', 'Use =.']],
+  ['!==', ['The operator !==', 'Use <>.']],
+  ['&&', ['The operator &&', 'Use AND.']],
+  ['::', ['The operator ::', 'Use CAST(value AS type).']],
+  [
+    '...',
+    ['A spread argument', 'Use apply, as in Math.max.apply(NULL, list).'],
+  ],
+  ['&', ['The bitwise operator &']],
   ['|', ['The bitwise operator |']],
   ['~', ['The bitwise operator ~']],
   ['<<', ['The bitwise operator <<']],

@@ -41,13 +41,19 @@ function getBuiltInName({ name, args }: CallNode): string {
   return upperCaseName;
 }
 
-/** Resolves a name as an aggregate, a custom function, a built-in or a JavaScript global, in that order. */
+/** Resolves a name as a custom function, a built-in or a JavaScript global, in that order. */
 export function bindCall(node: CallNode, scope: Scope): BoundExpression {
   const builtInName = getBuiltInName(node);
-  if (Object.hasOwn(AGGREGATE_FUNCTIONS, builtInName)) {
+  const customFunction = findByName(scope.planner.catalog.functions, node.name);
+  if (
+    customFunction === undefined &&
+    Object.hasOwn(AGGREGATE_FUNCTIONS, builtInName)
+  ) {
     return bindAggregateCall(node, AGGREGATE_FUNCTIONS[builtInName], scope);
   }
-  const call = bindScalarCall(node, builtInName, scope);
+  const call = customFunction
+    ? bindCustomFunctionCall(customFunction, node, scope)
+    : bindScalarCall(node, builtInName, scope);
   if (node.isDistinct || node.filter !== null) {
     throw new SqlError(
       'invalid_statement',
@@ -63,11 +69,6 @@ function bindScalarCall(
   builtInName: string,
   scope: Scope,
 ): BoundExpression {
-  const { functions } = scope.planner.catalog;
-  const customFunction = findByName(functions, node.name);
-  if (customFunction !== undefined) {
-    return bindCustomFunctionCall(customFunction, node, scope);
-  }
   if (isIntrinsicName(builtInName)) {
     const { argumentCount, expand } = INTRINSICS[builtInName];
     validateArgumentCount(node, argumentCount);
@@ -80,7 +81,7 @@ function bindScalarCall(
     return bindGlobalFunctionCall(node, scope);
   }
   throw createUnknownNameError('function', node, [
-    ...functions.map(definition => definition.name),
+    ...scope.planner.catalog.functions.map(definition => definition.name),
     ...BUILT_IN_FUNCTION_NAMES,
     ...STANDARD_GLOBAL_NAMES,
   ]);

@@ -28,6 +28,11 @@ const database = createMenuDatabase({
     { name: 'broken', params: [], body: 'const a = 1;\nreturn a +;' },
     { name: 'callBroken', params: [], body: 'return broken();' },
     { name: 'unbalanced', params: [], body: 'return 1; } {' },
+    {
+      name: 'total',
+      params: ['price', 'quantity'],
+      body: 'return price * quantity;',
+    },
     { name: 'defer', params: [], body: 'return Promise.resolve(1);' },
   ],
 });
@@ -45,9 +50,15 @@ describe('custom functions in SQL', () => {
     expect(selectValue(expression, database)).toEqual(expected);
   });
 
-  it('prefers a custom function to a built-in scalar function', () => {
-    expect(selectValue('sign(1)', database)).toBe('some');
-  });
+  it.each([
+    ['sign(1)', 'some'],
+    ['total(2, 3)', 6],
+  ])(
+    'prefers the custom function to the built-in in %s',
+    (expression, expected) => {
+      expect(selectValue(expression, database)).toBe(expected);
+    },
+  );
 
   it('passes NULL to the function', () => {
     expect(selectValue('sign(NULL)', database)).toBe('none');

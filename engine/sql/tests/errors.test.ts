@@ -135,6 +135,9 @@ describe('errors', () => {
       'ON DELETE CASCADE',
     ],
     ['BEGIN', 'transaction'],
+    ['SELECT 1 === 1', '==='],
+    ['SELECT 1::text', '::'],
+    ['SELECT Math.max(...tags) FROM products', 'spread'],
   ])('names the unsupported syntax in %s', (sql, feature) => {
     expect(getStatementError(sql)).toMatchObject({
       code: 'unsupported_syntax',

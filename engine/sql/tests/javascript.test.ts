@@ -41,6 +41,7 @@ describe('JavaScript expressions', () => {
     ['tags.map(tag => `${tag} ${price}`)[0]', 'hot 1.1'],
     ['Math.floor("price")', 1],
     ['parseFloat(name)', null],
+    ['Math.max.apply(NULL, [1, 3])', 3],
   ])('evaluates %s to %p', (expression, expected) => {
     expect(selectValue(`${expression} FROM products p WHERE active`)).toEqual(
       expected,
