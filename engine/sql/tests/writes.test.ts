@@ -73,6 +73,7 @@ describe('INSERT', () => {
     ['CURRENCY', 'ask staff'],
     ['BOOL', 'maybe'],
     ['DATE', '2027-02-30'],
+    ['DATE', '2027-06-10T23:30-05:00'],
   ])(
     'passes the invalid %s value %p on for the server to refuse',
     (type, value) => {

@@ -25,7 +25,11 @@ export function toSet(value: Value): string[] {
 }
 
 /** Returns `value` as a cell of `columnType`, or null if it has no such form. */
-function convertToColumnType(value: Value, columnType: ColumnType): CellValue {
+function convertToColumnType(
+  value: Value,
+  valueType: ValueType,
+  columnType: ColumnType,
+): CellValue {
   switch (columnType) {
     case 'int':
     case 'number':
@@ -42,7 +46,10 @@ function convertToColumnType(value: Value, columnType: ColumnType): CellValue {
       return typeof boolean === 'boolean' ? boolean : null;
     }
     case 'date':
-      return toDate(value);
+      // Text with a time of day is refused, not cut to its date in UTC.
+      return valueType === 'datetime' || valueType === 'unknown'
+        ? toDate(value)
+        : null;
     case 'datetime':
       return toDateTime(value);
     case 'set':
@@ -65,7 +72,7 @@ export function toCellValue(
     return value as CellValue;
   }
   return (
-    convertToColumnType(value, columnType) ??
+    convertToColumnType(value, valueType, columnType) ??
     (valueType === 'currency' && typeof value === 'number'
       ? formatCurrency(value)
       : toText(value))
