@@ -17,7 +17,7 @@ function runTestFunction(body: string, argumentSources: string[]) {
 }
 
 describe('checkFunction', () => {
-  it.each([{}, { name: 'größe' }, { name: 'upper' }, { params: [] }])(
+  it.each([{}, { name: 'größe' }, { name: 'total' }, { params: [] }])(
     'accepts %j',
     overrides => {
       expect(runJob('checkFunction', { ...DOUBLE, ...overrides })).toEqual({
@@ -31,6 +31,7 @@ describe('checkFunction', () => {
     { name: '2x' },
     { name: 'class' },
     { name: 'sum' },
+    { name: 'order' },
     { name: 'Math' },
     { params: ['x', 'x'] },
     { params: ['x = 1'] },

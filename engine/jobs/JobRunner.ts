@@ -12,8 +12,8 @@ import {
   TableStore,
   type ExecutionMonitor,
 } from '../sql';
+import { describeThrownValue } from '../sql/javascript/userCalls';
 import { checkFunction } from './checkFunction';
-import { describeException } from './describeException';
 import { findBrokenScripts } from './findBrokenScripts';
 import { createHeartbeatMonitor } from './heartbeatMonitor';
 import { setDefaultLocale } from './realm/intlDefaults';
@@ -42,7 +42,7 @@ export class JobRunner {
       const error =
         exception instanceof EngineError
           ? exception
-          : new EngineError('sandbox_failure', describeException(exception));
+          : new EngineError('sandbox_failure', describeThrownValue(exception));
       return serializeResponse({ error: error.toJSON() });
     }
   }

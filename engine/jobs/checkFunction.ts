@@ -2,9 +2,10 @@ import * as acorn from 'acorn';
 import { EngineError } from '../protocol/EngineError';
 import type { FunctionProblem } from '../protocol/jobs';
 import type { FunctionDefinition } from '../protocol/schema';
-import { AGGREGATE_FUNCTIONS } from '../sql/functions/aggregateFunctions';
+import { isReservedFunctionName } from '../sql/functions/builtInFunctions';
 import { validateFunctionSyntax } from '../sql/javascript/customFunctions';
 import { ECMA_VERSION } from '../sql/javascript/syntax';
+import { RESERVED_WORDS } from '../sql/parser/keywords';
 import { STANDARD_GLOBAL_NAMES } from './realm/standardGlobals';
 
 const IDENTIFIER = /^[\p{L}_][\p{L}\d_]*$/u;
@@ -27,7 +28,8 @@ function describeInvalidName(name: string): string | null {
 
 function checkName(name: string): FunctionProblem | null {
   const isBuiltIn =
-    Object.hasOwn(AGGREGATE_FUNCTIONS, name.toUpperCase()) ||
+    isReservedFunctionName(name) ||
+    RESERVED_WORDS.has(name.toUpperCase()) ||
     STANDARD_GLOBAL_NAMES.includes(name);
   const message = isBuiltIn
     ? `"${name}" is a built-in name.`

@@ -2,8 +2,10 @@ import { EngineError } from '../protocol/EngineError';
 import type { FunctionTestRequest } from '../protocol/jobs';
 import type { JsonValue } from '../protocol/schema';
 import { callCustomFunction, type ExecutionMonitor } from '../sql';
-import { compileFunction } from '../sql/javascript/userCalls';
-import { describeException } from './describeException';
+import {
+  compileFunction,
+  describeThrownValue,
+} from '../sql/javascript/userCalls';
 
 function evaluateArgument(source: string, index: number): JsonValue {
   try {
@@ -11,7 +13,7 @@ function evaluateArgument(source: string, index: number): JsonValue {
   } catch (error) {
     throw new EngineError(
       'invalid_value',
-      `Argument ${index + 1} is not a JavaScript value: ${describeException(error)}. Text needs straight quotes.`,
+      `Argument ${index + 1} is not a JavaScript value: ${describeThrownValue(error)}. Text needs straight quotes.`,
     );
   }
 }

@@ -3,9 +3,9 @@ import type { ValidationFailure, ValidationRequest } from '../protocol/jobs';
 import { toUserValue, type ExecutionMonitor } from '../sql';
 import {
   compileFunction,
+  describeThrownValue,
   type UserFunction,
 } from '../sql/javascript/userCalls';
-import { describeException } from './describeException';
 
 function compileValidator(source: string): UserFunction {
   const expression = source.trimEnd().replace(/;$/, '');
@@ -14,7 +14,7 @@ function compileValidator(source: string): UserFunction {
   } catch (error) {
     throw new EngineError(
       'syntax_error',
-      `The validator is not a JavaScript expression: ${describeException(error)}`,
+      `The validator is not a JavaScript expression: ${describeThrownValue(error)}`,
     );
   }
 }
@@ -31,7 +31,7 @@ export function validateValues(
         ? []
         : { index, errorMessage: null };
     } catch (error) {
-      return { index, errorMessage: describeException(error) };
+      return { index, errorMessage: describeThrownValue(error) };
     }
   });
 }

@@ -4,7 +4,12 @@ from rest_framework import serializers
 
 from rowpress.databases.object_api import DatabaseObjectSerializer
 from rowpress.queries.models import CustomFunction, SavedQuery
-from rowpress.queries.validation import validate_function, validate_sql_size
+from rowpress.queries.validation import (
+    validate_function,
+    validate_function_limit,
+    validate_query_limit,
+    validate_sql_size,
+)
 
 MAX_PARAMETER_COUNT = 100
 
@@ -15,6 +20,10 @@ class SavedQuerySerializer(DatabaseObjectSerializer[SavedQuery]):
     class Meta:
         model = SavedQuery
         fields = ["id", "database_id", "name", "sql", "is_script", "updated_at"]
+
+    def create(self, validated_data: dict[str, Any]) -> SavedQuery:
+        validate_query_limit(self.context["database"])
+        return super().create(validated_data)
 
 
 class CustomFunctionSerializer(DatabaseObjectSerializer[CustomFunction]):
@@ -34,3 +43,7 @@ class CustomFunctionSerializer(DatabaseObjectSerializer[CustomFunction]):
         }
         validate_function(self.context["database"], **definition)
         return attrs
+
+    def create(self, validated_data: dict[str, Any]) -> CustomFunction:
+        validate_function_limit(self.context["database"])
+        return super().create(validated_data)

@@ -1,4 +1,4 @@
-from rowpress.core.errors import InvalidRequestError
+from rowpress.core.errors import InvalidRequestError, PlanLimitError
 from rowpress.databases.limits import MEGABYTE
 from rowpress.databases.models import Database
 from rowpress.sandbox.errors import JobError
@@ -6,6 +6,28 @@ from rowpress.sandbox.jobs import run_sandbox_job
 
 MAX_SQL_BYTES = MEGABYTE
 MAX_FUNCTION_BODY_BYTES = 256 * 1024
+MAX_QUERY_COUNT = 500
+MAX_FUNCTION_COUNT = 200
+
+
+def validate_query_limit(locked_database: Database) -> None:
+    """Raise PlanLimitError if `locked_database` has no room for another saved query."""
+    if locked_database.saved_queries.count() >= MAX_QUERY_COUNT:
+        raise PlanLimitError(
+            f"Limit reached: a database can have {MAX_QUERY_COUNT} saved queries.",
+            limit="queries",
+            maximum=MAX_QUERY_COUNT,
+        )
+
+
+def validate_function_limit(locked_database: Database) -> None:
+    """Raise PlanLimitError if `locked_database` has no room for another custom function."""
+    if locked_database.custom_functions.count() >= MAX_FUNCTION_COUNT:
+        raise PlanLimitError(
+            f"Limit reached: a database can have {MAX_FUNCTION_COUNT} functions.",
+            limit="functions",
+            maximum=MAX_FUNCTION_COUNT,
+        )
 
 
 def validate_sql_size(sql: str) -> None:

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { usePermissions } from '../../hooks/usePermissions';
-import type { ActionSheetOptions } from '../../store/overlayStore';
 import { Button, MoreButton, ScreenHeader } from '../ui';
 
 interface EditorHeaderProps {
@@ -10,12 +9,12 @@ interface EditorHeaderProps {
   canSave: boolean;
   isSaving: boolean;
   onSave: () => void;
-  onDiscard?: () => void;
   onRename?: () => void;
+  /** Undefined for an object that has not been saved yet. */
   onDelete?: () => void;
 }
 
-/** The header of the query and function editors. An action without a handler is left out. */
+/** The header of the query and function editors. */
 export function EditorHeader({
   databaseId,
   title,
@@ -23,35 +22,11 @@ export function EditorHeader({
   canSave,
   isSaving,
   onSave,
-  onDiscard,
   onRename,
   onDelete,
 }: EditorHeaderProps) {
   const { t } = useTranslation();
   const { canEdit, canWrite } = usePermissions(databaseId);
-
-  const actions: ActionSheetOptions['actions'] = [
-    canEdit &&
-      onRename !== undefined && {
-        label: t('common.rename'),
-        icon: 'pencil-outline',
-        disabled: !canWrite,
-        onPress: onRename,
-      },
-    onDiscard !== undefined && {
-      label: t('queries.discardChanges'),
-      icon: 'restore',
-      onPress: onDiscard,
-    },
-    canEdit &&
-      onDelete !== undefined && {
-        label: t('common.delete'),
-        icon: 'trash-can-outline',
-        isDestructive: true,
-        disabled: !canWrite,
-        onPress: onDelete,
-      },
-  ];
 
   return (
     <ScreenHeader title={title} isMonospace={isMonospace}>
@@ -65,7 +40,26 @@ export function EditorHeader({
           onPress={onSave}
         />
       )}
-      {actions.some(Boolean) && <MoreButton title={title} actions={actions} />}
+      {canEdit && onDelete && (
+        <MoreButton
+          title={title}
+          actions={[
+            onRename !== undefined && {
+              label: t('common.rename'),
+              icon: 'pencil-outline',
+              disabled: !canWrite,
+              onPress: onRename,
+            },
+            {
+              label: t('common.delete'),
+              icon: 'trash-can-outline',
+              isDestructive: true,
+              disabled: !canWrite,
+              onPress: onDelete,
+            },
+          ]}
+        />
+      )}
     </ScreenHeader>
   );
 }

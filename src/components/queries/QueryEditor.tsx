@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { SavedQuery } from '../../api/queriesApi';
 import { getTablesResource } from '../../api/tablesApi';
 import { useTheme } from '../../context/ThemeContext';
-import { useDraftValue } from '../../hooks/useDraftValue';
+import { useDraftEdits } from '../../hooks/useDraftEdits';
 import { useKeyboardVisibility } from '../../hooks/useKeyboardVisibility';
 import { useResource } from '../../hooks/useResource';
 import { useScriptRun } from '../../hooks/useScriptRun';
@@ -21,14 +21,16 @@ import { RunBar } from './RunBar';
 import { RunProgress } from './RunProgress';
 import { RunReport } from './RunReport';
 
-const queryDraftSchema = z.object({ sql: z.string(), isScript: z.boolean() });
+const queryDraftSchema = z
+  .object({ sql: z.string(), isScript: z.boolean() })
+  .partial();
 
 interface QueryEditorProps {
   databaseId: string;
   /** Null for a query that has not been saved yet. */
   savedQuery: SavedQuery | null;
   initialSql?: string;
-  onCreated: (query: SavedQuery) => void;
+  onSaved: (query: SavedQuery) => void;
   onDeleted: () => void;
 }
 
@@ -50,7 +52,7 @@ export function QueryEditor({
   databaseId,
   savedQuery,
   initialSql = '',
-  onCreated,
+  onSaved,
   onDeleted,
 }: QueryEditorProps) {
   const { t } = useTranslation();
@@ -62,24 +64,28 @@ export function QueryEditor({
   const editorRef = useRef<CodeEditorHandle>(null);
   const [errorLine, setErrorLine] = useState<number>();
   const [isResultExpanded, setIsResultExpanded] = useState(false);
-  const draft = useDraftValue(
+  const [isEditing, setIsEditing] = useState(true);
+  // A query that was never saved stays as the draft of the next new query, without a question.
+  const draft = useDraftEdits(
     databaseId,
     `query/${savedQuery?.id ?? `new/${initialSql}`}`,
-    queryDraftSchema,
     {
       sql: savedQuery?.sql ?? initialSql,
       isScript: savedQuery?.isScript ?? false,
     },
+    queryDraftSchema,
+    { confirmsRemoval: savedQuery !== null && progress === null },
   );
 
   async function readContent() {
-    const sql = (await editorRef.current?.getValue()) ?? draft.value.sql;
-    return { sql, isScript: draft.value.isScript };
+    const sql = (await editorRef.current?.getValue()) ?? draft.values.sql;
+    return { sql, isScript: draft.values.isScript };
   }
 
   async function runContent() {
     const { sql, isScript } = await readContent();
     editorRef.current?.blur();
+    setIsEditing(false);
     setErrorLine(undefined);
     setIsResultExpanded(false);
     const failure = (await startRun(sql, isScript))?.failure;
@@ -87,7 +93,7 @@ export function QueryEditor({
   }
 
   function changeSql(sql: string) {
-    draft.updateValue({ sql });
+    draft.setFields({ sql });
     setErrorLine(undefined);
   }
 
@@ -102,12 +108,17 @@ export function QueryEditor({
         databaseId={databaseId}
         savedQuery={savedQuery}
         canSave={
-          draft.value.sql.trim() !== '' && (draft.isDirty || !savedQuery)
+          draft.values.sql.trim() !== '' && (draft.hasChanges || !savedQuery)
         }
         readContent={readContent}
-        onDiscard={draft.isDirty ? draft.discardEdits : undefined}
-        onCreated={onCreated}
-        onDeleted={onDeleted}
+        onSaved={query => {
+          draft.markSaved(query);
+          onSaved(query);
+        }}
+        onDeleted={() => {
+          draft.discardEdits();
+          onDeleted();
+        }}
       />
       <CodeEditor
         ref={editorRef}
@@ -118,10 +129,12 @@ export function QueryEditor({
             ? t('queries.placeholder', { tableName })
             : t('queries.placeholderWithoutTables')
         }
-        value={draft.value.sql}
+        value={draft.values.sql}
         onChange={changeSql}
         errorLine={errorLine}
         schema={schema}
+        hasSymbolRow={isEditing}
+        onFocusChange={isFocused => isFocused && setIsEditing(true)}
         style={isResultExpanded ? styles.collapsedEditor : styles.editor}
       />
       {(progress || report) && (
@@ -146,9 +159,9 @@ export function QueryEditor({
         </View>
       )}
       <RunBar
-        isScript={draft.value.isScript}
+        isScript={draft.values.isScript}
         isRunning={progress !== null}
-        onScriptChange={isScript => draft.updateValue({ isScript })}
+        onScriptChange={isScript => draft.setFields({ isScript })}
         onRun={runContent}
         onCancel={cancelRun}
       />

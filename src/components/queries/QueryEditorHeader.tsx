@@ -17,9 +17,7 @@ interface QueryEditorHeaderProps {
   savedQuery: SavedQuery | null;
   canSave: boolean;
   readContent: () => Promise<Pick<SavedQuery, 'sql' | 'isScript'>>;
-  /** Undefined while there are no edits. */
-  onDiscard?: () => void;
-  onCreated: (query: SavedQuery) => void;
+  onSaved: (query: SavedQuery) => void;
   onDeleted: () => void;
 }
 
@@ -28,8 +26,7 @@ export function QueryEditorHeader({
   savedQuery,
   canSave,
   readContent,
-  onDiscard,
-  onCreated,
+  onSaved,
   onDeleted,
 }: QueryEditorHeaderProps) {
   const { t } = useTranslation();
@@ -38,17 +35,18 @@ export function QueryEditorHeader({
   const { showToast } = useToast();
   const queriesResource = getQueriesResource(databaseId);
 
-  const update = useMutation(
-    async (_api, id: string) => updateQuery(api, id, await readContent()),
-    {
-      onSuccess: query => resources.upsertItem(queriesResource, query),
-      successMessage: t('common.saved'),
-    },
+  function finishSave(query: SavedQuery) {
+    resources.upsertItem(queriesResource, query);
+    onSaved(query);
+    showToast(t('common.saved'));
+  }
+
+  const update = useMutation(async (_api, id: string) =>
+    finishSave(await updateQuery(api, id, await readContent())),
   );
   const deletion = useMutation(async (_api, id: string) => {
     await deleteQuery(api, id);
     resources.removeItem(queriesResource, id);
-    onDiscard?.();
     onDeleted();
   });
 
@@ -68,14 +66,8 @@ export function QueryEditorHeader({
 
   function saveNewQuery() {
     promptForName(t('queries.saveTitle'), async name => {
-      const query = await createQuery(api, {
-        databaseId,
-        name,
-        ...(await readContent()),
-      });
-      resources.upsertItem(queriesResource, query);
-      onCreated(query);
-      showToast(t('common.saved'));
+      const content = await readContent();
+      finishSave(await createQuery(api, { databaseId, name, ...content }));
     });
   }
 
@@ -109,7 +101,6 @@ export function QueryEditorHeader({
       onSave={() =>
         savedQuery ? update.mutate(savedQuery.id) : saveNewQuery()
       }
-      onDiscard={onDiscard}
       onRename={savedQuery ? () => renameQuery(savedQuery) : undefined}
       onDelete={savedQuery ? () => confirmDeletion(savedQuery) : undefined}
     />

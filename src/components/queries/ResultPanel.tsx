@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ResultSet } from '../../../engine/protocol/statements';
 import { useTheme } from '../../context/ThemeContext';
 import { useCsvExport } from '../../hooks/useCsvExport';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../theme/Theme';
 import { Badge, IconButton, Text } from '../ui';
 import { buildChartData } from './charts/chartData';
@@ -33,6 +34,7 @@ export function ResultPanel({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { exportResult, isExporting } = useCsvExport(databaseId);
+  const isOffline = useIsOffline();
   const [isChartVisible, setIsChartVisible] = useState(false);
   const chartData = useMemo(() => buildChartData(resultSet), [resultSet]);
 
@@ -45,9 +47,16 @@ export function ResultPanel({
     <View style={[styles.panel, { backgroundColor: colors.surface }]}>
       <View style={[styles.toolbar, { borderColor: colors.border }]}>
         <View style={styles.summary}>
-          <Text variant="label" aria-live="polite" isNumeric>
-            {t('common.rowCount', { count: resultSet.rows.length })}
-          </Text>
+          <View accessible aria-live="polite">
+            <Text variant="label" isNumeric>
+              {t('common.rowCount', { count: resultSet.rows.length })}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {t('queries.result.columnCount', {
+                count: resultSet.columns.length,
+              })}
+            </Text>
+          </View>
           {isCached && (
             <Badge tone="warning" label={t('queries.result.cached')} />
           )}
@@ -73,11 +82,11 @@ export function ResultPanel({
         <IconButton
           icon="tray-arrow-down"
           label={t('queries.result.exportCsv')}
-          disabled={isExporting}
+          disabled={isExporting || isOffline}
           onPress={() => exportResult(name, resultSet)}
         />
         <IconButton
-          icon={isExpanded ? 'arrow-collapse-down' : 'arrow-expand-up'}
+          icon={isExpanded ? 'arrow-collapse' : 'arrow-expand'}
           label={t(
             isExpanded ? 'queries.result.collapse' : 'queries.result.expand',
           )}

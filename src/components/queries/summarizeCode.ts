@@ -1,6 +1,8 @@
 const MAX_SUMMARY_LENGTH = 160;
+const LEADING_COMMENT = /^(--|\/\/).*/;
 
-/** Returns the start of `code` on one line, for a list row. */
+/** Returns one line for a list row: the comment that `code` starts with, or else its first words. */
 export function summarizeCode(code: string): string {
-  return code.trim().slice(0, MAX_SUMMARY_LENGTH).replace(/\s+/g, ' ');
+  const start = code.trim().slice(0, MAX_SUMMARY_LENGTH);
+  return LEADING_COMMENT.exec(start)?.[0] ?? start.replace(/\s+/g, ' ');
 }

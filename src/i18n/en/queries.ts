@@ -15,7 +15,6 @@ export const queries = {
   saveTitle: 'Save query',
   renameTitle: 'Rename query',
   nameRequired: 'Enter a name.',
-  discardChanges: 'Discard changes',
   deleteTitle: 'Delete "{{name}}"?',
   deleteMessage:
     'Components bound to this query lose it. Deployed versions keep working.',
@@ -76,6 +75,8 @@ export const queries = {
   },
   result: {
     cached: 'cached',
+    columnCount_one: '{{count}} column',
+    columnCount_other: '{{count}} columns',
     defaultName: 'result',
     exportCsv: 'Export CSV',
     expand: 'Expand result',
@@ -110,9 +111,8 @@ export const queries = {
       'Queries that call this function stop working. Deployed components keep their copy.',
     test: 'Test',
     testTitle: 'Test {{name}}',
-    argumentsHint: "Each argument is JavaScript, such as 5, 'tea' or null.",
+    argumentsHint: "Write each value in JavaScript: 5, 'tea', null.",
     runTest: 'Run test',
     result: 'Result',
-    errorLine: 'Error on line {{line}}',
   },
 };

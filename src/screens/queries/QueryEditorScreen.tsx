@@ -18,7 +18,7 @@ export function QueryEditorScreen({
           databaseId={databaseId}
           savedQuery={savedQuery}
           initialSql={initialSql}
-          onCreated={({ id }) => navigation.setParams({ queryId: id })}
+          onSaved={({ id }) => navigation.setParams({ queryId: id })}
           onDeleted={navigation.goBack}
         />
       )}

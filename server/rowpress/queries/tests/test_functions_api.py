@@ -1,5 +1,6 @@
 import pytest
 
+from rowpress.queries.models import CustomFunction
 from rowpress.queries.tests.factories import CustomFunctionFactory
 
 
@@ -47,3 +48,13 @@ def test_patch_keeps_omitted_fields(api_client, database):
     response = api_client.patch(f"/functions/{function.id}", {"body": "return x * 3"})
 
     assert (response.json()["params"], response.json()["body"]) == (["x"], "return x * 3")
+
+
+def test_function_above_count_limit_is_refused(api_client, database):
+    CustomFunction.objects.bulk_create(
+        CustomFunctionFactory.build(database=database, name=f"f{index}") for index in range(200)
+    )
+
+    response = post_function(api_client, database)
+
+    assert response.json()["message"] == "Limit reached: a database can have 200 functions."

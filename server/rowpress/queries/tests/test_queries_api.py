@@ -1,5 +1,6 @@
 import pytest
 
+from rowpress.queries.models import SavedQuery
 from rowpress.queries.tests.factories import SavedQueryFactory
 
 
@@ -47,3 +48,11 @@ def test_sql_above_1_megabyte_is_refused(api_client, database):
 
     assert response.status_code == 400
     assert "limit of 1 MB" in response.json()["message"]
+
+
+def test_query_above_count_limit_is_refused(api_client, database):
+    SavedQuery.objects.bulk_create(SavedQueryFactory.build_batch(500, database=database))
+
+    response = post_query(api_client, database)
+
+    assert response.json()["message"] == "Limit reached: a database can have 500 saved queries."

@@ -90,6 +90,13 @@ def test_typed_array_above_memory_limit_is_refused(unsaved_database):
     assert failure.error_message == "Array buffer allocation failed"
 
 
+def test_unbounded_allocation_fails_only_its_job(is_true):
+    with pytest.raises(JobError, match=r"out of memory|timed out"):
+        is_true("const arrays = []; while (true) arrays.push(new Array(2 ** 24));")
+
+    assert is_true("return true")
+
+
 def test_response_above_size_limit_is_refused(is_true, monkeypatch):
     monkeypatch.setattr(limits, "MAX_RESPONSE_BYTES", 1024 * 1024)
 

@@ -13,6 +13,14 @@ import { LineChart } from './LineChart';
 
 const CHARTS = { bar: BarChart, line: LineChart };
 
+/** Shortens a value such as an average, while keeping the digits of a very small one. */
+function roundValue(value: number | null): number | null {
+  return (
+    value &&
+    Number(Math.abs(value) < 1 ? value.toPrecision(4) : value.toFixed(4))
+  );
+}
+
 export function ResultChart({ data }: { data: ChartData }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -38,7 +46,8 @@ export function ResultChart({ data }: { data: ChartData }) {
         formatters,
       ) ?? t('common.null'),
     formatValue: ({ values, type }, rowIndex) =>
-      formatResultValue(values[rowIndex], type, formatters) ?? t('common.null'),
+      formatResultValue(roundValue(values[rowIndex]), type, formatters) ??
+      t('common.null'),
   };
 
   return (

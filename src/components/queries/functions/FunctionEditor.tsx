@@ -1,145 +1,56 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
-import type { FunctionProblem } from '../../../../engine/protocol/jobs';
 import type { FunctionDefinition } from '../../../../engine/protocol/schema';
-import {
-  createFunction,
-  deleteFunction,
-  getFunctionsResource,
-  updateFunction,
-  type CustomFunction,
-} from '../../../api/functionsApi';
-import { hasErrorCode } from '../../../api/ApiError';
-import { useSessionServices } from '../../../context/SessionContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { useDatabaseEngine } from '../../../hooks/useDatabaseEngine';
-import { useDialogs } from '../../../hooks/useDialogs';
-import { useDraftValue } from '../../../hooks/useDraftValue';
+import { useKeyboardVisibility } from '../../../hooks/useKeyboardVisibility';
 import { useMutation } from '../../../hooks/useMutation';
 import { usePermissions } from '../../../hooks/usePermissions';
-import { useToast } from '../../../hooks/useToast';
 import { spacing } from '../../../theme/Theme';
-import { CodeEditor, type CodeEditorHandle } from '../../editor/CodeEditor';
+import { CodeEditor } from '../../editor/CodeEditor';
 import { ActionBar, Button, Notice, Skeleton, TextField } from '../../ui';
 import { EditorHeader } from '../EditorHeader';
 import { FunctionTestSheet } from './FunctionTestSheet';
+import {
+  useFunctionEditor,
+  type FunctionEditorProps,
+} from './useFunctionEditor';
 
-const functionDraftSchema = z.object({
-  name: z.string(),
-  parameterList: z.string(),
-  body: z.string(),
-});
-
-interface FunctionEditorProps {
-  databaseId: string;
-  /** Null for a function that has not been saved yet. */
-  savedFunction: CustomFunction | null;
-  onSaved: (customFunction: CustomFunction) => void;
-  onDeleted: () => void;
-}
-
-export function FunctionEditor({
-  databaseId,
-  savedFunction,
-  onSaved,
-  onDeleted,
-}: FunctionEditorProps) {
+export function FunctionEditor(props: FunctionEditorProps) {
+  const { databaseId, savedFunction } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { confirm } = useDialogs();
-  const { showToast } = useToast();
-  const { resources } = useSessionServices();
   const { canEdit } = usePermissions(databaseId);
-  const engine = useDatabaseEngine(databaseId);
-  const editorRef = useRef<CodeEditorHandle>(null);
-  const [problem, setProblem] = useState<FunctionProblem | null>(null);
+  const isKeyboardVisible = useKeyboardVisibility();
+  const {
+    engine,
+    editorRef,
+    draft,
+    problem,
+    editFields,
+    readValidDefinition,
+    save,
+    deletion,
+  } = useFunctionEditor(props);
+  const [isBodyFocused, setIsBodyFocused] = useState(false);
   const [test, setTest] = useState<{
     definition: FunctionDefinition;
     isVisible: boolean;
   }>();
-  const draft = useDraftValue(
-    databaseId,
-    `function/${savedFunction?.id ?? 'new'}`,
-    functionDraftSchema,
-    {
-      name: savedFunction?.name ?? '',
-      parameterList: savedFunction?.params.join(', ') ?? '',
-      body: savedFunction?.body ?? '',
-    },
-  );
-
-  /** Returns the edited function if it compiles. Otherwise shows the problem and returns null. */
-  async function readValidDefinition(): Promise<FunctionDefinition | null> {
-    const name = draft.value.name.trim();
-    const params = draft.value.parameterList.split(/[\s,]+/).filter(Boolean);
-    const body = (await editorRef.current?.getValue()) ?? draft.value.body;
-    draft.updateValue({ name, parameterList: params.join(', ') });
-    const newProblem = await engine.runJob({
-      type: 'checkFunction',
-      request: { name, params, body },
-    });
-    setProblem(newProblem);
-    return newProblem ? null : { name, params, body };
-  }
-
-  const save = useMutation(
-    async api => {
-      const definition = await readValidDefinition();
-      if (definition) {
-        const customFunction = savedFunction
-          ? await updateFunction(api, savedFunction.id, definition)
-          : await createFunction(api, { databaseId, ...definition });
-        resources.upsertItem(getFunctionsResource(databaseId), customFunction);
-        onSaved(customFunction);
-        showToast(t('common.saved'));
-      }
-    },
-    {
-      onError: error => {
-        const isNameInUse = hasErrorCode(error, 'name_in_use');
-        setProblem(
-          isNameInUse ? { field: 'name', message: error.message } : null,
-        );
-        return isNameInUse;
-      },
-    },
-  );
 
   const openTest = useMutation(async () => {
     const definition = await readValidDefinition();
+    editorRef.current?.blur();
     if (definition) {
-      editorRef.current?.blur();
       setTest({ definition, isVisible: true });
     }
   });
-
-  const deletion = useMutation(async (api, { id, name }: CustomFunction) => {
-    const isConfirmed = await confirm({
-      title: t('queries.deleteTitle', { name }),
-      message: t('queries.functions.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteFunction(api, id);
-      resources.removeItem(getFunctionsResource(databaseId), id);
-      draft.discardEdits();
-      onDeleted();
-    }
-  });
-
-  function editDraft(update: Partial<typeof draft.value>) {
-    draft.updateValue(update);
-    setProblem(null);
-  }
 
   if (draft.isLoading) {
     return <Skeleton />;
   }
 
-  const getFieldError = (field: FunctionProblem['field']) =>
+  const getFieldError = (field: keyof FunctionDefinition) =>
     problem?.field === field ? problem.message : undefined;
   return (
     <>
@@ -147,21 +58,26 @@ export function FunctionEditor({
         databaseId={databaseId}
         title={savedFunction?.name ?? t('queries.functions.newFunction')}
         isMonospace={savedFunction !== null}
-        canSave={draft.isDirty}
+        canSave={draft.hasChanges}
         isSaving={save.isPending}
         onSave={() => save.mutate()}
-        onDiscard={draft.isDirty ? draft.discardEdits : undefined}
         onDelete={
           savedFunction ? () => deletion.mutate(savedFunction) : undefined
         }
       />
-      <View style={[styles.signature, { borderColor: colors.border }]}>
+      <View
+        style={[
+          styles.signature,
+          { borderColor: colors.border },
+          isBodyFocused && isKeyboardVisible && styles.hidden,
+        ]}
+      >
         <View style={styles.fill}>
           <TextField
             label={t('common.name')}
             placeholder={t('queries.functions.namePlaceholder')}
-            value={draft.value.name}
-            onChangeText={name => editDraft({ name })}
+            value={draft.values.name}
+            onChangeText={name => editFields({ name })}
             error={getFieldError('name')}
             disabled={!canEdit}
             isMonospace
@@ -175,8 +91,8 @@ export function FunctionEditor({
                 ? undefined
                 : t('queries.functions.parametersPlaceholder')
             }
-            value={draft.value.parameterList}
-            onChangeText={parameterList => editDraft({ parameterList })}
+            value={draft.values.parameterList}
+            onChangeText={parameterList => editFields({ parameterList })}
             error={getFieldError('params')}
             disabled={!canEdit}
             isMonospace
@@ -188,9 +104,10 @@ export function FunctionEditor({
         language="javascript"
         accessibilityLabel={t('queries.functions.body')}
         placeholder={t('queries.functions.bodyPlaceholder')}
-        value={draft.value.body}
-        onChange={body => editDraft({ body })}
+        value={draft.values.body}
+        onChange={body => editFields({ body })}
         errorLine={problem?.line}
+        onFocusChange={setIsBodyFocused}
         readOnly={!canEdit}
       />
       {problem?.field === 'body' && (
@@ -236,5 +153,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   problem: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
