@@ -127,6 +127,7 @@ export interface StyleSheetRequest {
 export interface StyleSheetResult {
   css: string;
   filePaths: string[];
+  syntaxError?: EngineErrorData;
 }
 
 export type ConsoleLevel = 'log' | 'info' | 'warn' | 'error';

@@ -33,3 +33,12 @@ it('returns a style sheet with a syntax error unchanged', () => {
     'p { color: red',
   );
 });
+
+it('leaves out a style sheet that a syntax error keeps from being scoped', () => {
+  expect(
+    rewriteStyleSheet({ ...request, scope: 'a1', css: 'p { color: red' }),
+  ).toMatchObject({
+    css: '',
+    syntaxError: { message: 'Unclosed block.', line: 1 },
+  });
+});

@@ -6,7 +6,7 @@ import type {
 import { compileCss } from './css/compileCss';
 import { getScope } from './scope';
 
-/** Prepares an uploaded style sheet for a browser. One that does not parse is returned unchanged. */
+/** Prepares an uploaded style sheet for a browser. */
 export function rewriteStyleSheet(
   request: StyleSheetRequest,
 ): StyleSheetResult {
@@ -25,7 +25,12 @@ export function rewriteStyleSheet(
     return { css, filePaths: [...filePaths] };
   } catch (error) {
     if (error instanceof EngineError) {
-      return { css: request.css, filePaths: [] };
+      // Browsers recover from syntax errors, but rules that cannot be scoped must not apply.
+      return {
+        css: request.scope ? '' : request.css,
+        filePaths: [],
+        syntaxError: error.toJSON(),
+      };
     }
     throw error;
   }

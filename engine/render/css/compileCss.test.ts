@@ -30,6 +30,7 @@ describe('selectors', () => {
     ['::selection', 'ROOT §::selection'],
     [':root', 'ROOT§'],
     ['HTML', 'ROOT§'],
+    ['&, :scope > p', 'ROOT§, ROOT > p§'],
     ['body > p', 'divROOT > p§'],
     ['html.dark body.wide p', 'divROOT.dark.wide p§'],
     [':where(html, .theme) p', ':where(ROOT, .theme) p§'],

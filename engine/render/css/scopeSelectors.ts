@@ -61,11 +61,26 @@ function printNodes(nodes: Node[], rootSelector: string): string {
   );
 }
 
+/** Outside a nested rule, `&` and `:scope` mean `:root`. */
+function replaceScopeReferences(selector: Selector): void {
+  selector.walk(node => {
+    if (
+      node.type === 'nesting' ||
+      (node.type === 'pseudo' && node.value === ':scope')
+    ) {
+      node.replaceWith(selectorParser.pseudo({ value: ':root' }));
+    }
+  });
+}
+
 function scopeSelector(
   selector: Selector,
   rootSelector: string,
   isRelative: boolean,
 ): string {
+  if (!isRelative) {
+    replaceScopeReferences(selector);
+  }
   selector.first.spaces.before = '';
   selector.last.spaces.after = '';
   const { nodes } = selector;

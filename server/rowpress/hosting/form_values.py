@@ -47,7 +47,8 @@ def parse_form_values(
 def _parse_field(column: Column, texts: list[str], time_zone: ZoneInfo) -> CellValue:
     # Browsers send nothing for an unchecked checkbox.
     if column.type == "set":
-        return [text for text in texts if text]
+        choices = [text for text in texts if text]
+        return None if not choices and is_value_required(column) else choices
     if column.type == "bool" and not texts:
         return False
     text = texts[-1].replace("\r\n", "\n").strip() if texts else ""

@@ -82,7 +82,7 @@ def _build_error_response(request: HttpRequest, error: ApiError) -> HttpResponse
     title = "The form was not sent"
     if error.status_code == HTTPStatus.NOT_FOUND:
         title, error = "Page not found", NotFoundError("There is nothing at this address.")
-    elif error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
+    elif error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR or request.method != "POST":
         title, error = "Page unavailable", UnavailableError()
 
     response: HttpResponse

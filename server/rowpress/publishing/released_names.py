@@ -4,7 +4,9 @@ from collections.abc import Mapping
 from typing import Any
 
 from rowpress.databases.models import Database
+from rowpress.files.models import FileEntry
 from rowpress.files.style_sheets import CSS_MIME_TYPE, rewrite_style_sheet
+from rowpress.publishing.errors import ReleaseRefusedError
 from rowpress.publishing.models import Release
 from rowpress.publishing.protocol import ReleaseContent, ReleasedTable
 from rowpress.tables.models import Table
@@ -25,13 +27,17 @@ def capture_file_ids(database: Database, paths: set[str]) -> dict[str, str]:
     file_ids: dict[str, str] = {}
     while entries := list(database.files.filter(path__in=paths - file_ids.keys())):
         file_ids |= {entry.path: str(entry.id) for entry in entries}
-        paths = {
-            path
-            for entry in entries
-            if entry.mime_type == CSS_MIME_TYPE
-            for path in rewrite_style_sheet(entry, "", {})["filePaths"]
-        }
+        style_sheets = [entry for entry in entries if entry.mime_type == CSS_MIME_TYPE]
+        paths = {path for entry in style_sheets for path in _find_named_paths(entry)}
     return file_ids
+
+
+def _find_named_paths(style_sheet: FileEntry) -> list[str]:
+    result = rewrite_style_sheet(style_sheet, scope="", urls_by_path={})
+    match dict(result):
+        case {"syntaxError": {"message": message, "line": line}}:
+            raise ReleaseRefusedError(f"In the file {style_sheet.path}, line {line}: {message}")
+    return result["filePaths"]
 
 
 def build_release_catalog(release: Release) -> dict[str, Any]:

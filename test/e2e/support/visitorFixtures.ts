@@ -76,7 +76,6 @@ export const test = base.extend<VisitorFixtures>({
   publisher: async ({ api }, provide) =>
     provide(new Publisher(api, (await api.createDatabase()).id)),
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   async serveHostPage({}, provide) {
     let pageHtml = '';
     const server = createServer((_request, response) => {

@@ -6,7 +6,9 @@ import time_machine
 from django.test import Client
 
 from rowpress.core.tests.concurrency import run_concurrently
+from rowpress.core.throttling import RateLimit
 from rowpress.databases.limits import MAX_ROW_COUNT
+from rowpress.hosting import form_submission
 from rowpress.publishing.releases import withdraw_release
 from rowpress.publishing.tests.factories import (
     create_test_component,
@@ -99,6 +101,15 @@ def test_browser_text_becomes_a_stored_value(database, column, texts, expected):
     assert read_column(table, "answer") == [expected]
 
 
+def test_required_set_needs_a_choice(database):
+    column = {"type": "set", "required": True, "options": {"values": ["a"]}}
+    _, component = deploy_answer_form(database, column)
+
+    assert submit(component, {}).json()["details"]["fields"] == {
+        "answer": ['"answer" is required.']
+    }
+
+
 def test_field_keeps_its_released_name_after_a_rename(component, bookings):
     change_column(bookings, "name", name="customer", unique=True)
 
@@ -170,6 +181,13 @@ def test_eleventh_submission_in_a_minute_is_throttled_for_that_visitor_only(comp
 
     assert submit(component, {"name": "Customer A"}).status_code == 429
     assert submit(component, {"name": "Customer B"}, REMOTE_ADDR="192.0.2.1").status_code == 200
+
+
+def test_submissions_of_all_visitors_together_are_throttled(component, monkeypatch):
+    monkeypatch.setattr(form_submission, "DATABASE_RATE_LIMIT", RateLimit("forms", 1, "hour"))
+    submit(component, {"name": "Customer A"})
+
+    assert submit(component, {"name": "Customer B"}, REMOTE_ADDR="192.0.2.1").status_code == 429
 
 
 @pytest.mark.parametrize(("delay_seconds", "expected_row_count"), [(0, 1), (59, 1), (120, 2)])

@@ -1,6 +1,7 @@
 import pytest
 
 from rowpress.core.errors import ConflictError
+from rowpress.files.tests.factories import store_test_file
 from rowpress.publishing import releases
 from rowpress.publishing.models import Release
 from rowpress.publishing.tests.factories import (
@@ -53,6 +54,15 @@ def test_refusal_names_the_page_and_line(api_client, database):
         response.json()["message"]
         == 'In the HTML of page /menu, line 2: Unknown component "dishes".'
     )
+
+
+def test_syntax_error_in_an_imported_style_sheet_refuses_the_release(api_client, database):
+    store_test_file(database, "/theme.css", b"\np {")
+    site = create_test_site(database, css='@import "/theme.css";')
+
+    response = api_client.post(f"/sites/{site.id}/publish")
+
+    assert response.json()["message"] == "In the file /theme.css, line 2: Unclosed block."
 
 
 def test_refused_release_leaves_the_previous_one_live(api_client, database):
