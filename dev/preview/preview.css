@@ -25,6 +25,15 @@ textarea {
   outline: none;
 }
 
+/* React Navigation's web header leaves room for one button. Native headers shorten the title instead. */
+div:has(> h1:only-child):has(+ div:last-child button) {
+  flex-shrink: 1;
+}
+
+div:has(> h1:only-child) + div:last-child:has(button) {
+  min-width: min-content;
+}
+
 @media (min-width: 800px) {
   html {
     color-scheme: light dark;

@@ -40,6 +40,10 @@ export function BoundQueryPane({
   const queries = useResource(getQueriesResource(databaseId));
   const tables = useResource(getTablesResource(databaseId));
   const formTable = tables.data?.find(({ id }) => id === form?.tableId);
+  const liveError = component.renderErrors.find(
+    ({ source, componentId }) =>
+      source === 'query' && componentId === component.id,
+  );
   const isSelect = analysis?.kind === 'select';
 
   return (
@@ -65,6 +69,13 @@ export function BoundQueryPane({
           />
           {error !== undefined && (
             <Notice tone="danger" message={getErrorMessage(error, t)} />
+          )}
+          {liveError && (
+            <Notice
+              tone="danger"
+              title={t('components.liveErrors')}
+              message={liveError.message}
+            />
           )}
           {analysis && !isSelect && (
             <Notice tone="danger" message={t('components.query.notSelect')} />

@@ -43,6 +43,8 @@ export function PublicFormSheet({
 
   function applyAndClose(fields: Partial<ComponentFields>) {
     onApply(fields);
+    setEdits({});
+    setReplacesHtml(false);
     onClose();
   }
 
@@ -56,10 +58,6 @@ export function PublicFormSheet({
       visible={visible}
       title={t('components.form.title')}
       onClose={onClose}
-      onClosed={() => {
-        setEdits({});
-        setReplacesHtml(false);
-      }}
       footer={
         <Button
           label={t(hasHtml ? 'components.form.update' : 'components.form.add')}

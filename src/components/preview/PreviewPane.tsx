@@ -6,8 +6,9 @@ import { getComponentsResource, type Component } from '../../api/componentsApi';
 import { usePreview } from '../../hooks/usePreview';
 import { useResource } from '../../hooks/useResource';
 import { useToast } from '../../hooks/useToast';
+import { spacing } from '../../theme/Theme';
 import type { Preview } from '../../usecases/components/RenderPreviewUseCase';
-import { ResourceView } from '../ui';
+import { ResourceView, Text } from '../ui';
 import { ConsolePanel } from './ConsolePanel';
 import { PreviewFrame, type ConsoleEntry } from './PreviewFrame';
 import type { Problem } from './ProblemRow';
@@ -90,15 +91,23 @@ function RenderedPreview({
 
   return (
     <View style={styles.pane}>
-      <PreviewFrame
-        accessibilityLabel={t('editor.preview.title')}
-        html={preview.html}
-        onConsoleEntry={addConsoleEntry}
-        onFormSubmit={() => showToast(t('editor.preview.formNotSent'))}
-        onLinkPress={href =>
-          showToast(t('editor.preview.linkTarget', { href }))
-        }
-      />
+      {preview.html === '' ? (
+        <View style={styles.placeholder}>
+          <Text align="center" color="textMuted">
+            {t('editor.preview.notRendered')}
+          </Text>
+        </View>
+      ) : (
+        <PreviewFrame
+          accessibilityLabel={t('editor.preview.title')}
+          html={preview.html}
+          onConsoleEntry={addConsoleEntry}
+          onFormSubmit={() => showToast(t('editor.preview.formNotSent'))}
+          onLinkPress={href =>
+            showToast(t('editor.preview.linkTarget', { href }))
+          }
+        />
+      )}
       <ConsolePanel
         problems={problems}
         isCached={preview.isCached}
@@ -109,4 +118,7 @@ function RenderedPreview({
   );
 }
 
-const styles = StyleSheet.create({ pane: { flex: 1 } });
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  placeholder: { flex: 1, justifyContent: 'center', padding: spacing.xl },
+});

@@ -17,6 +17,7 @@ export const editor = {
     noMessages: 'No messages',
     errorCount_one: '{{count}} error',
     errorCount_other: '{{count}} errors',
+    notRendered: 'Fix the errors below to see the preview.',
     cached: 'cached',
     position: '{{source}} line {{line}}',
     showSource: 'Shows the code',

@@ -12,7 +12,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   api: async ({}, provide) => provide(await TestApi.signIn()),
 
   openApp: ({ page, api }, provide) =>
