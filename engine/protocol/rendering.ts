@@ -53,7 +53,7 @@ export interface RenderAnalysis {
   componentIds: string[];
   /** The tables that each valid bound query reads. */
   tableIdsByComponentId: Record<string, string[]>;
-  /** The columns that the output depends on. */
+  /** The columns that the output depends on. Like `filePaths`, it can contain duplicates. */
   columns: ColumnKey[];
   /** The file paths written in templates and CSS. Paths in cells are not known before rendering. */
   filePaths: string[];

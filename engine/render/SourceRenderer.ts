@@ -37,6 +37,7 @@ export class SourceRenderer {
   constructor(
     private readonly request: RenderRequest,
     private readonly problems: ProblemLog,
+    private readonly onProgress: () => void,
   ) {
     this.formatCell = createCellFormatter(request);
     this.pageAddress = getPageAddress(request);
@@ -86,6 +87,7 @@ export class SourceRenderer {
         getComponentHtml: name =>
           this.htmlByComponentName.get(normalizeComponentName(name)) ?? '',
         pageAddress: this.pageAddress,
+        onProgress: this.onProgress,
         form: component?.hasForm ? this.getFormOptions(component) : null,
       });
     });

@@ -33,10 +33,11 @@ interface RenderedParts {
 function renderParts(
   request: RenderRequest,
   problems: ProblemLog,
+  onProgress: () => void,
 ): RenderedParts {
   const { target } = request;
   const parsedTarget = parseTarget(target, request.components, problems);
-  const renderer = new SourceRenderer(request, problems);
+  const renderer = new SourceRenderer(request, problems, onProgress);
 
   const roots = parsedTarget.components.map(template =>
     renderer.renderComponent(template),
@@ -106,8 +107,14 @@ function assembleOutput(
   });
 }
 
-/** Renders a page or a component for Preview, for a published site or for an embed. */
-export function renderTarget(request: RenderRequest): RenderResult {
+/**
+ * Renders a page or a component for Preview, for a published site or for an embed. `onProgress` is
+ * called between steps, so that a sandbox can tell a large page from an endless function.
+ */
+export function renderTarget(
+  request: RenderRequest,
+  onProgress: () => void = () => {},
+): RenderResult {
   const { target, components } = request;
   const problems = new ProblemLog();
   const component =
@@ -115,7 +122,10 @@ export function renderTarget(request: RenderRequest): RenderResult {
       ({ id }) => target.type === 'component' && id === target.componentId,
     ) ?? null;
   const html = problems.catchError({ component, source: 'html' }, () => {
-    const output = assembleOutput(request, renderParts(request, problems));
+    const output = assembleOutput(
+      request,
+      renderParts(request, problems, onProgress),
+    );
     validateOutputSize(countUtf8Bytes(output));
     return output;
   });

@@ -14,6 +14,7 @@ import type { PageAddress } from './resolveLinks';
 export interface HtmlOptions extends TemplateEnvironment {
   pageAddress: PageAddress | null;
   form: FormOptions | null;
+  onProgress: () => void;
 }
 
 /** The template's own text passes through unchanged; `insertValues` escapes everything else. */
@@ -28,11 +29,12 @@ export function renderHtml(
   options: HtmlOptions,
 ): string {
   const placeholders = new Placeholders();
-  const fragment = parseDocument(
-    evaluateTemplate(template, options, placeholders),
-    VERBATIM,
-  );
+  const output = evaluateTemplate(template, options, placeholders);
+  options.onProgress();
+  const fragment = parseDocument(output, VERBATIM);
+  options.onProgress();
   insertValues(fragment, placeholders);
+  options.onProgress();
   if (options.pageAddress) {
     resolveLinks(fragment, options.pageAddress);
   }

@@ -20,6 +20,9 @@ export class Placeholders {
     escapeText: (value: string) => string,
     allowsComponents = false,
   ): string {
+    if (!hasPlaceholder(text)) {
+      return text;
+    }
     return text.replace(PLACEHOLDER_PATTERN, (_placeholder, index) => {
       const content = this.contents[Number(index)] ?? { text: '' };
       if ('text' in content) {
