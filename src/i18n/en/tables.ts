@@ -142,7 +142,7 @@ export const tables = {
   },
   customTypes: {
     title: 'Datatypes',
-    summary: 'Column types with your own rules',
+    summary: 'Your own column types',
     add: 'Add datatype',
     create: 'Create datatype',
     emptyTitle: 'No datatypes yet',

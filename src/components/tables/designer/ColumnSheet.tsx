@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { spacing } from '../../../theme/Theme';
-import { Button, IconButton, Sheet, TextField } from '../../ui';
+import { Button, IconButton, Notice, Sheet, TextField } from '../../ui';
 import { DefaultField } from './DefaultField';
 import type { DesignError } from './designErrors';
 import { OptionsField } from './OptionsField';
@@ -27,9 +27,13 @@ export function ColumnSheet({ databaseId, editing, errors }: ColumnSheetProps) {
   }
 
   const fieldProps = { databaseId, draft, onChange, disabled: !canEdit };
+  const columnErrors = errors.filter(({ columnId }) => columnId === draft.id);
   const getError = (field: string) =>
-    errors.find(error => error.columnId === draft.id && error.field === field)
-      ?.message;
+    columnErrors.find(error => error.field === field)?.message;
+  // The sheet opens at its top, where an error under a later field would be out of view.
+  const offscreenError = columnErrors.find(
+    ({ field }) => !['name', 'type', 'options'].includes(field),
+  );
 
   return (
     <Sheet
@@ -65,6 +69,9 @@ export function ColumnSheet({ databaseId, editing, errors }: ColumnSheetProps) {
       }
     >
       <Fragment key={draft.id}>
+        {offscreenError && (
+          <Notice tone="danger" message={offscreenError.message} />
+        )}
         <TextField
           label={t('tables.column.name')}
           placeholder={t('tables.column.namePlaceholder')}
