@@ -14,8 +14,8 @@ export type TablesParamList = {
     tableId: string;
     initialField?: CustomViewField;
   };
-  CustomTypeList: { databaseId: string };
-  CustomTypeEditor: { databaseId: string; customTypeId?: string };
+  Datatypes: { databaseId: string };
+  DatatypeEditor: { databaseId: string; customTypeId?: string };
 };
 
 export const tablesRoutes: StackRoutes<TablesParamList> = {
@@ -27,11 +27,11 @@ export const tablesRoutes: StackRoutes<TablesParamList> = {
     component: CustomViewEditorScreen,
     titleKey: 'tables.customView.title',
   },
-  CustomTypeList: {
+  Datatypes: {
     component: CustomTypeListScreen,
     titleKey: 'tables.customTypes.title',
   },
-  CustomTypeEditor: {
+  DatatypeEditor: {
     component: CustomTypeEditorScreen,
     titleKey: 'tables.customTypes.title',
   },

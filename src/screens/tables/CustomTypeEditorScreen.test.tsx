@@ -20,7 +20,7 @@ async function renderEditor(role?: Role) {
     },
   ]);
   await renderScreen(
-    'CustomTypeEditor',
+    'DatatypeEditor',
     { databaseId: DATABASE_ID, customTypeId: 'type-1' },
     { server, role },
   );

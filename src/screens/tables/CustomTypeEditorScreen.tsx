@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function CustomTypeEditorScreen({
   navigation,
   route,
-}: ScreenProps<'CustomTypeEditor'>) {
+}: ScreenProps<'DatatypeEditor'>) {
   const { databaseId, customTypeId } = route.params;
   const customType = useEditedItem(
     getCustomTypesResource(databaseId),

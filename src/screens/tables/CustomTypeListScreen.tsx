@@ -10,14 +10,14 @@ import type { ScreenProps } from '../../navigation/types';
 export function CustomTypeListScreen({
   navigation,
   route,
-}: ScreenProps<'CustomTypeList'>) {
+}: ScreenProps<'Datatypes'>) {
   const { databaseId } = route.params;
   const { t } = useTranslation();
   const { canEdit, canWrite } = usePermissions(databaseId);
   const customTypes = useResource(getCustomTypesResource(databaseId));
 
   const openEditor = (customTypeId?: string) =>
-    navigation.navigate('CustomTypeEditor', { databaseId, customTypeId });
+    navigation.navigate('DatatypeEditor', { databaseId, customTypeId });
   const createAddAction = (label: string) =>
     canEdit
       ? { label, disabled: !canWrite, onPress: () => openEditor() }

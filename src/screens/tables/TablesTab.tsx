@@ -77,9 +77,7 @@ export function TablesTab({ databaseId }: DatabaseTabProps) {
             leading={<IconTile icon="shape-outline" tone="neutral" />}
             title={t('tables.customTypes.title')}
             subtitle={t('tables.customTypes.summary')}
-            onPress={() =>
-              navigation.navigate('CustomTypeList', { databaseId })
-            }
+            onPress={() => navigation.navigate('Datatypes', { databaseId })}
           />
         </Card>
       }
