@@ -10,7 +10,7 @@ export type ResourceKey = readonly string[];
 export interface Resource<Data> {
   key: ResourceKey;
   fetch: (api: ApiClient) => Promise<Data>;
-  /** Keeps the data out of storage. */
+  /** Keeps the data only while a screen observes it, and never in storage. */
   isTransient?: boolean;
 }
 

@@ -28,6 +28,16 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   return <ThemeContext value={value}>{children}</ThemeContext>;
 }
 
+/** Gives `children` the opposite theme, so that they stand out from any surface. */
+export function InvertedThemeProvider({ children }: { children: ReactNode }) {
+  const theme = useTheme();
+  const value = useMemo(
+    () => ({ ...theme, ...(theme.isDark ? lightTheme : darkTheme) }),
+    [theme],
+  );
+  return <ThemeContext value={value}>{children}</ThemeContext>;
+}
+
 export function useTheme(): ThemeContextValue {
   return useContext(ThemeContext);
 }

@@ -50,7 +50,10 @@ export function useMutation<Arguments extends unknown[], Result>(
       invalidates.forEach(key => resources.invalidate(key));
       return true;
     } catch (error) {
-      if (!hasErrorCode(error, 'cancelled') && !onError?.(error)) {
+      if (
+        !hasErrorCode(error, 'cancelled', 'unauthenticated') &&
+        !onError?.(error)
+      ) {
         showError(error);
       }
       return false;

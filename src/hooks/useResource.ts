@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { serializeKey, type Resource } from '../api/Resource';
 import { useSessionServices } from '../context/SessionContext';
@@ -26,10 +26,16 @@ export function useResource<Data>(
     Data | undefined;
   const error = useStore(resourceStore, state => state.entries[key]?.error);
 
-  const observeResource = useEffectEvent(() =>
-    resource ? resources.observe(resource) : undefined,
+  // Callers build `resource` on each render, so it is observed by key and not by identity.
+  const [observed, setObserved] = useState({ key, resource });
+  if (observed.key !== key) {
+    setObserved({ key, resource });
+  }
+  useEffect(
+    () =>
+      observed.resource ? resources.observe(observed.resource) : undefined,
+    [resources, observed],
   );
-  useEffect(() => observeResource(), [key]);
 
   async function refresh(): Promise<void> {
     if (!resource) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isConnectionError } from '../api/ApiError';
 import { revokeCurrentSession } from '../api/authApi';
-import { useAppContext } from '../context/AppContext';
 import { useSessionServices } from '../context/SessionContext';
 import { useDialogs } from './useDialogs';
 import { useMutation } from './useMutation';
@@ -12,7 +11,6 @@ export function useSignOut(): {
   isSigningOut: boolean;
 } {
   const { endSession } = useSessionServices();
-  const { sessionStore } = useAppContext();
   const { confirm } = useDialogs();
   const { t } = useTranslation();
 
@@ -34,8 +32,6 @@ export function useSignOut(): {
       }
     }
     await endSession();
-    // The socket can report the revocation before the response arrives.
-    sessionStore.setState({ hasSessionExpired: false });
   });
 
   return { signOut: mutate, isSigningOut: isPending };

@@ -11,7 +11,7 @@ import {
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../context/ThemeContext';
-import { typography, type Theme } from '../theme/Theme';
+import { headerTitleStyle, type Theme } from '../theme/Theme';
 import { stackRoutes } from './routes';
 import { renderScreenLayout } from './ScreenLayout';
 import type { RootStackParamList, RouteName, StackRoute } from './types';
@@ -36,10 +36,7 @@ export function StackNavigator({ initialState }: StackNavigatorProps) {
   const screenOptions: NativeStackNavigationOptions = {
     headerShadowVisible: false,
     headerTintColor: theme.colors.text,
-    headerTitleStyle: {
-      fontSize: typography.heading.fontSize,
-      fontWeight: typography.heading.fontWeight,
-    },
+    headerTitleStyle,
     headerBackButtonDisplayMode: 'minimal',
     // The menu pops several screens at once, which `usePreventRemove` cannot intercept.
     headerBackButtonMenuEnabled: false,

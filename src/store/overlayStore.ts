@@ -69,6 +69,7 @@ export interface OverlayState {
   enqueueDialog: (request: DialogRequest) => void;
   removeDialog: (dialogId: number) => void;
   setToast: (toast: ToastRequest | null) => void;
+  clearOverlays: () => void;
 }
 
 export type OverlayStore = StoreApi<OverlayState>;
@@ -95,5 +96,6 @@ export function createOverlayStore(): OverlayStore {
     removeDialog: dialogId =>
       set({ dialogs: get().dialogs.filter(({ id }) => id !== dialogId) }),
     setToast: toast => set({ toast }),
+    clearOverlays: () => set({ dialogs: [], toast: null }),
   }));
 }

@@ -83,7 +83,7 @@ export class CachedResource<Data> {
     }
   }
 
-  discardData(error: unknown): void {
+  discardData(error?: unknown): void {
     this.generation++;
     this.dependencies.store
       .getState()

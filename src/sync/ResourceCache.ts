@@ -25,6 +25,9 @@ export class ResourceCache {
     }
     return () => {
       cached.observerCount--;
+      if (resource.isTransient && cached.observerCount === 0) {
+        cached.discardData();
+      }
       this.evictUnusedResources();
     };
   }

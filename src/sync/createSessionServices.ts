@@ -40,11 +40,15 @@ export function createSessionServices(
   const isOffline = () => selectIsOffline(connectionStore.getState());
   let termination: Promise<void> | undefined;
 
-  function endSession(options = { hasExpired: false }): Promise<void> {
+  async function endSession(options = { hasExpired: false }): Promise<void> {
     termination ??= accountRepository
       .eraseData()
       .finally(() => sessionStore.getState().endSession(options));
-    return termination;
+    await termination;
+    // The socket can report a revoked token before the response to the user's own sign-out arrives.
+    if (!options.hasExpired) {
+      sessionStore.setState({ hasSessionExpired: false });
+    }
   }
 
   const api = createApiClient({

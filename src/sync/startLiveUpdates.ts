@@ -1,3 +1,4 @@
+import { isConnectionError } from '../api/ApiError';
 import { databasesResource } from '../api/databasesApi';
 import type { Network } from '../services/DeviceServices';
 import { LiveSocket } from '../services/LiveSocket';
@@ -20,15 +21,16 @@ export function startLiveUpdates(
 
   /** Only HTTP decides whether the server is reachable. The list's revisions also stand in for a blocked socket. */
   async function probeServer(): Promise<void> {
-    const [result] = await Promise.allSettled([
-      resources.fetchData(databasesResource),
-    ]);
-    if (result.status === 'fulfilled') {
+    try {
+      const databases = await resources.fetchData(databasesResource);
       tracker.catchUp(
-        Object.fromEntries(
-          result.value.map(({ id, revision }) => [id, revision]),
-        ),
+        Object.fromEntries(databases.map(({ id, revision }) => [id, revision])),
       );
+    } catch (error) {
+      // Any other request can time out because it is slow; this one is small.
+      if (isConnectionError(error)) {
+        connectionStore.setState({ isServerReachable: false });
+      }
     }
   }
 

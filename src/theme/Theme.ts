@@ -98,4 +98,10 @@ export const typography = {
   code: { fontSize: 14, lineHeight: 20, fontFamily: monospaceFontFamily },
 } satisfies Record<string, TextStyle>;
 
+export const headerTitleStyle = {
+  fontFamily: 'System',
+  fontSize: typography.heading.fontSize,
+  fontWeight: typography.heading.fontWeight,
+};
+
 export type TextVariant = keyof typeof typography;

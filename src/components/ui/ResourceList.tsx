@@ -44,6 +44,7 @@ export function ResourceList<Item>({
           <FlatList
             data={items}
             keyExtractor={getKey}
+            windowSize={5}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom }]}
             refreshControl={

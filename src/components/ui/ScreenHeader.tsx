@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { monospaceFontFamily, typography } from '../../theme/Theme';
+import { headerTitleStyle, monospaceFontFamily } from '../../theme/Theme';
 
 interface ScreenHeaderProps {
   /** Replaces the route's title. Tabs leave it unset, since their header names the database. */
@@ -30,13 +30,13 @@ export function ScreenHeader({
 
   useLayoutEffect(() => {
     if (title !== undefined) {
-      const { fontSize, fontWeight } = typography.heading;
-      const headerTitleStyle = {
-        fontSize,
-        fontWeight,
-        ...(isMonospace && { fontFamily: monospaceFontFamily }),
-      };
-      navigation.setOptions({ title, headerTitleStyle });
+      const fontFamily = isMonospace
+        ? monospaceFontFamily
+        : headerTitleStyle.fontFamily;
+      navigation.setOptions({
+        title,
+        headerTitleStyle: { ...headerTitleStyle, fontFamily },
+      });
     }
   }, [navigation, title, isMonospace]);
 
@@ -45,12 +45,15 @@ export function ScreenHeader({
       return;
     }
     const stackNavigation = navigation.getParent() ?? navigation;
-    const actions = <View style={styles.actions}>{children}</View>;
-    stackNavigation.setOptions({ headerRight: () => actions });
+    stackNavigation.setOptions({ headerRight: () => renderActions(children) });
     return () => stackNavigation.setOptions({ headerRight: undefined });
   }, [navigation, isHiddenTab, children]);
 
   return null;
+}
+
+function renderActions(actions: ReactNode): ReactNode {
+  return <View style={styles.actions}>{actions}</View>;
 }
 
 const styles = StyleSheet.create({

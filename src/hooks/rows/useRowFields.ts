@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ColumnSchema } from '../../../engine/protocol/schema';
 import type { CellDraft } from '../../utils/cells/cellDrafts';
 import {
@@ -43,6 +43,16 @@ export function useRowFields(
   const [sentValues, setSentValues] = useState<RowValues>({});
   const [reloadCount, setReloadCount] = useState(0);
 
+  const setDraft = useCallback((columnId: string, draft: CellDraft) => {
+    setFields(previousFields =>
+      previousFields.map(field =>
+        field.column.id === columnId
+          ? { ...field, draft, error: undefined }
+          : field,
+      ),
+    );
+  }, []);
+
   function showErrors(errors: [string, string][]): boolean {
     const messages = new Map(errors);
     setFields(previousFields =>
@@ -83,14 +93,7 @@ export function useRowFields(
       converter,
     ),
     reloadCount,
-    setDraft: (columnId, draft) =>
-      setFields(previousFields =>
-        previousFields.map(field =>
-          field.column.id === columnId
-            ? { ...field, draft, error: undefined }
-            : field,
-        ),
-      ),
+    setDraft,
     showErrors,
     submitFields,
     reloadFields: () => {

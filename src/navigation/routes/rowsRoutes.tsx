@@ -7,7 +7,12 @@ import type { StackRoutes } from '../types';
 
 export type RowsParamList = {
   DataGrid: TableScope;
-  RowForm: TableScope & { rowId?: string; initialValues?: Row['values'] };
+  /** `cachedRow` is the grid's copy, with which the form opens before any response. */
+  RowForm: TableScope & {
+    rowId?: string;
+    cachedRow?: Row;
+    initialValues?: Row['values'];
+  };
   RowHistory: TableScope & { rowId: string };
   RecentChanges: TableScope;
 };

@@ -1,27 +1,26 @@
-import { getRowResource, type Row } from '../../api/rowsApi';
+import type { Row } from '../../api/rowsApi';
 import { getTablesResource } from '../../api/tablesApi';
 import { DataGrid } from '../../components/rows/grid/DataGrid';
 import { GridMenu } from '../../components/rows/grid/GridMenu';
 import { ResourceView, ScreenHeader } from '../../components/ui';
-import { useSessionServices } from '../../context/SessionContext';
 import { useResourceItem } from '../../hooks/useResourceItem';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 
 export function DataGridScreen({ navigation, route }: ScreenProps<'DataGrid'>) {
   const { databaseId, tableId } = route.params;
-  const { resources } = useSessionServices();
   const { hideToast } = useToast();
   const tableResource = useResourceItem(getTablesResource(databaseId), tableId);
 
   function openRowForm(row?: Row): void {
-    if (row) {
-      // The form then opens without a request, offline too.
-      resources.setData(getRowResource(route.params, row.id), row);
-    }
     // The previous save's Undo would cover the form and could change its row.
     hideToast();
-    navigation.navigate('RowForm', { databaseId, tableId, rowId: row?.id });
+    navigation.navigate('RowForm', {
+      databaseId,
+      tableId,
+      rowId: row?.id,
+      cachedRow: row,
+    });
   }
 
   return (

@@ -18,18 +18,19 @@ import { setUpStubServer, StubError } from '../../../test/support/StubServer';
 const ROW_ROUTE = `${ROWS_ROUTE}/row-1`;
 
 const server = setUpStubServer();
+const tea = buildRow({ name: 'Tea', price: 250 });
 
 async function renderForm({
   table = buildTable(),
-  rowId = undefined,
+  row = undefined,
   role = 'owner',
 } = {}) {
   server.setResponse('GET /tables', [table]);
-  server.setResponse(ROW_ROUTE, buildRow({ name: 'Tea', price: 250 }));
+  server.setDefaultResponse(ROW_ROUTE, tea);
   server.setDefaultResponse(BATCH_ROUTE, buildWriteResult());
   const result = await renderScreen(
     'RowForm',
-    { ...TABLE_SCOPE, rowId },
+    { ...TABLE_SCOPE, rowId: row?.id, cachedRow: row },
     { server, role },
   );
   await screen.findByLabelText(table.columns[0].name);
@@ -37,7 +38,7 @@ async function renderForm({
 }
 
 async function renderFormWithTypedPrice(price = '3') {
-  const result = await renderForm({ rowId: 'row-1' });
+  const result = await renderForm({ row: tea });
   fireEvent.changeText(screen.getByLabelText('price'), price);
   return result;
 }
@@ -114,7 +115,7 @@ it('asks before discarding edits', async () => {
 });
 
 it('inserts a duplicate with the same values', async () => {
-  await renderForm({ rowId: 'row-1' });
+  await renderForm({ row: tea });
 
   await pressButton('More');
   await pressButton('Duplicate row');
@@ -165,7 +166,7 @@ it('disables Save when the table’s design changes', async () => {
 });
 
 it('is read-only for a viewer', async () => {
-  await renderForm({ rowId: 'row-1', role: 'viewer' });
+  await renderForm({ row: tea, role: 'viewer' });
 
   expect(screen.getByText('Read-only access')).toBeVisible();
   expect(screen.getByLabelText('name')).toBeDisabled();
@@ -182,4 +183,36 @@ it('gives each typed column the keyboard of its type', async () => {
   expect(
     types.map(type => screen.getByLabelText(type).props.inputMode),
   ).toEqual(['numeric', 'decimal', 'decimal', 'url', 'email', 'tel']);
+});
+
+it('takes a change that predates its opening without a warning', async () => {
+  server.setResponse(
+    ROW_ROUTE,
+    buildRow({ name: 'Chai', price: 250 }, { revision: 2 }),
+  );
+
+  await renderForm({ row: tea });
+
+  expect(await screen.findByDisplayValue('Chai')).toBeVisible();
+  expect(screen.queryByText('Row changed by someone else')).toBeNull();
+});
+
+it('offers a long enum in the system’s select', async () => {
+  const values = Array.from({ length: 30 }, (_, index) => `size ${index}`);
+  await renderForm({
+    table: buildTable({
+      columns: [buildColumn('size', 'enum', { options: { values } })],
+    }),
+  });
+
+  fireEvent(
+    screen.getByRole('combobox', { name: 'size' }),
+    'change',
+    'size 20',
+  );
+  await pressButton('Save');
+
+  expect(await getSavedChanges()).toMatchObject([
+    { values: { size: 'size 20' } },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { hasErrorCode } from '../../api/ApiError';
-import { getRowResource } from '../../api/rowsApi';
+import { getRowResource, type Row } from '../../api/rowsApi';
 import { getTablesResource, type Table } from '../../api/tablesApi';
 import { RowForm } from '../../components/rows/form/RowForm';
 import { ResourceView } from '../../components/ui';
@@ -9,14 +9,14 @@ import { useResourceItem } from '../../hooks/useResourceItem';
 import type { ScreenProps } from '../../navigation/types';
 
 export function RowFormScreen({ route }: ScreenProps<'RowForm'>) {
-  const { databaseId, tableId, rowId, initialValues } = route.params;
+  const { databaseId, tableId, rowId, cachedRow, initialValues } = route.params;
   const tableResource = useResourceItem(getTablesResource(databaseId), tableId);
 
   return (
     <ResourceView resource={tableResource}>
       {table =>
         rowId ? (
-          <ExistingRowForm table={table} rowId={rowId} />
+          <ExistingRowForm table={table} rowId={rowId} cachedRow={cachedRow} />
         ) : (
           <RowForm table={table} initialValues={initialValues} />
         )
@@ -25,23 +25,29 @@ export function RowFormScreen({ route }: ScreenProps<'RowForm'>) {
   );
 }
 
-/** Keeps the form, and what was typed into it, when someone else deletes the row. */
-function ExistingRowForm({ table, rowId }: { table: Table; rowId: string }) {
-  const rowResource = useResource(
-    getRowResource({ databaseId: table.databaseId, tableId: table.id }, rowId),
-  );
-  const [lastKnownRow, setLastKnownRow] = useState(rowResource.data);
+interface ExistingRowFormProps {
+  table: Table;
+  rowId: string;
+  cachedRow: Row | undefined;
+}
 
-  if (rowResource.data && rowResource.data !== lastKnownRow) {
-    setLastKnownRow(rowResource.data);
+/** Follows the row on the server, and keeps its last values when someone else deletes it. */
+function ExistingRowForm({ table, rowId, cachedRow }: ExistingRowFormProps) {
+  const scope = { databaseId: table.databaseId, tableId: table.id };
+  const rowResource = useResource(getRowResource(scope, rowId));
+  const [row, setRow] = useState(cachedRow);
+
+  if (rowResource.data && rowResource.data !== row) {
+    setRow(rowResource.data);
   }
 
   return (
-    <ResourceView resource={{ ...rowResource, data: lastKnownRow }}>
-      {row => (
+    <ResourceView resource={{ ...rowResource, data: row }}>
+      {knownRow => (
         <RowForm
           table={table}
-          row={row}
+          row={knownRow}
+          isRowFetched={knownRow !== cachedRow}
           isRowDeleted={hasErrorCode(rowResource.error, 'row_not_found')}
         />
       )}

@@ -16,8 +16,10 @@ export function RowHistoryScreen({
   const tableResource = useResourceItem(getTablesResource(databaseId), tableId);
 
   // The row form below this screen would report this device's undo as someone else's change.
-  function returnToGrid(): void {
-    navigation.popTo('DataGrid', { databaseId, tableId });
+  function closeWithRowForm(): void {
+    if (navigation.isFocused()) {
+      navigation.pop(2);
+    }
   }
 
   return (
@@ -31,7 +33,7 @@ export function RowHistoryScreen({
             <ChangeEntry
               table={table}
               change={change}
-              onUndone={returnToGrid}
+              onUndone={closeWithRowForm}
             />
           )}
           emptyTitle={t('rows.history.emptyTitle')}

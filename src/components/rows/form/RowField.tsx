@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCustomTypesResource } from '../../../api/customTypesApi';
 import type { Row } from '../../../api/rowsApi';
@@ -17,10 +18,11 @@ interface RowFieldProps {
   row: Row | undefined;
   field: FieldEdit;
   disabled: boolean;
-  onChange: (draft: CellDraft) => void;
+  onChange: (columnId: string, draft: CellDraft) => void;
 }
 
-export function RowField({
+/** Memoized, so that a keystroke renders one field and not up to 100. */
+export const RowField = memo(function RowFieldContent({
   table,
   row,
   field,
@@ -44,7 +46,7 @@ export function RowField({
       tableId={table.id}
       column={column}
       value={field.draft}
-      onChange={onChange}
+      onChange={draft => onChange(column.id, draft)}
       error={field.error}
       annotation={
         column.required && !generator
@@ -59,4 +61,4 @@ export function RowField({
       disabled={disabled}
     />
   );
-}
+});

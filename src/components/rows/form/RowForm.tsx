@@ -18,8 +18,10 @@ import { RowMenu } from './RowMenu';
 
 interface RowFormProps {
   table: Table;
-  /** The row as the server has it now. Undefined for a new row. */
+  /** The latest known state of the row. Undefined for a new row. */
   row?: Row;
+  /** False while `row` is the grid's copy, which can be outdated. */
+  isRowFetched?: boolean;
   isRowDeleted?: boolean;
   /** What a new row starts with, besides the defaults. */
   initialValues?: RowValues;
@@ -28,6 +30,7 @@ interface RowFormProps {
 export function RowForm({
   table,
   row,
+  isRowFetched = false,
   isRowDeleted = false,
   initialValues = {},
 }: RowFormProps) {
@@ -38,6 +41,7 @@ export function RowForm({
   const fieldOffsets = useRef(new Map<string, number>());
   const [newRowId] = useState(() => createUuid());
   const [isClosing, setIsClosing] = useState(false);
+  const [wasRowFetched, setWasRowFetched] = useState(isRowFetched);
   const existingRow = isRowDeleted ? undefined : row;
 
   const form = useRowFields(
@@ -50,6 +54,14 @@ export function RowForm({
     onSuccess: closeForm,
     onFieldErrors: form.showErrors,
   });
+
+  // What the first fetch reveals happened before the form opened, so an untouched form just takes it.
+  if (isRowFetched && !wasRowFetched) {
+    setWasRowFetched(true);
+    if (form.changedColumns.length > 0 && !form.hasEdits) {
+      form.reloadFields();
+    }
+  }
 
   function scrollToField(columnId: string): void {
     scrollRef.current?.scrollTo({
@@ -129,7 +141,7 @@ export function RowForm({
               row={row}
               field={field}
               disabled={!canEdit}
-              onChange={draft => form.setDraft(field.column.id, draft)}
+              onChange={form.setDraft}
             />
           </View>
         ))}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import type { Row } from '../../../api/rowsApi';
 import type { Table } from '../../../api/tablesApi';
 import { useGridPage } from '../../../hooks/rows/useGridPage';
@@ -94,6 +94,12 @@ export function DataGrid({ table, onRowPress, onAddRow }: DataGridProps) {
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.status}
+            refreshControl={
+              <RefreshControl
+                refreshing={page.isRefreshing}
+                onRefresh={page.refresh}
+              />
+            }
           >
             {renderStatus()}
           </ScrollView>
@@ -103,7 +109,7 @@ export function DataGrid({ table, onRowPress, onAddRow }: DataGridProps) {
         <GridPager
           pageIndex={pageIndex}
           totalRowCount={page.totalRowCount}
-          isLoading={page.isLoading}
+          isLoading={page.isLoading || page.isRefreshing}
           onPageChange={query.setPageIndex}
         />
       )}

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { useOverlayStore } from '../../../context/OverlayContext';
+import { InvertedThemeProvider } from '../../../context/ThemeContext';
 import { Dialog } from './Dialog';
 import { Toast } from './Toast';
 
@@ -22,7 +23,11 @@ export function OverlayOutlet({ sheetId }: OverlayOutletProps) {
   }
   return (
     <>
-      {toast && <Toast toast={toast} />}
+      {toast && (
+        <InvertedThemeProvider>
+          <Toast toast={toast} />
+        </InvertedThemeProvider>
+      )}
       {dialog && (
         <Dialog
           key={dialog.id}

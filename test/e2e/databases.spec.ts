@@ -1,0 +1,26 @@
+import { pressButton } from './support/appActions';
+import { expect, test } from './support/fixtures';
+import { goBack } from './support/gridActions';
+
+test('a new user creates a first database and owns it', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await expect(page.getByText('Create your first database')).toBeVisible();
+
+  await pressButton(page, 'Add database');
+  await page.getByLabel('Name').fill('Shop');
+  await pressButton(page, 'Create database');
+
+  await expect(
+    page.getByRole('tab', { name: 'Tables', selected: true }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'No tables yet' }),
+  ).toBeVisible();
+  await goBack(page);
+  await expect(page.getByRole('button', { name: 'Shop' })).toContainText(
+    'Owner',
+  );
+});
