@@ -144,7 +144,10 @@ def _run_query(
 
 def _record_errors(release: Release, page_path: str, errors: list[RenderProblem]) -> None:
     if not errors:
-        release.render_failures.filter(page_path=page_path).delete()
+        # A rendering of older data that finishes late must not clear a newer failure.
+        release.render_failures.filter(
+            page_path=page_path, release__database__revision=release.database.revision
+        ).delete()
         return
     # The release may have been withdrawn while it was rendering.
     with suppress(IntegrityError):

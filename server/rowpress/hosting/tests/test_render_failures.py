@@ -62,6 +62,16 @@ def test_error_clears_when_the_page_renders_again(client, api_client, dishes, fa
     assert api_client.get(f"/sites/{failing_site.id}").json()["renderErrors"] == []
 
 
+def test_late_rendering_of_older_data_keeps_a_newer_error(database, dishes):
+    release = rendering.load_release(publish_test_site(database).release_id)
+    insert_rows(dishes, [{"name": "Bun"}])
+    release.render_failures.create(page_path="/", errors=[{"message": "Newer error"}])
+
+    rendering.render_page(release, "/", base_path="")
+
+    assert release.render_failures.exists()
+
+
 def test_page_above_5_mb_is_unavailable_and_names_the_limit_to_members(
     client, api_client, database
 ):
