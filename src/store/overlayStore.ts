@@ -83,7 +83,12 @@ export function createOverlayStore(): OverlayStore {
     dialogs: [],
     toast: null,
     registerSheet: sheetId => {
-      set({ sheetIds: [...get().sheetIds, sheetId] });
+      const { sheetIds, toast } = get();
+      // An error stays readable above the new sheet; a confirmation has served its purpose.
+      set({
+        sheetIds: [...sheetIds, sheetId],
+        toast: toast?.tone === 'danger' ? toast : null,
+      });
       return () =>
         set({ sheetIds: get().sheetIds.filter(id => id !== sheetId) });
     },

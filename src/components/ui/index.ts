@@ -1,5 +1,5 @@
 export { ActionBar } from './ActionBar';
-export { ADD_BUTTON_CLEARANCE, AddButton } from './AddButton';
+export { AddButton } from './AddButton';
 export { Badge } from './Badge';
 export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';

@@ -25,7 +25,7 @@ export function OverlayOutlet({ sheetId }: OverlayOutletProps) {
     <>
       {toast && (
         <InvertedThemeProvider>
-          <Toast toast={toast} />
+          <Toast toast={toast} isAboveSheet={sheetId !== undefined} />
         </InvertedThemeProvider>
       )}
       {dialog && (

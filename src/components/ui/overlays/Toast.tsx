@@ -17,7 +17,12 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 const BOTTOM_BAR_HEIGHT = 52;
 
-export function Toast({ toast }: { toast: ToastRequest }) {
+interface ToastProps {
+  toast: ToastRequest;
+  isAboveSheet: boolean;
+}
+
+export function Toast({ toast, isAboveSheet }: ToastProps) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -33,9 +38,10 @@ export function Toast({ toast }: { toast: ToastRequest }) {
     return () => clearTimeout(timer);
   }, [toast, durationMs, setToast]);
 
-  const position = isKeyboardVisible
-    ? { top: insets.top + spacing.sm }
-    : { bottom: insets.bottom + BOTTOM_BAR_HEIGHT + ADD_BUTTON_CLEARANCE };
+  const position =
+    isKeyboardVisible || isAboveSheet
+      ? { top: insets.top + spacing.sm }
+      : { bottom: insets.bottom + BOTTOM_BAR_HEIGHT + ADD_BUTTON_CLEARANCE };
 
   return (
     <View
