@@ -1,6 +1,6 @@
-import { pressButton } from './support/appActions';
+import { goBack, pressButton } from './support/appActions';
 import { expect, test } from './support/fixtures';
-import { goBack } from './support/gridActions';
+import {} from './support/gridActions';
 
 test('a new user creates a first database and owns it', async ({
   page,

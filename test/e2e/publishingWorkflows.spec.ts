@@ -4,13 +4,13 @@ import {
   fillCodeEditor,
   getCodeEditor,
   getPreview,
+  goBack,
   openTab,
   pressButton,
 } from './support/appActions';
 import { addColumn, selectOption } from './support/designerActions';
 import {
   addNamedObject,
-  goBack,
   insertFromMenu,
   pressRow,
   publishSite,

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
-import { openDatabase, pressButton } from './support/appActions';
+import { goBack, openDatabase, pressButton } from './support/appActions';
 import { expect, test } from './support/fixtures';
 import {
   createDishes,
   getField,
-  goBack,
   openDishes,
   saveRowForm,
   signInToDishes,

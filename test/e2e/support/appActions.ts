@@ -19,6 +19,10 @@ export async function signIn(page: Page, email: string) {
   await expect(page.getByRole('heading', { name: 'Databases' })).toBeVisible();
 }
 
+export function goBack(page: Page) {
+  return page.getByLabel(/back$/i).filter({ visible: true }).click();
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }

@@ -48,7 +48,3 @@ export async function pickDate(page: Page, columnName: string, value: string) {
   await page.getByTestId('date-picker').fill(value);
   await pressButton(page, 'Done');
 }
-
-export function goBack(page: Page) {
-  return page.getByLabel(/back$/i).filter({ visible: true }).click();
-}

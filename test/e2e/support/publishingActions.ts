@@ -38,10 +38,6 @@ export function pressRow(scope: Page | Locator, text: string) {
   return scope.getByRole('button', { name: text }).click();
 }
 
-export function goBack(page: Page) {
-  return page.getByLabel(/back$/i).filter({ visible: true }).click();
-}
-
 /** Presses the "+" button `addLabel`, and submits its prompt. */
 export async function addNamedObject(
   page: Page,
