@@ -1,6 +1,5 @@
 import { goBack, pressButton } from './support/appActions';
 import { expect, test } from './support/fixtures';
-import {} from './support/gridActions';
 
 test('a new user creates a first database and owns it', async ({
   page,
