@@ -11,12 +11,13 @@ from rest_framework_simplejwt.utils import datetime_from_epoch
 
 from rowpress.accounts.events import publish_sign_out
 from rowpress.accounts.models import Device, User
+from rowpress.core.compiled_lookup import CompiledLookup
 from rowpress.core.errors import UnauthenticatedError
 
 LAST_USED_RESOLUTION = timedelta(minutes=10)
 
-# Built once, because resolving the joins takes a third of the time of authenticating a request.
-SIGNED_IN_DEVICES = Device.objects.filter(token__blacklistedtoken=None).select_related("user")
+SIGNED_IN_DEVICES = Device.objects.filter(token__blacklistedtoken=None)
+DEVICE_LOOKUP = CompiledLookup(SIGNED_IN_DEVICES, relation="user", lookups=["token__jti"])
 
 
 @transaction.atomic
@@ -39,9 +40,11 @@ def authenticate_token(encoded_token: str) -> Device:
     try:
         # UntypedToken checks the signature and expiry; the query below checks the blacklist.
         token = UntypedToken(encoded_token)  # type: ignore[arg-type]  # simplejwt annotates the encoded string as Token.
-        device = SIGNED_IN_DEVICES.get(token__jti=token["jti"])
-    except (TokenError, Device.DoesNotExist) as error:
-        raise UnauthenticatedError("Your session has ended. Sign in again.") from error
+        device = DEVICE_LOOKUP.find_object(token__jti=token["jti"])
+    except TokenError:
+        device = None
+    if device is None:
+        raise UnauthenticatedError("Your session has ended. Sign in again.")
 
     now = timezone.now()
     if now - device.last_used_at > LAST_USED_RESOLUTION:

@@ -5,7 +5,7 @@ They have comments instead of docstrings, which drf-spectacular would copy to ev
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Any, TypeVar
+from typing import Any, TypeVar, cast
 from uuid import UUID
 
 from django.db import IntegrityError, transaction
@@ -71,15 +71,13 @@ class DatabaseScopedViewSet(GenericViewSet[ModelT]):
 
     def get_database_id(self) -> UUID:
         """Read the id from the object in the URL, or else from the query string or body."""
-        database_id: UUID
         if self.detail:
             objects: QuerySet[Any] = super().get_queryset().prefetch_related(None)
             database_ids = objects.values_list("database_id", flat=True)
-            database_id = get_object_or_404(database_ids, pk=self.kwargs["pk"])
-        else:
-            has_body = self.request.method in {"POST", "PUT", "PATCH"}
-            data = self.request.data if has_body else self.request.query_params
-            database_id = validate_data(DatabaseIdSerializer, data)["database_id"]
+            return cast(UUID, get_object_or_404(database_ids, pk=self.kwargs["pk"]))
+        has_body = self.request.method in {"POST", "PUT", "PATCH"}
+        data = self.request.data if has_body else self.request.query_params
+        database_id: UUID = validate_data(DatabaseIdSerializer, data)["database_id"]
         return database_id
 
     def get_minimum_role(self) -> Role:

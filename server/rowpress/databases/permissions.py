@@ -2,14 +2,20 @@
 
 from uuid import UUID
 
-from django.core.exceptions import ObjectDoesNotExist
 from django.db.models import Count, F, QuerySet
 from rest_framework.request import Request
 
 from rowpress.accounts.authentication import get_request_user
 from rowpress.accounts.models import User
+from rowpress.core.compiled_lookup import CompiledLookup
 from rowpress.core.errors import NotFoundError, OwnerOnlyError, ReadOnlyError
 from rowpress.databases.models import Database, Membership, MembershipStatus, Role
+
+ACTIVE_MEMBERSHIP_LOOKUP = CompiledLookup(
+    Membership.objects.filter(status=MembershipStatus.ACTIVE),
+    relation="database",
+    lookups=["database_id", "user_id"],
+)
 
 
 def get_member_databases(user: User) -> QuerySet[Database]:
@@ -24,23 +30,12 @@ def get_authorized_database(request: Request, database_id: UUID, minimum_role: R
 
     A non-member gets the same NotFoundError as an unknown `database_id`.
     """
-    try:
-        database = Database.objects.get(id=database_id)
-        role = _get_role(database, get_request_user(request))
-    except ObjectDoesNotExist as error:
-        raise NotFoundError from error
-
-    if minimum_role != Role.VIEWER and role == Role.VIEWER:
+    user = get_request_user(request)
+    membership = ACTIVE_MEMBERSHIP_LOOKUP.find_object(database_id=database_id, user_id=user.id)
+    if membership is None:
+        raise NotFoundError
+    if minimum_role != Role.VIEWER and membership.role == Role.VIEWER:
         raise ReadOnlyError
-    if minimum_role == Role.OWNER and role != Role.OWNER:
+    if minimum_role == Role.OWNER and membership.role != Role.OWNER:
         raise OwnerOnlyError
-    return database
-
-
-def _get_role(database: Database, user: User) -> str:
-    # Most requests are the owner's, and this saves them a query.
-    if database.owner_id == user.id:
-        return Role.OWNER
-    return Membership.objects.values_list("role", flat=True).get(
-        database_id=database.id, user_id=user.id, status=MembershipStatus.ACTIVE
-    )
+    return membership.database

@@ -1,0 +1,66 @@
+from dataclasses import dataclass
+from functools import cached_property
+from typing import Any, Generic, TypeVar, cast
+
+from django.db import connection
+from django.db.models import Model, QuerySet
+from django.db.models.expressions import RawSQL
+
+ModelT = TypeVar("ModelT", bound=Model)
+
+
+@dataclass(frozen=True)
+class Placeholder:
+    lookup: str
+
+
+class CompiledLookup(Generic[ModelT]):
+    """`queryset.select_related(relation).filter(**values).first()`, with its SQL cached.
+
+    It is for the queries that authorize every request: the ORM takes several times longer to
+    generate a join than PostgreSQL takes to run it. Neither model may have a field that needs
+    `from_db_value`, such as a JSONField.
+    """
+
+    def __init__(self, queryset: QuerySet[ModelT], *, relation: str, lookups: list[str]) -> None:
+        self._queryset = queryset
+        self._relation = relation
+        self._lookups = lookups
+        self._model = queryset.model
+        self._related_model = cast(type[Model], self._model._meta.get_field(relation).related_model)
+        self._field_names = _get_field_names(self._model)
+        self._related_field_names = _get_field_names(self._related_model)
+
+    def find_object(self, **values: Any) -> ModelT | None:
+        """Return the object that has `values`, one for each lookup, or None."""
+        sql, template = self._statement
+        parameters = [
+            values[item.lookup] if isinstance(item, Placeholder) else item for item in template
+        ]
+        with connection.cursor() as cursor:
+            cursor.execute(sql, parameters)
+            row = cursor.fetchone()
+        if row is None:
+            return None
+
+        field_count = len(self._field_names)
+        instance = self._model.from_db(connection.alias, self._field_names, row[:field_count])
+        related_instance = self._related_model.from_db(
+            connection.alias, self._related_field_names, row[field_count:]
+        )
+        setattr(instance, self._relation, related_instance)
+        return instance
+
+    @cached_property
+    def _statement(self) -> tuple[str, tuple[Any, ...]]:
+        filters = {lookup: RawSQL("%s", [Placeholder(lookup)]) for lookup in self._lookups}
+        related_names = [f"{self._relation}__{name}" for name in self._related_field_names]
+        rows = self._queryset.filter(**filters).values_list(*self._field_names, *related_names)
+        return rows.order_by().query.sql_with_params()
+
+
+def _get_field_names(model: type[Model]) -> list[str]:
+    fields = model._meta.concrete_fields
+    if any(hasattr(field, "from_db_value") for field in fields):
+        raise TypeError(f"{model.__name__} has a field that needs from_db_value.")
+    return [field.attname for field in fields]

@@ -1,0 +1,27 @@
+import pytest
+from django.forms import model_to_dict
+
+from rowpress.core.compiled_lookup import CompiledLookup
+from rowpress.databases.models import Database
+
+LOOKUP = CompiledLookup(Database.objects.filter(plan="free"), relation="owner", lookups=["name"])
+
+
+def test_object_and_relation_load_in_one_query(database, other_database, django_assert_num_queries):
+    with django_assert_num_queries(1):
+        result = LOOKUP.find_object(name="Shop")
+
+        assert model_to_dict(result) == model_to_dict(database)
+        assert model_to_dict(result.owner) == model_to_dict(database.owner)
+
+
+def test_each_call_uses_its_own_values(database, other_database):
+    assert [LOOKUP.find_object(name="Shop"), LOOKUP.find_object(name=other_database.name)] == [
+        database,
+        other_database,
+    ]
+
+
+@pytest.mark.parametrize("name", ["Unknown", "' OR ''='", "%s"])
+def test_value_without_a_match_returns_none(database, name):
+    assert LOOKUP.find_object(name=name) is None
