@@ -9,12 +9,14 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from rowpress.core.compiled_lookup import CompiledLookup
 from rowpress.core.errors import UnauthenticatedError
 from rowpress.databases.revisions import lock_database, record_object_change
 from rowpress.recordset.models import ApiKey
 
 VISIBLE_PREFIX_LENGTH = 9
 LAST_USE_RESOLUTION = timedelta(minutes=1)
+KEY_LOOKUP = CompiledLookup(ApiKey.objects.all(), relation="database", lookups=["hash"])
 
 
 @transaction.atomic
@@ -39,10 +41,9 @@ def revoke_key(api_key: ApiKey) -> None:
 
 def authenticate_key(secret: str) -> ApiKey:
     """Return the active key with this `secret`, with its database loaded, and record the use."""
-    try:
-        api_key = ApiKey.objects.select_related("database").get(hash=_hash_secret(secret))
-    except ApiKey.DoesNotExist as error:
-        raise UnauthenticatedError("This API key is not valid.", code="invalid_key") from error
+    api_key = KEY_LOOKUP.find_object(hash=_hash_secret(secret))
+    if api_key is None:
+        raise UnauthenticatedError("This API key is not valid.", code="invalid_key")
     if api_key.revoked:
         raise UnauthenticatedError("This API key was revoked.", code="revoked_key")
 

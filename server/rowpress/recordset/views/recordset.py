@@ -1,12 +1,13 @@
 from collections.abc import Callable
 from typing import cast
 
+from django.http import HttpResponse
 from drf_spectacular.utils import OpenApiParameter, PolymorphicProxySerializer, extend_schema
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from rowpress.core.errors import InvalidRequestError
+from rowpress.core.renderers import render_json
 from rowpress.core.throttling import get_client_address
 from rowpress.recordset import table_operations
 from rowpress.recordset.authentication import ApiKeyAuthentication
@@ -46,13 +47,15 @@ class RecordsetView(APIView):
         parameters=[OpenApiParameter("Idempotency-Key", location=OpenApiParameter.HEADER)],
         responses=operations.RecordsetResultSerializer,
     )
-    def post(self, request: Request) -> Response:
+    def post(self, request: Request) -> HttpResponse:
         api_key = cast(ApiKey, request.auth)
         enforce_request_rate(api_key, get_client_address(request))
         match request.data:
             case {"operation": str(operation)} if operation in OPERATION_HANDLERS:
                 call = RecordsetCall(api_key, request.data, request.headers.get("Idempotency-Key"))
-                return Response(OPERATION_HANDLERS[operation](call))
+                # A DRF Response would cost one more thread switch, to render it.
+                body = render_json(OPERATION_HANDLERS[operation](call))
+                return HttpResponse(body, content_type="application/json")
         raise InvalidRequestError(
             f'"operation" must be one of: {", ".join(OPERATION_HANDLERS)}.', field="operation"
         )
