@@ -80,7 +80,7 @@ export class JobRunner {
       case 'analyzeRendering':
         return analyzeRendering(request, request.catalog);
       case 'render':
-        return renderTarget(request);
+        return renderTarget(request, () => monitor.onProgress());
       case 'rewriteStyleSheet':
         return rewriteStyleSheet(request);
     }

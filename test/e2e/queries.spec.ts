@@ -112,6 +112,31 @@ test('a script stops at its first error and keeps the earlier statements', async
   expect(await api.listRowValues(table)).toEqual([{ n: 1 }, { n: 2 }]);
 });
 
+test('a script creates, fills, alters and drops a table', async ({
+  page,
+  api,
+}) => {
+  const { id } = await api.createDatabase();
+  await openQueryEditor(page, api);
+
+  await page.getByRole('switch', { name: 'Script mode' }).click();
+  await runSql(
+    page,
+    `CREATE TABLE scratch (n INT);
+     CREATE TABLE dishes (id INTEGER PRIMARY KEY AUTOINCREMENT, price DECIMAL(10,2));
+     INSERT INTO dishes (price) VALUES (2.5);
+     ALTER TABLE dishes RENAME COLUMN price TO cost;
+     DROP TABLE scratch;
+     SELECT id, cost FROM dishes`,
+  );
+  await pressButton(page, 'Run anyway');
+
+  await expect(page.getByRole('cell')).toHaveText(['1', '2.50']);
+  expect(await api.get(`/tables?databaseId=${id}`)).toMatchObject([
+    { name: 'dishes' },
+  ]);
+});
+
 test('a custom function written in the app is callable from SQL', async ({
   page,
   api,

@@ -55,7 +55,6 @@ const test = base.extend({
     });
   },
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   async loopbackServer({}, provide) {
     const requestedPaths: string[] = [];
     const server = createServer((request, response) => {
