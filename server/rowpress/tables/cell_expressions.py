@@ -1,6 +1,6 @@
 """ORM expressions for a cell that compare and sort as the SQL engine does."""
 
-from django.db.models import Case, Expression, Func, Q, TextField, When
+from django.db.models import Case, Expression, Func, Q, TextField, Value, When
 from django.db.models.fields.json import KeyTextTransform, KeyTransform
 from django.db.models.functions import Cast, Collate
 
@@ -12,10 +12,16 @@ ROW_ID_COLUMN = Column(name="id", type="varchar")
 
 
 class JoinItems(Func):
-    """The strings of a JSON array, separated by commas."""
+    """The strings of a JSON array, joined by `separator`."""
 
-    template = "array_to_string(ARRAY(SELECT jsonb_array_elements_text(%(expressions)s)), ',')"
+    function = "array_to_string"
     output_field = TextField()
+
+    def __init__(self, json_array: Expression, separator: str) -> None:
+        items = Func(
+            json_array, template="ARRAY(SELECT jsonb_array_elements_text(%(expressions)s))"
+        )
+        super().__init__(items, Value(separator))
 
 
 def is_compared_as_text(column: Column) -> bool:
@@ -31,7 +37,7 @@ def get_cell_text(column: Column) -> Expression:
         return Cast("id", TextField())
     if column.type == "set":
         is_array = Q((f"values__{column.id}__contains", []))
-        return Case(When(is_array, then=JoinItems(get_cell_json(column))))
+        return Case(When(is_array, then=JoinItems(get_cell_json(column), separator=",")))
     return KeyTextTransform(column.id, "values")
 
 

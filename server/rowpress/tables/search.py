@@ -1,22 +1,35 @@
-"""The grid's free-text search."""
+"""The grid's free-text search.
 
-from collections.abc import Iterator
+It uses JSON paths, which read a row once. With one condition per column, PostgreSQL would
+decompress a wide row again for each of them.
+"""
+
+from collections.abc import Iterator, Sequence
 from contextlib import suppress
 from typing import get_args
 
-from django.db.models import Q
+from django.db.models import BooleanField, Func, JSONField, Q, Value
 from django.db.models.lookups import IContains
 
-from rowpress.tables.cell_expressions import get_cell_json, get_cell_text, is_compared_as_text
+from rowpress.tables.cell_expressions import JoinItems, get_cell_json
 from rowpress.tables.column_types import NUMERIC_TYPE_NAMES
 from rowpress.tables.columns import Column
 from rowpress.tables.models import Table
-from rowpress.tables.references import ReferenceTarget, load_reference_targets
+from rowpress.tables.references import load_reference_targets
 from rowpress.tables.text_format import DecimalSeparator, TextFormat
-from rowpress.tables.values import InvalidValueError
+from rowpress.tables.values import CellValue, InvalidValueError
 
 MAX_SEARCH_TERM_COUNT = 8
-NO_ROWS = Q(position__in=[])
+
+
+class JsonPathQuery(Func):
+    function = "jsonb_path_query_array"
+    output_field = JSONField()
+
+
+class JsonPathMatch(Func):
+    function = "jsonb_path_match"
+    output_field = BooleanField()
 
 
 def build_search_condition(table: Table, search: str) -> Q:
@@ -25,25 +38,33 @@ def build_search_condition(table: Table, search: str) -> Q:
     targets = load_reference_targets(columns)
     condition = Q()
     for term in search.split(maxsplit=MAX_SEARCH_TERM_COUNT - 1):
-        cell_matches = [match for column in columns for match in _match_cell(column, term)]
-        label_matches = [
-            _match_label(column_id, target, term) for column_id, target in targets.items()
-        ]
-        condition &= Q(NO_ROWS, *cell_matches, *label_matches, _connector=Q.OR)
+        has_term = _match_text("$.*", term) | _match_number(columns, term)
+        for column_id, (target_table, key_column, label_column) in targets.items():
+            label_path = f'$."{label_column.id}"'
+            has_label = _match_text(label_path, term) | _match_number([label_column], term)
+            keys = target_table.rows.filter(has_label).values(key=get_cell_json(key_column))
+            has_term |= Q(**{f"values__{column_id}__in": keys})
+        condition &= has_term
     return condition
 
 
-def _match_cell(column: Column, term: str) -> Iterator[Q]:
-    """Text matches by substring, and a number by value with either decimal separator."""
-    if is_compared_as_text(column):
-        yield Q(IContains(get_cell_text(column), term))
-    elif column.type in NUMERIC_TYPE_NAMES:
-        for separator in get_args(DecimalSeparator):
-            with suppress(InvalidValueError):
-                yield Q(**{f"values__{column.id}": column.parse_text(term, TextFormat(separator))})
+def _match_text(cell_path: str, term: str) -> Q:
+    """Match `term` as a substring of a text cell or of a set's item, in any letter case."""
+    strings = JsonPathQuery("values", Value(f'{cell_path}[*] ? (@.type() == "string")'))
+    return Q(IContains(JoinItems(strings, separator="\n"), term))
 
 
-def _match_label(column_id: str, target: ReferenceTarget, term: str) -> Q:
-    label_matches = Q(NO_ROWS, *_match_cell(target.label_column, term), _connector=Q.OR)
-    keys = target.table.rows.filter(label_matches).values(key=get_cell_json(target.key_column))
-    return Q(**{f"values__{column_id}__in": keys})
+def _match_number(columns: Sequence[Column], term: str) -> Q:
+    predicates = [
+        f'$."{column.id}" == {number}'
+        for column in columns
+        if column.type in NUMERIC_TYPE_NAMES
+        for number in set(_parse_numbers(column, term))
+    ]
+    return Q(JsonPathMatch("values", Value(" || ".join(predicates)))) if predicates else Q()
+
+
+def _parse_numbers(column: Column, term: str) -> Iterator[CellValue]:
+    for separator in get_args(DecimalSeparator):
+        with suppress(InvalidValueError):
+            yield column.parse_text(term, TextFormat(separator))

@@ -102,6 +102,7 @@ def test_rows_are_sorted_with_null_lowest_and_ties_in_insertion_order(
         ("éclair", [2]),
         ("2,50", [1, 3]),
         ("250", []),
+        ("-1e300", []),
         ("tea hot", [1]),
         ("bun hot", []),
         ("2027-06-11", [3]),
