@@ -30,9 +30,17 @@ async function bundleScript(
   return outputFiles[0].text;
 }
 
+/** esbuild leaves regular expressions unescaped, and Hermes stores a non-ASCII string at twice the size. */
+function escapeNonAscii(script: string): string {
+  return script.replace(
+    /[\u0080-\uffff]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 function createPage(policy: string, script: string): string {
   // esbuild escapes `</script`, but not `<!--`, which also changes where a script element ends.
-  const inlineScript = script.replaceAll('<!--', '\\x3C!--');
+  const inlineScript = escapeNonAscii(script).replaceAll('<!--', '\\x3C!--');
   return [
     '<!doctype html><html><head><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,

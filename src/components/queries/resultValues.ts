@@ -1,4 +1,5 @@
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import type { ColumnType, JsonValue } from '../../../engine/protocol/schema';
 import type { ResultSet } from '../../../engine/protocol/statements';
 import { formatCurrency } from '../../../engine/sql/values/decimals';
