@@ -3,9 +3,9 @@
 from collections.abc import Mapping, Sequence
 from typing import Any, TypeAlias
 
+from rowpress.tables.cell_expressions import ROW_ID_COLUMN
 from rowpress.tables.columns import Column
 from rowpress.tables.errors import CellError, InvalidRowsError
-from rowpress.tables.filters import ROW_ID_COLUMN
 from rowpress.tables.models import Table
 from rowpress.tables.rows import RowData
 from rowpress.tables.values import Cells, InvalidValueError

@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from rowpress.databases.limits import MAX_ROW_COUNT
 from rowpress.recordset.records import Record
-from rowpress.tables.filters import RowFilter
+from rowpress.tables.filters import FilterOperator, RowFilter
 
 OPERATORS = ("eq", "ne", "lt", "lte", "gt", "gte", "in", "contains", "startsWith")
 OBJECT_SCHEMA = {"type": "object", "additionalProperties": {}}
@@ -23,7 +23,9 @@ class WhereField(serializers.Field[Any, Any, Any, Any]):
 
         filters = []
         for column_name, condition in data.items():
-            operands = condition if isinstance(condition, dict) else {"eq": condition}
+            operands: dict[FilterOperator, object] = (
+                condition if isinstance(condition, dict) else {"eq": condition}
+            )
             if not operands or not set(operands) <= set(OPERATORS):
                 raise serializers.ValidationError(
                     f'The condition for "{column_name}" needs one of: {", ".join(OPERATORS)}.'

@@ -50,12 +50,12 @@ class RecordsetView(APIView):
     def post(self, request: Request) -> HttpResponse:
         api_key = cast(ApiKey, request.auth)
         enforce_request_rate(api_key, get_client_address(request))
-        match request.data:
-            case {"operation": str(operation)} if operation in OPERATION_HANDLERS:
-                call = RecordsetCall(api_key, request.data, request.headers.get("Idempotency-Key"))
-                # A DRF Response would cost one more thread switch, to render it.
-                body = render_json(OPERATION_HANDLERS[operation](call))
-                return HttpResponse(body, content_type="application/json")
-        raise InvalidRequestError(
-            f'"operation" must be one of: {", ".join(OPERATION_HANDLERS)}.', field="operation"
-        )
+        body = request.data if isinstance(request.data, dict) else {}
+        handle_operation = OPERATION_HANDLERS.get(str(body.get("operation")))
+        if handle_operation is None:
+            raise InvalidRequestError(
+                f'"operation" must be one of: {", ".join(OPERATION_HANDLERS)}.', field="operation"
+            )
+        call = RecordsetCall(api_key, body, request.headers.get("Idempotency-Key"))
+        # A DRF Response would cost one more thread switch, to render it.
+        return HttpResponse(render_json(handle_operation(call)), content_type="application/json")
