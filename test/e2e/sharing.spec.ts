@@ -7,15 +7,12 @@ import {
 } from './support/appActions';
 import { expect, test } from './support/fixtures';
 import { listMessages } from './support/inbox';
+import { readStoredText } from './support/readStoredText';
 import { createUniqueName } from './support/TestApi';
 
 async function openSharing(page: Page) {
   await openDatabase(page, 'Shop', 'Settings');
   await pressButton(page, /Sharing/);
-}
-
-async function readStoredData(page: Page): Promise<string> {
-  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
 
 test('an invitee without an account gets the e-mail, signs in and accepts', async ({
@@ -103,11 +100,11 @@ test("revocation closes the database on the member's device and erases its cache
   ]);
   await openApp(await api.addMember(database.id, 'editor'));
   await openDatabase(page, 'Shop');
-  await expect.poll(() => readStoredData(page)).toContain('salaries');
+  await expect.poll(() => readStoredText(page)).toContain('salaries');
   const [, membership] = await api.get(`/members?databaseId=${database.id}`);
 
   await api.delete(`/members/${membership.id}`);
 
   await expect(page.getByText('"Shop" is no longer available.')).toBeVisible();
-  await expect.poll(() => readStoredData(page)).not.toContain(database.id);
+  await expect.poll(() => readStoredText(page)).not.toContain(database.id);
 });

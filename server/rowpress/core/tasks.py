@@ -14,9 +14,9 @@ logger = logging.getLogger(__name__)
 MAX_EMAIL_AGE = timedelta(days=2)
 
 
-@shared_task
+@shared_task(autoretry_for=(OSError,), throws=(OSError,), retry_backoff=2, max_retries=6)
 def deliver_email(email_id: str) -> None:
-    """Make one delivery attempt. After a transient failure, `deliver_pending_emails` retries."""
+    """Send and delete the message. After the last retry, `deliver_pending_emails` takes over."""
     with transaction.atomic():
         email = PendingEmail.objects.select_for_update(skip_locked=True).filter(id=email_id).first()
         if email is None:
@@ -26,7 +26,7 @@ def deliver_email(email_id: str) -> None:
         except OSError as error:
             logger.warning("Delivery of e-mail %s failed: %r", email_id, error)
             if not _is_permanent_failure(error):
-                return
+                raise
         email.delete()
 
 

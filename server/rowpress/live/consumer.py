@@ -41,14 +41,18 @@ class LiveConsumer(AsyncWebsocketConsumer):
     device_id = ""
     timeout_task: asyncio.Task[None] | None = None
 
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        # Channels does not call `disconnect` when the channel layer raises an exception.
+        try:
+            await super().__call__(scope, receive, send)
+        finally:
+            self.cancel_timeout()
+
     async def connect(self) -> None:
         if self.scope["path"] != SOCKET_PATH:
             raise DenyConnection
         await self.accept()
         self.restart_timeout(AUTHENTICATION_TIMEOUT_SECONDS)
-
-    async def disconnect(self, code: int) -> None:
-        self.cancel_timeout()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         try:

@@ -55,6 +55,7 @@ def test_batch_whose_responses_are_lost_is_applied_once(clients, table):
         timeouts = run_concurrently(
             lambda index: clients[0].post_batch(table, batch, timeout=0.5), POOL_SIZE
         )
+        wait_until(has_blocked_batch)
     assert all(isinstance(error, httpx.TimeoutException) for error in timeouts)
 
     assert clients[0].post_batch(table, batch).status_code == 200

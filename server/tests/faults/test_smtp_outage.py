@@ -22,7 +22,7 @@ def test_sign_in_code_arrives_once_smtp_recovers(cluster, clients):
     assert clients[1].post("/auth/session", json={"email": EMAIL, "code": code}).status_code == 200
 
 
-def test_invitation_arrives_exactly_once_after_smtp_recovers(cluster, clients, database):
+def test_invitation_arrives_once_when_retries_and_the_schedule_overlap(cluster, clients, database):
     cluster.smtp.is_available = False
     invitation = {"databaseId": str(database.id), "invitedEmail": EMAIL, "role": "viewer"}
     assert clients[0].post("/members", json=invitation).status_code == 201

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '../../api/accountApi';
-import { useAppContext } from '../../context/AppContext';
 import { useSessionServices } from '../../context/SessionContext';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -8,7 +7,6 @@ import { ListRow } from '../ui';
 
 export function DeleteAccountRow({ email }: { email: string }) {
   const { t } = useTranslation();
-  const { sessionStore } = useAppContext();
   const { api, endSession } = useSessionServices();
   const { prompt } = useDialogs();
   const isOffline = useIsOffline();
@@ -29,8 +27,6 @@ export function DeleteAccountRow({ email }: { email: string }) {
       onSubmit: async () => {
         await deleteAccount(api);
         await endSession();
-        // The socket can report the ended session before the response arrives.
-        sessionStore.setState({ hasSessionExpired: false });
       },
     });
   }
