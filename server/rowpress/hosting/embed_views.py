@@ -1,12 +1,11 @@
 from pathlib import Path
 
 from django.conf import settings
-from django.http import HttpRequest, HttpResponse, HttpResponseBase, JsonResponse
+from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase, JsonResponse
 from django.views.decorators.http import require_http_methods, require_safe
 
 from rowpress.hosting.form_submission import get_released_form, read_form_key, submit_form
-from rowpress.hosting.live_versions import get_embed_version
-from rowpress.hosting.output_cache import get_or_render
+from rowpress.hosting.output_cache import OutputVersion, get_or_render
 from rowpress.hosting.rendering import load_release, render_embed
 from rowpress.hosting.responses import (
     build_message_page,
@@ -14,7 +13,7 @@ from rowpress.hosting.responses import (
     handle_visitor_errors,
     is_json_preferred,
 )
-from rowpress.publishing.models import Release
+from rowpress.publishing.models import Component, Release
 
 LOADER_SOURCE = Path(__file__).with_name("embed.js").read_bytes()
 
@@ -31,15 +30,21 @@ def serve_embed_loader(request: HttpRequest) -> HttpResponse:
 @require_http_methods(["GET", "HEAD", "POST"])
 @handle_visitor_errors
 def serve_embed(request: HttpRequest, embed_key: str) -> HttpResponseBase:
-    version, component_id = get_embed_version(embed_key)
+    components = Component.objects.filter(embed_key=embed_key, release__isnull=False)
+    try:
+        component_id, release_id, revision = components.values_list(
+            "id", "release_id", "database__revision"
+        ).get()
+    except Component.DoesNotExist as error:
+        raise Http404 from error
     if request.method == "POST":
-        return _submit_embed_form(request, load_release(version.release_id))
+        return _submit_embed_form(request, load_release(release_id))
 
     form_url = f"{settings.PUBLIC_BASE_URL}/embeds/{embed_key}"
     output = get_or_render(
-        version,
+        OutputVersion(release_id, revision),
         form_url,
-        lambda: render_embed(load_release(version.release_id), component_id, form_url),
+        lambda: render_embed(load_release(release_id), component_id, form_url),
     )
     return build_output_response(request, output, is_sandboxed=True)
 

@@ -9,9 +9,8 @@ from rowpress.core.errors import UnavailableError
 from rowpress.hosting.addresses import build_site_origin, find_subdomain_slug, get_base_path
 from rowpress.hosting.form_submission import FormKey, get_released_form, read_form_key, submit_form
 from rowpress.hosting.form_values import SubmissionRefusedError
-from rowpress.hosting.live_versions import get_site_version
 from rowpress.hosting.output_cache import OutputVersion
-from rowpress.hosting.pages import get_page_output
+from rowpress.hosting.pages import get_page_output, get_site_version
 from rowpress.hosting.rendering import get_released_page, load_release, render_page
 from rowpress.hosting.responses import (
     build_html_response,

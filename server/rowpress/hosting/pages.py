@@ -1,7 +1,19 @@
+from django.http import Http404
+
 from rowpress.hosting.addresses import get_base_path
 from rowpress.hosting.form_submission import FormKey, get_released_form
 from rowpress.hosting.output_cache import Output, OutputVersion, get_or_render
 from rowpress.hosting.rendering import get_released_page, load_release, render_page
+from rowpress.publishing.models import Site
+
+
+def get_site_version(slug: str) -> OutputVersion:
+    """Raise Http404 unless the site is published. This is a cached page's only query."""
+    sites = Site.objects.filter(slug=slug, release__isnull=False)
+    try:
+        return OutputVersion(*sites.values_list("release_id", "database__revision").get())
+    except Site.DoesNotExist as error:
+        raise Http404 from error
 
 
 def get_page_output(

@@ -6,8 +6,7 @@ from django.dispatch import receiver
 from django.http import Http404
 
 from rowpress.core.task_queue import enqueue_on_commit
-from rowpress.hosting.live_versions import get_site_version
-from rowpress.hosting.pages import get_page_output
+from rowpress.hosting.pages import get_page_output, get_site_version
 from rowpress.hosting.rendering import load_release
 from rowpress.publishing.models import Site
 from rowpress.publishing.signals import site_published
