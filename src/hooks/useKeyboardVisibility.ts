@@ -1,23 +1,6 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-
-// Android emits only the `Did` events.
-const SHOW_EVENT =
-  Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT =
-  Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 /** Returns whether the software keyboard is on screen. */
 export function useKeyboardVisibility(): boolean {
-  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
-
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
-      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-
-  return isVisible;
+  return useKeyboardHeight() > 0;
 }

@@ -1,8 +1,7 @@
-import { useHeaderHeight } from '@react-navigation/elements';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner } from '../components/ui';
+import { KeyboardInsetView, OfflineBanner } from '../components/ui';
 import { useTheme } from '../context/ThemeContext';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
@@ -11,13 +10,10 @@ import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 function ScreenLayout({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const headerHeight = useHeaderHeight();
   const isOffline = useIsOffline();
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={headerHeight}
+    <KeyboardInsetView
       style={[
         styles.screen,
         {
@@ -31,7 +27,7 @@ function ScreenLayout({ children }: { children: ReactNode }) {
       <View style={styles.content}>
         <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

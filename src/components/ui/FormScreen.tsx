@@ -1,9 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../theme/Theme';
 import { ActionBar } from './ActionBar';
 import { Button, type ButtonProps } from './Button';
+import { FormScrollView } from './FormScrollView';
 
 interface FormScreenProps {
   /** The main action, pinned above the keyboard. */
@@ -23,16 +24,15 @@ export function FormScreen({
   const bottomInset = useBottomInset();
   return (
     <View style={styles.fill}>
-      <ScrollView
+      <FormScrollView
         ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
           !action && { paddingBottom: spacing.xl + bottomInset },
         ]}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
       {action && (
         <ActionBar>
           {secondaryAction && (

@@ -18,6 +18,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Input } from './Input';
+export { KeyboardInsetView } from './KeyboardInsetView';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { MoreButton } from './MoreButton';

@@ -1,19 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Easing, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../../context/ThemeContext';
 import { useKeyboardVisibility } from '../../../hooks/useKeyboardVisibility';
 import { radius, spacing } from '../../../theme/Theme';
+import { FormScrollView } from '../FormScrollView';
 import { IconButton } from '../IconButton';
+import { KeyboardInsetView } from '../KeyboardInsetView';
 import { Text } from '../Text';
 
 const ENTRANCE_OFFSET = 64;
@@ -56,8 +50,7 @@ export function SheetPanel({
   }, [translateY]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardInsetView
       style={[
         styles.backdrop,
         {
@@ -103,17 +96,16 @@ export function SheetPanel({
         {layout === 'fill' ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={layout === 'form' && styles.form}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 
