@@ -1,7 +1,6 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import App from './App';
 import { createFakeServices } from './test/fakes/createFakeServices';
-import { installFakeAuth } from './test/fakes/installFakeAuth';
 import { SESSION_TOKEN } from './test/support/appFixtures';
 import { pressButton } from './test/support/screenActions';
 import './test/support/setUpTestingLibrary';
@@ -12,12 +11,6 @@ import {
 } from './test/support/StubServer';
 
 const server = setUpStubServer();
-
-beforeEach(() => {
-  installFakeAuth(server);
-  server.setResponse('GET /databases', []);
-  server.setResponse('GET /invitations', []);
-});
 
 function renderApp(services = createFakeServices()) {
   return renderAsync(<App services={services} defaultServerUrl={server.url} />);

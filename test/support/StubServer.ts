@@ -1,7 +1,18 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import express, { type Request, type Response } from 'express';
+import express, {
+  type NextFunction,
+  type Request,
+  type Response,
+} from 'express';
+import {
+  createFakeApi,
+  sendApiError,
+} from '../../dev/fakeServer/createFakeApi';
+import { FakeApiError } from '../../dev/fakeServer/FakeApiError';
+import { FakeStore } from '../../dev/fakeServer/FakeStore';
+import { FakeAuth } from '../fakes/FakeAuth';
 
 export interface StubRequest {
   query: Request['query'];
@@ -16,26 +27,27 @@ export type StubResponse =
 /** Closes the connection without answering. */
 export const LOST_RESPONSE = Symbol('lost response');
 
-export class StubError {
-  constructor(
-    readonly status: number,
-    readonly code: string,
-    readonly message = code,
-    readonly details: object = {},
-  ) {}
-}
+export class StubError extends FakeApiError {}
 
-/** An HTTP server that returns configured responses and records requests. Routes look like `GET /tables`. */
+/** The fake server, with recorded requests and per-route overrides. Routes look like `GET /tables`. */
 export class StubServer {
   url = '';
+  store: FakeStore;
+  auth: FakeAuth;
   private server: Server | undefined;
   private readonly responses = new Map<string, StubResponse>();
   private readonly requests = new Map<string, StubRequest[]>();
 
   async start() {
+    this.store = new FakeStore();
+    this.auth = new FakeAuth();
     const app = express()
       .use(express.json({ limit: '10mb' }))
-      .use((request, response) => this.answerRequest(request, response));
+      .use((request, response, next) =>
+        this.answerRequest(request, response, next),
+      )
+      .use(createFakeApi(this.store, this.auth))
+      .use(sendApiError);
     this.server = app.listen(0, '127.0.0.1');
     await once(this.server, 'listening');
     this.url = `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
@@ -64,7 +76,11 @@ export class StubServer {
     return this.requests.get(route) ?? [];
   }
 
-  private async answerRequest(request: Request, response: Response) {
+  private async answerRequest(
+    request: Request,
+    response: Response,
+    next: NextFunction,
+  ) {
     const route = `${request.method} ${request.path}`;
     const stubRequest = {
       query: { ...request.query },
@@ -73,9 +89,11 @@ export class StubServer {
     };
     this.requests.set(route, [...this.getRequests(route), stubRequest]);
 
-    const configured = this.responses.has(route)
-      ? this.responses.get(route)
-      : new StubError(501, 'no_stub', `No response is set for ${route}.`);
+    if (!this.responses.has(route)) {
+      next();
+      return;
+    }
+    const configured = this.responses.get(route);
     const result =
       typeof configured === 'function'
         ? await configured(stubRequest)
@@ -84,8 +102,7 @@ export class StubServer {
     if (result === LOST_RESPONSE) {
       request.socket.destroy();
     } else if (result instanceof StubError) {
-      const { status, ...body } = result;
-      response.status(status).json(body);
+      next(result);
     } else if (result) {
       response.json(result);
     } else {

@@ -31,9 +31,8 @@ async function prepareSignedInDevice({
   role = 'owner',
 }: RenderOptions) {
   const session = { serverUrl: server.url, token: SESSION_TOKEN, user: USER };
-  const databases = [buildDatabase({ role })];
-  server.setDefaultResponse('GET /databases', databases);
-  server.setDefaultResponse('GET /invitations', []);
+  const databases = [server.store.databases.saveItem(buildDatabase({ role }))];
+  server.auth.signIn(USER.email);
   await services.storage.setItem(
     SESSION_STORAGE_KEY,
     JSON.stringify({ state: { session }, version: 0 }),
