@@ -58,14 +58,15 @@ export interface ToastRequest {
 export interface OverlayState {
   /** The mounted sheets, bottom first. The last one displays dialogs and toasts. */
   sheetIds: string[];
-  closingModalCount: number;
+  /** The modals of sheets and dialogs, bottom first, including those that are closing. */
+  modalIds: string[];
   /** A queue; only the first entry is displayed. */
   dialogs: (DialogRequest & { id: number })[];
   toast: ToastRequest | null;
   /** Returns the function that unregisters the sheet. */
   registerSheet: (sheetId: string) => () => void;
   /** Returns the function to call once the modal has closed. */
-  registerClosingModal: () => () => void;
+  registerModal: (modalId: string) => () => void;
   enqueueDialog: (request: DialogRequest) => void;
   removeDialog: (dialogId: number) => void;
   setToast: (toast: ToastRequest | null) => void;
@@ -79,7 +80,7 @@ export function createOverlayStore(): OverlayStore {
 
   return createStore<OverlayState>((set, get) => ({
     sheetIds: [],
-    closingModalCount: 0,
+    modalIds: [],
     dialogs: [],
     toast: null,
     registerSheet: sheetId => {
@@ -92,9 +93,10 @@ export function createOverlayStore(): OverlayStore {
       return () =>
         set({ sheetIds: get().sheetIds.filter(id => id !== sheetId) });
     },
-    registerClosingModal: () => {
-      set({ closingModalCount: get().closingModalCount + 1 });
-      return () => set({ closingModalCount: get().closingModalCount - 1 });
+    registerModal: modalId => {
+      set({ modalIds: [...get().modalIds, modalId] });
+      return () =>
+        set({ modalIds: get().modalIds.filter(id => id !== modalId) });
     },
     enqueueDialog: request =>
       set({ dialogs: [...get().dialogs, { ...request, id: nextDialogId++ }] }),

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { renderInSession } from '../../../test/support/renderScreen';
 import { pressButton } from '../../../test/support/screenActions';
@@ -67,4 +68,51 @@ it('keeps a prompt’s text when its submission is refused', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Name in use.');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('menu');
+});
+
+function SheetWithConfirmation() {
+  const { confirm } = useDialogs();
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <>
+      <Button
+        label="Ask"
+        onPress={() => confirm({ title: 'Delete?', confirmLabel: 'Delete' })}
+      />
+      <Button label="Open" onPress={() => setIsVisible(true)} />
+      <Sheet visible={isVisible} title="Options" onClose={jest.fn()} />
+    </>
+  );
+}
+
+it('presents a sheet only after an open dialog has closed', async () => {
+  await renderInSession(<SheetWithConfirmation />, { server });
+  await pressButton('Ask');
+  await pressButton('Open');
+  expect(screen.queryByText('Options')).toBeNull();
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByText('Options')).toBeVisible();
+});
+
+it('presents a sheet only once its screen has the focus', async () => {
+  const navigation = {
+    isFocused: jest.fn(() => false),
+    addListener: jest.fn(),
+  };
+  await renderInSession(
+    <NavigationContext value={navigation}>
+      <SheetWithConfirmation />
+    </NavigationContext>,
+    { server },
+  );
+  await pressButton('Open');
+  expect(screen.queryByText('Options')).toBeNull();
+
+  navigation.isFocused.mockReturnValue(true);
+  const [, emitFocus] = navigation.addListener.mock.calls[0];
+  act(emitFocus);
+
+  expect(await screen.findByText('Options')).toBeVisible();
 });

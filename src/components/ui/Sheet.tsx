@@ -1,5 +1,6 @@
 import { useId, useLayoutEffect } from 'react';
 import { useOverlayStore } from '../../context/OverlayContext';
+import { useIsScreenCovered } from '../../hooks/useIsScreenCovered';
 import { OverlayOutlet } from './overlays/OverlayOutlet';
 import { SheetModal } from './overlays/SheetModal';
 import { SheetPanel, type SheetPanelProps } from './overlays/SheetPanel';
@@ -12,14 +13,17 @@ interface SheetProps extends SheetPanelProps {
 
 /** A bottom sheet. Its children are mounted only while it is on screen. */
 export function Sheet({ visible, onClosed, ...panelProps }: SheetProps) {
+  // iOS cannot present from a covered screen, where a slow response can open a sheet.
+  const isOpen = !useIsScreenCovered() && visible;
+
   return (
     <SheetModal
-      visible={visible}
+      visible={isOpen}
       onClose={panelProps.onClose}
       onClosed={onClosed}
     >
       <SheetPanel {...panelProps} />
-      <SheetOutlet isClosing={!visible} />
+      <SheetOutlet isClosing={!isOpen} />
     </SheetModal>
   );
 }

@@ -1,5 +1,8 @@
 import {
+  createContext,
+  useContext,
   useEffect,
+  useId,
   useLayoutEffect,
   useRef,
   useState,
@@ -10,6 +13,8 @@ import { useStore } from 'zustand';
 import { useOverlayStore } from '../../../context/OverlayContext';
 import { useTheme } from '../../../context/ThemeContext';
 
+const ParentModalIdContext = createContext<string | undefined>(undefined);
+
 interface SheetModalProps {
   visible: boolean;
   onClose: () => void;
@@ -17,7 +22,10 @@ interface SheetModalProps {
   children: ReactNode;
 }
 
-/** A transparent modal that waits for other modals to close, since iOS ignores a presentation during a dismissal. */
+/**
+ * A transparent modal that waits until the modal around it, if any, is the topmost.
+ * iOS ignores a presentation while a sibling modal is open or closing.
+ */
 export function SheetModal({
   visible,
   onClose,
@@ -25,20 +33,22 @@ export function SheetModal({
   children,
 }: SheetModalProps) {
   const { isMotionReduced } = useTheme();
-  const store = useOverlayStore();
-  const closingModalCount = useStore(store, state => state.closingModalCount);
+  const modalId = useId();
+  const parentModalId = useContext(ParentModalIdContext);
+  const canPresent = useStore(
+    useOverlayStore(),
+    state => visible && state.modalIds.at(-1) === parentModalId,
+  );
   const [isPresented, setIsPresented] = useState(false);
 
   useEffect(() => {
-    // The store is read again because a modal can start closing in the same commit.
-    const canPresent = store.getState().closingModalCount === 0;
     if (!visible) {
       setIsPresented(false);
-    } else if (canPresent && !isPresented) {
+    } else if (canPresent) {
       Keyboard.dismiss();
       setIsPresented(true);
     }
-  }, [visible, isPresented, closingModalCount, store]);
+  }, [visible, canPresent]);
 
   return (
     <Modal
@@ -50,19 +60,19 @@ export function SheetModal({
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <DismissalTracker isClosing={!visible} onClosed={onClosed} />
-      {children}
+      <PresentationTracker modalId={modalId} onClosed={onClosed} />
+      <ParentModalIdContext value={modalId}>{children}</ParentModalIdContext>
     </Modal>
   );
 }
 
-interface DismissalTrackerProps {
-  isClosing: boolean;
+interface PresentationTrackerProps {
+  modalId: string;
   onClosed?: () => void;
 }
 
 /** A modal unmounts its children when its dismissal ends; `onDismiss` reports the same on iOS only. */
-function DismissalTracker({ isClosing, onClosed }: DismissalTrackerProps) {
+function PresentationTracker({ modalId, onClosed }: PresentationTrackerProps) {
   const store = useOverlayStore();
   const onClosedRef = useRef(onClosed);
 
@@ -70,8 +80,8 @@ function DismissalTracker({ isClosing, onClosed }: DismissalTrackerProps) {
     onClosedRef.current = onClosed;
   });
   useLayoutEffect(
-    () => (isClosing ? store.getState().registerClosingModal() : undefined),
-    [isClosing, store],
+    () => store.getState().registerModal(modalId),
+    [store, modalId],
   );
   useEffect(() => () => onClosedRef.current?.(), []);
 
