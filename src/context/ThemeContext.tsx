@@ -1,5 +1,11 @@
-import { createContext, useContext, useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  type ReactNode,
+} from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { darkTheme, lightTheme, type Theme } from '../theme/Theme';
 import { useSessionStore } from './AppContext';
@@ -25,6 +31,14 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     }),
     [scheme, isMotionReduced],
   );
+
+  // The system draws dialogs, pickers, keyboards and header buttons in this scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      preference === 'system' ? 'unspecified' : preference,
+    );
+  }, [preference]);
+
   return <ThemeContext value={value}>{children}</ThemeContext>;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { isConnectionError } from '../../api/ApiError';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EmptyState } from './EmptyState';
@@ -22,23 +23,31 @@ export function ErrorState({
   const { t } = useTranslation();
   const isUnreachable = isConnectionError(error);
   return (
-    <EmptyState
-      icon={isUnreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
-      tone={isUnreachable ? 'warning' : 'danger'}
-      title={
-        title ?? t(isUnreachable ? 'common.notCached' : 'common.loadFailed')
-      }
-      message={getErrorMessage(error, t)}
-      action={
-        onRetry && {
-          label: t('common.retry'),
-          variant: 'secondary',
-          onPress: onRetry,
-          isLoading: isRetrying,
-        }
-      }
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
     >
-      {children}
-    </EmptyState>
+      <EmptyState
+        icon={isUnreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
+        tone={isUnreachable ? 'warning' : 'danger'}
+        title={
+          title ?? t(isUnreachable ? 'common.notCached' : 'common.loadFailed')
+        }
+        message={getErrorMessage(error, t)}
+        action={
+          onRetry && {
+            label: t('common.retry'),
+            variant: 'secondary',
+            onPress: onRetry,
+            isLoading: isRetrying,
+          }
+        }
+      >
+        {children}
+      </EmptyState>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { spacing } from '../../theme/Theme';
 import { Text } from './Text';
 
@@ -21,6 +22,8 @@ export function Field({
   isLabelMonospace,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useVoiceOverAnnouncement(error);
+
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
@@ -44,7 +47,12 @@ export function Field({
       </View>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text
+          role="alert"
+          accessibilityLiveRegion="polite"
+          variant="caption"
+          color="danger"
+        >
           {error}
         </Text>
       ) : null}

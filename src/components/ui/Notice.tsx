@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { radius, spacing, toneColors, type Tone } from '../../theme/Theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -34,6 +35,8 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const isUrgent = tone === 'warning' || tone === 'danger';
+  useVoiceOverAnnouncement(isUrgent ? (title ?? message) : undefined);
   return (
     <View
       aria-live="polite"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { spacing } from '../../theme/Theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -8,6 +9,7 @@ import { Text } from './Text';
 export function OfflineBanner() {
   const { colors } = useTheme();
   const { t } = useTranslation();
+  useVoiceOverAnnouncement(t('common.offline'));
   return (
     <View
       accessible

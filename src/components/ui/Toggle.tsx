@@ -14,7 +14,7 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={disabled}
