@@ -1,6 +1,7 @@
 import axios, { type AxiosInstance } from 'axios';
 import { REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from '../config';
 import { ApiError, hasErrorCode } from './ApiError';
+import { detectTimeouts } from './detectTimeouts';
 import { toApiError } from './toApiError';
 import type { HttpMethod, RequestFunction, TransferOptions } from './types';
 
@@ -38,6 +39,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     headers,
     transitional: { clarifyTimeoutError: true },
   });
+  detectTimeouts(http);
   addInterceptors(http, options);
 
   return {

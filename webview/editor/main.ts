@@ -91,4 +91,10 @@ window.addEventListener('message', event => {
     handleMessage(JSON.parse(event.data));
   }
 });
+// The web view shrinks when the keyboard opens.
+window.addEventListener('resize', () => {
+  if (view.hasFocus) {
+    view.dispatch({ scrollIntoView: true });
+  }
+});
 sendMessage({ type: 'ready' });

@@ -62,6 +62,8 @@ export function NativeWebView({
       onShouldStartLoadWithRequest={isNavigationAllowed}
       originWhitelist={ALL_ORIGINS}
       overScrollMode="never"
+      // The screen already makes room for the keyboard, and WKWebView would scroll the page as well.
+      removeIosKeyboardObserver
       setBuiltInZoomControls={false}
       source={source}
       style={styles.webView}

@@ -24,3 +24,16 @@ it('removes Unicode extensions from the locale', () => {
 
   expect(nativeDeviceInfo.getLocale()).toBe('de-DE');
 });
+
+it.each([
+  ['Europe/Berlin', 'Europe/Berlin'],
+  ['Etc/GMT-2', 'Etc/GMT-2'],
+  ['GMT+02:00', 'UTC'],
+  ['Etc/Unknown', 'UTC'],
+])('reports the time zone %s as %s', (timeZone, expected) => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({ timeZone });
+
+  expect(nativeDeviceInfo.getTimeZone()).toBe(expected);
+});

@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createNativeNetwork } from './nativeNetwork';
 
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
   configure: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 it.each([
@@ -26,4 +28,13 @@ it('turns off the third-party reachability check', () => {
 
   const [configuration] = NetInfo.configure.mock.lastCall;
   expect(configuration.reachabilityShouldRun()).toBe(false);
+});
+
+it('reads the status again when the app returns from the background', () => {
+  createNativeNetwork().subscribeToStatus(jest.fn());
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -5,6 +5,7 @@ import { pickPhotos, takePhoto } from './photoPickers';
 jest.mock('react-native-blob-util', () =>
   require('../../../test/fakes/fakeBlobUtil'),
 );
+jest.mock('../../utils/backoff');
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),

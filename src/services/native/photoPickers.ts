@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -5,6 +6,7 @@ import {
   type ErrorCode,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+import { waitForDelay } from '../../utils/backoff';
 import { DeviceError, type DeviceErrorCode } from '../DeviceError';
 import type { LocalFile, PickOptions } from '../DeviceServices';
 import { moveToTemporaryFile } from './temporaryFiles';
@@ -16,6 +18,12 @@ const DEVICE_ERROR_CODES: Record<ErrorCode, DeviceErrorCode> = {
 };
 
 const UNLIMITED_SELECTION = 0;
+
+/** At the library's default of 1, a typical photo exceeds the limit for one file. */
+const CAMERA_JPEG_QUALITY = 0.8;
+
+/** The library answers while its sheet is still closing, when iOS cannot present a dialog. */
+const IOS_DISMISSAL_DURATION_MS = 500;
 
 /** The library names camera photos, and every photo on iOS, with a UUID. */
 const GENERATED_NAME_PATTERN = /^\w*([\da-f]{8})(-[\da-f]{4}){3}-[\da-f]{12}/i;
@@ -62,12 +70,15 @@ export async function pickPhotos({
     // Converts HEIC, which most browsers cannot display, to JPEG.
     assetRepresentationMode: 'compatible',
   });
+  if (Platform.OS === 'ios') {
+    await waitForDelay(IOS_DISMISSAL_DURATION_MS);
+  }
   return convertResponse(response);
 }
 
 export async function takePhoto(): Promise<LocalFile | null> {
   const [photo] = await convertResponse(
-    await launchCamera({ mediaType: 'photo' }),
+    await launchCamera({ mediaType: 'photo', quality: CAMERA_JPEG_QUALITY }),
   );
   return photo ?? null;
 }
