@@ -4336,7 +4336,12 @@ components:
           type: string
         rowCount:
           type: integer
+        requiredColumnName:
+          type: string
+          nullable: true
+          description: A required column that holds the file and prevents deletion.
       required:
+      - requiredColumnName
       - rowCount
       - tableId
       - tableName

@@ -83,6 +83,9 @@ class FileUseSerializer(CamelCaseSerializer):
     table_id = serializers.UUIDField()
     table_name = serializers.CharField()
     row_count = serializers.IntegerField()
+    required_column_name = serializers.CharField(
+        allow_null=True, help_text="A required column that holds the file and prevents deletion."
+    )
 
 
 class FileDependentSerializer(CamelCaseSerializer):

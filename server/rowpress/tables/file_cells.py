@@ -27,6 +27,7 @@ class FileUse:
     table_id: UUID
     table_name: str
     row_count: int
+    required_column_name: str | None = None
 
 
 def count_file_uses(database: Database, paths: Collection[str]) -> list[FileUse]:
@@ -35,21 +36,20 @@ def count_file_uses(database: Database, paths: Collection[str]) -> list[FileUse]
     for table in Table.objects.filter(database=database):
         if column_ids := [column.id for column in _get_file_columns(table)]:
             row_count = table.rows.filter(_match_paths("values", column_ids, paths)).count()
-            uses.append(FileUse(table.id, table.name, row_count))
+            column_name = _find_required_column_name(table, paths)
+            uses.append(FileUse(table.id, table.name, row_count, column_name))
     return [use for use in uses if use.row_count]
 
 
 def clear_file_paths(locked_database: Database, paths: Collection[str]) -> None:
     """Replace `paths` with NULL, or raise ConflictError if a required column holds one."""
     for table in Table.objects.filter(database=locked_database):
-        for column in _get_file_columns(table):
-            rows = table.rows.filter(_match_paths("values", [column.id], paths))
-            if column.required and rows.exists():
-                raise ConflictError(
-                    f'The required column "{column.name}" of "{table.name}" uses this file. '
-                    "Choose another file in those rows first.",
-                    code="file_required",
-                )
+        if column_name := _find_required_column_name(table, paths):
+            raise ConflictError(
+                f'The required column "{column_name}" of "{table.name}" uses this file. '
+                "Choose another file in those rows first.",
+                code="file_required",
+            )
     rewrite_file_paths(locked_database, dict.fromkeys(paths))
 
 
@@ -64,6 +64,14 @@ def rewrite_file_paths(locked_database: Database, new_paths: PathMapping) -> Non
 
 def _get_file_columns(table: Table) -> list[Column]:
     return [column for column in table.get_columns() if column.type in FILE_TYPE_NAMES]
+
+
+def _find_required_column_name(table: Table, paths: Collection[str]) -> str | None:
+    for column in _get_file_columns(table):
+        rows = table.rows.filter(_match_paths("values", [column.id], paths))
+        if column.required and rows.exists():
+            return column.name
+    return None
 
 
 def _match_paths(field_name: str, column_ids: list[str], paths: Iterable[str]) -> Q:

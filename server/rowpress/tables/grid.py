@@ -97,7 +97,11 @@ def _add_thumbnail_urls(
     images = FileEntry.objects.filter(
         database_id=table.database_id, is_image=True, path__in={path for _, _, path in cells}
     )
-    urls = {image.path: build_signed_url(image, user_id, "thumbnail") for image in images}
+    urls = {
+        image.path: build_signed_url(image, user_id, "thumbnail")
+        for image in images
+        if image.has_thumbnail
+    }
     for row, name, path in cells:
         if path in urls:
             row.setdefault("thumbnailUrls", {})[name] = urls[path]

@@ -1,6 +1,6 @@
 import { getFilesResource } from '../../api/filesApi';
 import { useResource } from '../../hooks/useResource';
-import { ROOT_PATH } from '../../utils/filePaths';
+import { getExtension, ROOT_PATH } from '../../utils/filePaths';
 import { Thumbnail } from './Thumbnail';
 
 interface CellThumbnailProps {
@@ -19,15 +19,15 @@ export function CellThumbnail({
   size,
 }: CellThumbnailProps) {
   const isPath = value.startsWith(ROOT_PATH);
-  const files = useResource(
-    isPath && thumbnailUrl === undefined ? getFilesResource(databaseId) : null,
-  );
-  const listedUrl = files.data?.find(file => file.path === value)?.thumbnailUrl;
+  const needsFile =
+    isPath && (thumbnailUrl === undefined || getExtension(value) === 'svg');
+  const files = useResource(needsFile ? getFilesResource(databaseId) : null);
 
   return (
     <Thumbnail
       path={value}
-      imageUrl={isPath ? (thumbnailUrl ?? listedUrl) : value}
+      file={files.data?.find(file => file.path === value)}
+      imageUrl={isPath ? thumbnailUrl : value}
       size={size}
     />
   );

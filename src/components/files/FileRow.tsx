@@ -16,7 +16,7 @@ export function FileRow({ file, ...rowProps }: FileRowProps) {
   return (
     <ListRow
       subtitle={useFileDetails(file)}
-      leading={<Thumbnail path={file.path} imageUrl={file.thumbnailUrl} />}
+      leading={<Thumbnail path={file.path} file={file} />}
       hasChevron={false}
       isMonospace
       {...rowProps}

@@ -1,18 +1,14 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  Image,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { SvgUri } from 'react-native-svg';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import type { FileEntry } from '../../api/filesApi';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme/Theme';
 import { getBaseName } from '../../utils/filePaths';
 import { EmptyState } from '../ui';
+import { isSvgImage } from './fileTypes';
+import { SvgFrame } from './SvgFrame';
+import { ZoomableView } from './ZoomableView';
 
 /** Fits an image to the available space. Its thumbnail stands in while it loads. */
 export function ImageCanvas({ file }: { file: FileEntry }) {
@@ -21,9 +17,8 @@ export function ImageCanvas({ file }: { file: FileEntry }) {
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(
     'loading',
   );
-  // SvgUri fetches again whenever a callback changes.
-  const handleLoad = useCallback(() => setStatus('loaded'), []);
-  const handleError = useCallback(() => setStatus('failed'), []);
+  const handleLoad = () => setStatus('loaded');
+  const handleError = () => setStatus('failed');
 
   if (status === 'failed') {
     return (
@@ -41,7 +36,7 @@ export function ImageCanvas({ file }: { file: FileEntry }) {
   }
 
   return (
-    <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
+    <ZoomableView>
       <View
         accessible
         role="img"
@@ -55,19 +50,14 @@ export function ImageCanvas({ file }: { file: FileEntry }) {
             style={StyleSheet.absoluteFill}
           />
         )}
-        {file.mimeType === 'image/svg+xml' ? (
-          <SvgUri
-            uri={file.url}
-            width="100%"
-            height="100%"
-            onLoad={handleLoad}
-            onError={handleError}
-          />
+        {isSvgImage(file) ? (
+          <SvgFrame file={file} onLoad={handleLoad} onError={handleError} />
         ) : (
           <Image
             source={{ uri: file.url }}
             resizeMode="contain"
             resizeMethod="resize"
+            resizeMultiplier={2}
             accessibilityIgnoresInvertColors
             onLoad={handleLoad}
             onError={handleError}
@@ -82,7 +72,7 @@ export function ImageCanvas({ file }: { file: FileEntry }) {
           />
         )}
       </View>
-    </ScrollView>
+    </ZoomableView>
   );
 }
 

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { SvgAst } from 'react-native-svg';
+import type { FileEntry } from '../../api/filesApi';
 import { useTheme } from '../../context/ThemeContext';
 import { radius, sizes } from '../../theme/Theme';
 import { Icon } from '../ui';
 import { getFileIcon } from './fileTypes';
+import { useSvgThumbnail } from './useSvgThumbnail';
 
 /** The size of an `IconTile`. */
 const DEFAULT_SIZE = 36;
@@ -12,17 +15,21 @@ const ICON_SIZE_RATIO = 0.56;
 interface ThumbnailProps {
   /** Its extension selects the icon that replaces a missing image. */
   path: string;
-  imageUrl: string | null | undefined;
+  file?: FileEntry;
+  /** Defaults to the thumbnail of `file`. */
+  imageUrl?: string | null;
   size?: number;
 }
 
 export function Thumbnail({
   path,
-  imageUrl,
+  file,
+  imageUrl = file?.thumbnailUrl,
   size = DEFAULT_SIZE,
 }: ThumbnailProps) {
   const { colors } = useTheme();
   const [failedUrl, setFailedUrl] = useState<string>();
+  const svg = useSvgThumbnail(file);
   const dimensions = { width: size, height: size };
 
   return (
@@ -34,7 +41,9 @@ export function Thumbnail({
         { backgroundColor: colors.surfaceMuted },
       ]}
     >
-      {imageUrl && imageUrl !== failedUrl ? (
+      {svg ? (
+        <SvgAst ast={svg} override={dimensions} />
+      ) : imageUrl && imageUrl !== failedUrl ? (
         <Image
           testID="thumbnail"
           source={{ uri: imageUrl }}

@@ -28,6 +28,10 @@ export function getFileIcon(path: string): IconName {
   );
 }
 
+export function isSvgImage(file: FileEntry): boolean {
+  return file.mimeType === 'image/svg+xml';
+}
+
 export function getCodeLanguage(file: FileEntry): CodeLanguage {
   return LANGUAGES_BY_MIME_TYPE[file.mimeType] ?? 'text';
 }

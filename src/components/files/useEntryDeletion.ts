@@ -23,11 +23,22 @@ export function useEntryDeletion(
   const { t } = useTranslation();
   const { resources } = useSessionServices();
   const { confirm } = useDialogs();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
   const name = getBaseName(entry.path);
 
   async function deleteAfterConfirmation(api: ApiClient): Promise<void> {
     const usage = await fetchEntryUsage(api, entry);
+    const blockingUse = usage.tables.find(use => use.requiredColumnName);
+    if (blockingUse) {
+      showError(
+        t('files.deletion.required', {
+          name,
+          tableName: blockingUse.tableName,
+          columnName: blockingUse.requiredColumnName,
+        }),
+      );
+      return;
+    }
     const isConfirmed = await confirm({
       title: t('files.deletion.title', { name }),
       message: buildWarning(entry, usage, t),

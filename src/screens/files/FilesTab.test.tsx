@@ -140,3 +140,15 @@ it('disables the add button while offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Add file' })).toBeDisabled();
 });
+
+it('refuses to delete a file in a required column without asking first', async () => {
+  server.setResponse('GET /files/photo-1/usage', {
+    tables: [{ tableName: 'dishes', rowCount: 2, requiredColumnName: 'photo' }],
+    dependents: [],
+  });
+  await renderFiles();
+
+  await chooseAction('tea.jpg', 'Delete');
+
+  expect(await screen.findByText(/required column “photo”/)).toBeVisible();
+});

@@ -48,7 +48,14 @@ def test_file_usage_lists_tables_with_row_counts(api_client, photo, dishes):
 
     usage = api_client.get(f"/files/{photo.id}/usage").json()
 
-    assert usage["tables"] == [{"tableId": str(dishes.id), "tableName": "dishes", "rowCount": 2}]
+    assert usage["tables"] == [
+        {
+            "tableId": str(dishes.id),
+            "tableName": "dishes",
+            "rowCount": 2,
+            "requiredColumnName": None,
+        }
+    ]
 
 
 def test_directory_usage_covers_its_files(api_client, directory_url, dishes):
@@ -73,6 +80,15 @@ def test_forced_deletion_empties_the_cells(api_client, photo, dishes):
     api_client.delete(f"/files/{photo.id}?force=true")
 
     assert read_values(dishes) == [{"photo": None}]
+
+
+def test_usage_names_a_required_column(api_client, database, photo):
+    table = create_table(database, "slides", photo={"type": "fsimage", "required": True})
+    insert_rows(table, [{"photo": photo.path}])
+
+    usage = api_client.get(f"/files/{photo.id}/usage").json()
+
+    assert usage["tables"][0]["requiredColumnName"] == "photo"
 
 
 def test_file_in_a_required_column_is_not_deleted(api_client, database, photo, list_paths):
