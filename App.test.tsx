@@ -114,3 +114,27 @@ it('requests the code from a self-hosted server', async () => {
   await screen.findByLabelText('Code');
   expect(server.getRequests('POST /hosted/auth/code')).toHaveLength(1);
 });
+
+describe('without a default server', () => {
+  beforeEach(async () => {
+    await renderAsync(
+      <App services={createFakeServices()} defaultServerUrl={null} />,
+    );
+    await submitEmail();
+  });
+
+  it('asks for the address before requesting a code', async () => {
+    expect(await screen.findByLabelText('Server address')).toBeVisible();
+  });
+
+  it('refuses a cleartext address', async () => {
+    fireEvent.changeText(
+      await screen.findByLabelText('Server address'),
+      server.url,
+    );
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/encrypted/);
+  });
+});

@@ -1,18 +1,15 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { DEFAULT_SERVER_URL } from './src/config';
 import { AppProviders } from './src/context/AppProviders';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { DeviceServices } from './src/services/DeviceServices';
 
 interface AppProps {
   services: DeviceServices;
-  defaultServerUrl?: string;
+  /** With null, Sign-in asks for the address. */
+  defaultServerUrl: string | null;
 }
 
-export default function App({
-  services,
-  defaultServerUrl = DEFAULT_SERVER_URL,
-}: AppProps) {
+export default function App({ services, defaultServerUrl }: AppProps) {
   return (
     <GestureHandlerRootView>
       <AppProviders services={services} defaultServerUrl={defaultServerUrl}>

@@ -8,14 +8,14 @@ import {
 import { useDeviceServices } from './DeviceServicesContext';
 
 interface AppContextValue {
-  defaultServerUrl: string;
+  defaultServerUrl: string | null;
   sessionStore: SessionStore;
 }
 
 const AppContext = createContext<AppContextValue | null>(null);
 
 interface AppContextProviderProps {
-  defaultServerUrl: string;
+  defaultServerUrl: string | null;
   children: ReactNode;
 }
 

@@ -11,7 +11,7 @@ import { ThemeProvider } from './ThemeContext';
 
 interface AppProvidersProps {
   services: DeviceServices;
-  defaultServerUrl: string;
+  defaultServerUrl: string | null;
   children: ReactNode;
 }
 

@@ -22,7 +22,9 @@ export const auth = {
       'Enter the address of the Rowpress server that you host. Leave it empty to use the default.',
     label: 'Server address',
     placeholder: 'https://rowpress.example.com',
-    invalid: 'Enter an address that starts with https:// or http://.',
+    required: 'Enter the address of your Rowpress server to sign in.',
+    invalid: 'Enter an address that starts with https://.',
+    notEncrypted: 'This app needs an encrypted connection. Use https://.',
   },
   offlineSignOut: {
     title: 'Sign out while offline?',

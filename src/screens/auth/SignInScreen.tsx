@@ -1,45 +1,47 @@
-import { useMemo, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createApiClient } from '../../api/apiClient';
 import { createSession, requestSignInCode } from '../../api/authApi';
 import { CodeForm } from '../../components/auth/CodeForm';
 import { EmailForm } from '../../components/auth/EmailForm';
-import { useAppContext, useSessionStore } from '../../context/AppContext';
+import { KeyboardInsetView } from '../../components/ui';
+import { useSessionStore } from '../../context/AppContext';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useServerAddress } from '../../hooks/useServerAddress';
 
 export function SignInScreen() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { device } = useDeviceServices();
-  const { defaultServerUrl } = useAppContext();
-  const serverUrl =
-    useSessionStore(state => state.customServerUrl) ?? defaultServerUrl;
+  const { serverUrl, promptForServerUrl } = useServerAddress();
   const startSession = useSessionStore(state => state.startSession);
-  const api = useMemo(() => createApiClient({ serverUrl }), [serverUrl]);
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   async function sendCode(recipient: string): Promise<void> {
-    await requestSignInCode(api, recipient);
-    setEmail(recipient);
-    setIsCodeSent(true);
+    const url = serverUrl ?? (await promptForServerUrl());
+    if (url) {
+      await requestSignInCode(createApiClient({ serverUrl: url }), recipient);
+      setEmail(recipient);
+      setIsCodeSent(true);
+    }
   }
 
-  async function signInWithCode(code: string): Promise<void> {
+  async function signInWithCode(url: string, code: string): Promise<void> {
+    const api = createApiClient({ serverUrl: url });
     const deviceName = await device.getName();
     const { token, user } = await createSession(api, {
       email,
       code,
       deviceName,
     });
-    startSession({ serverUrl, token, user });
+    startSession({ serverUrl: url, token, user });
   }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardInsetView
       style={[
         styles.screen,
         {
@@ -50,17 +52,17 @@ export function SignInScreen() {
         },
       ]}
     >
-      {isCodeSent ? (
+      {serverUrl && isCodeSent ? (
         <CodeForm
           email={email}
-          onSubmit={signInWithCode}
+          onSubmit={code => signInWithCode(serverUrl, code)}
           onResend={() => sendCode(email)}
           onBack={() => setIsCodeSent(false)}
         />
       ) : (
         <EmailForm initialEmail={email} onSubmit={sendCode} />
       )}
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 
