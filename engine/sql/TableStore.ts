@@ -8,7 +8,7 @@ import type {
 } from '../protocol/schema';
 
 /** A snapshot row starts with its id and its revision. */
-export const FIRST_CELL_INDEX = 2;
+const FIRST_CELL_INDEX = 2;
 
 export type LoadedRevision = Pick<TableSnapshot, 'version' | 'dataRevision'>;
 
@@ -41,18 +41,23 @@ function loadTable({
   };
 }
 
-function upsertRows(table: LoadedTable, rows: SnapshotRow[]): void {
+export function getIndexesByRowId(table: LoadedTable): Map<string, number> {
   table.indexesByRowId ??= new Map(
     table.rowIds.map((rowId, index) => [rowId, index]),
   );
+  return table.indexesByRowId;
+}
+
+function upsertRows(table: LoadedTable, rows: SnapshotRow[]): void {
+  const indexesByRowId = getIndexesByRowId(table);
   const columns = [...table.cellsByColumnId.values()];
   for (const row of rows) {
     const [rowId, revision] = row;
-    let rowIndex = table.indexesByRowId.get(rowId);
+    let rowIndex = indexesByRowId.get(rowId);
     if (rowIndex === undefined) {
       rowIndex = table.rowIds.length;
       table.rowIds.push(rowId);
-      table.indexesByRowId.set(rowId, rowIndex);
+      indexesByRowId.set(rowId, rowIndex);
     }
     table.revisions[rowIndex] = revision;
     for (let columnIndex = 0; columnIndex < columns.length; columnIndex++) {

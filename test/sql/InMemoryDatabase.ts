@@ -22,7 +22,17 @@ import {
   runStatement,
   TableStore,
 } from '../../engine/sql';
-import { createDelta } from './createDelta';
+import { getIndexesByRowId } from '../../engine/sql/TableStore';
+
+function createRow(
+  { columns }: TableSchema,
+  values: Record<string, CellValue>,
+): SnapshotRow {
+  const cells = columns.map(({ name, defaultValue = null }) =>
+    Object.hasOwn(values, name) ? values[name] : defaultValue,
+  );
+  return [randomUUID(), 1, ...cells];
+}
 
 /** Runs SQL and persists its changes in memory. It fills in defaults, but enforces no column rules. */
 export class InMemoryDatabase {
@@ -162,11 +172,32 @@ export class InMemoryDatabase {
     this.applySnapshot(table, { rows });
   }
 
+  /** Writes updated cells in place, and applies inserts and deletes as one delta. */
   private applyRowChanges(changes: RowChange[]): void {
     const table = this.getTable(changes[0].tableId);
-    this.applySnapshot(table, {
-      isDelta: true,
-      ...createDelta(table, this.store.getTable(table), changes),
-    });
+    const loadedTable = this.store.getTable(table);
+    const indexesByRowId = getIndexesByRowId(loadedTable);
+    const cellsByName = new Map(
+      table.columns.map(({ id, name }) => [
+        name,
+        loadedTable.cellsByColumnId.get(id),
+      ]),
+    );
+    const rows: SnapshotRow[] = [];
+    const deletedRowIds: string[] = [];
+    for (const change of changes) {
+      if (change.operation === 'insert') {
+        rows.push(createRow(table, change.values));
+      } else if (change.operation === 'delete') {
+        deletedRowIds.push(change.rowId);
+      } else {
+        const rowIndex = indexesByRowId.get(change.rowId)!;
+        loadedTable.revisions[rowIndex]++;
+        for (const name in change.values) {
+          cellsByName.get(name)![rowIndex] = change.values[name];
+        }
+      }
+    }
+    this.applySnapshot(table, { isDelta: true, rows, deletedRowIds });
   }
 }

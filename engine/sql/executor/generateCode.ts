@@ -115,14 +115,15 @@ export function generateCode(
         );
       }
       case 'lookup': {
-        const entryRows = node.slots.map(
-          (slot, index) =>
-            `rows[${slot}] = hashIndex.rows[entry * ${node.slots.length} + ${index}];`,
+        const matchedRows = node.slots.map(
+          slot => `rows[${slot}] = hashIndex.rows[position++];`,
         );
         return `{ const hashIndex = ${addInput(node)}();
-          let entry = hashIndex.firstEntriesByKey.get(${emitValue(node.probeKey)}) ?? -1;
-          for (; entry !== -1; entry = hashIndex.nextEntries[entry]) {
-            progress.countStep(); ${entryRows.join('')} ${emitBody()} } }`;
+          const bucket = hashIndex.bucketsByKey.get(${emitValue(node.probeKey)});
+          if (bucket !== undefined) {
+            const end = hashIndex.bucketStarts[bucket + 1];
+            for (let position = hashIndex.bucketStarts[bucket]; position < end; ) {
+              progress.countStep(); ${matchedRows.join('')} ${emitBody()} } } }`;
       }
       case 'derivedTable':
       case 'aggregate':

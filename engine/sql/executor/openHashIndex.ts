@@ -8,13 +8,34 @@ import {
 import { createKeyMap, type KeyMap } from './keyMaps';
 import { openSource } from './openSource';
 
-/** Numbers the input's rows as entries, and links the entries with equal keys in input order. */
+/** The input's rows in one array, in which the rows of each key are adjacent and form a bucket. */
 interface HashIndex {
-  /** For each entry in turn, its row in each of the lookup's slots. */
+  bucketsByKey: KeyMap<number>;
+  /** The index in `rows` at which each bucket starts, then the length of `rows`. */
+  bucketStarts: Int32Array;
+  /** Each input row takes one element for each of the lookup's slots. */
   rows: SlotRow[];
-  firstEntriesByKey: KeyMap<number>;
-  /** For each entry, the next one with the same key, or -1. */
-  nextEntries: Int32Array;
+}
+
+/** A stable counting sort of `rows`, where `buckets` gives the bucket of each. */
+function sortByBucket(
+  rows: SlotRow[],
+  buckets: number[],
+  bucketCount: number,
+): Omit<HashIndex, 'bucketsByKey'> {
+  const boundaries = new Int32Array(bucketCount + 1);
+  for (let index = 0; index < buckets.length; index++) {
+    boundaries[buckets[index]]++;
+  }
+  for (let bucket = 1; bucket <= bucketCount; bucket++) {
+    boundaries[bucket] += boundaries[bucket - 1];
+  }
+  // Filling each bucket from its end moves its boundary to its start.
+  const sortedRows = rows.slice();
+  for (let index = rows.length - 1; index >= 0; index--) {
+    sortedRows[--boundaries[buckets[index]]] = rows[index];
+  }
+  return { bucketStarts: boundaries, rows: sortedRows };
 }
 
 function buildHashIndex(
@@ -22,35 +43,36 @@ function buildHashIndex(
   context: ExecutionContext,
 ): HashIndex {
   const { slots } = node;
-  const { currentRows, progress } = context;
-  const keys: Value[] = [];
+  const bucketsByKey = createKeyMap<number>(node.keyLength);
+  const buckets: number[] = [];
   const rows: SlotRow[] = [];
-  function addEntry(key: Value): boolean {
-    // NULL equals nothing, not even NULL.
-    const hasNull = Array.isArray(key) ? key.includes(null) : key === null;
-    if (!hasNull) {
-      keys.push(key);
-      validateIntermediateRowCount(keys.length);
-      for (let index = 0; index < slots.length; index++) {
-        rows.push(currentRows[slots[index]]);
+  let bucketCount = 0;
+  let rowCount = 0;
+
+  function addRow(key: Value): boolean {
+    let bucket = bucketsByKey.get(key);
+    if (bucket === undefined) {
+      // NULL equals nothing, not even NULL.
+      if (Array.isArray(key) ? key.includes(null) : key === null) {
+        return true;
       }
+      bucket = bucketCount++;
+      bucketsByKey.set(key, bucket);
     }
+    for (let index = 0; index < slots.length; index++) {
+      buckets.push(bucket);
+      rows.push(context.currentRows[slots[index]]);
+    }
+    validateIntermediateRowCount(++rowCount);
     return true;
   }
+
   const runInput = openSource(node.input, context, {
     expression: node.buildKey,
-    consume: addEntry,
+    consume: addRow,
   });
   runInput();
-
-  const firstEntriesByKey = createKeyMap<number>(node.keyLength);
-  const nextEntries = new Int32Array(keys.length);
-  for (let entry = keys.length - 1; entry >= 0; entry--) {
-    progress.countStep();
-    nextEntries[entry] = firstEntriesByKey.get(keys[entry]) ?? -1;
-    firstEntriesByKey.set(keys[entry], entry);
-  }
-  return { rows, firstEntriesByKey, nextEntries };
+  return { bucketsByKey, ...sortByBucket(rows, buckets, bucketCount) };
 }
 
 /** Returns a function that builds the index of `node` on its first call and reuses it afterwards. */

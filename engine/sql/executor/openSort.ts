@@ -27,7 +27,8 @@ export function openSort(
   let lastKeptRow: Row | undefined;
 
   function sortAndTruncate(): void {
-    rows = sortRows(rows, keys, context.progress).slice(0, maxRowCount);
+    rows = sortRows(rows, keys, context.progress);
+    rows.length = Math.min(rows.length, maxRowCount);
     lastKeptRow = rows.at(-1);
   }
 

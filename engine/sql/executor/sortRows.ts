@@ -118,11 +118,12 @@ export function sortRows(
 ): Row[] {
   const compareRows = createRowComparator(keys, progress);
   const [{ index, areNullsFirst }] = keys;
-  const textRows = rows.filter(row => typeof row[index] === 'string');
-  const nullRows =
-    textRows.length === rows.length
-      ? []
-      : rows.filter(row => row[index] === null);
+  const hasText = (row: Row) => typeof row[index] === 'string';
+  if (rows.every(hasText)) {
+    return sortByText(rows, keys, progress);
+  }
+  const textRows = rows.filter(hasText);
+  const nullRows = rows.filter(row => row[index] === null);
   if (textRows.length + nullRows.length < rows.length) {
     return rows.sort(compareRows);
   }
