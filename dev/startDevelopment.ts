@@ -39,11 +39,13 @@ function runPreparationStep(command: string): void {
 }
 
 function listProcesses({ host, apiPort, metroPort, hasRedis }: Environment) {
+  // Simulators and `adb reverse` reach Metro on the loopback address, whatever the host.
+  const metroHost = host === LOOPBACK_HOST ? host : '0.0.0.0';
   const processes = [
     { name: 'api', command: `${API_COMMAND} ${host}:${apiPort}` },
     {
       name: 'metro',
-      command: `react-native start --host ${host} --port ${metroPort} --no-interactive`,
+      command: `react-native start --host ${metroHost} --port ${metroPort} --no-interactive`,
     },
     { name: 'preview', command: PREVIEW_COMMAND },
     { name: 'inbox', command: INBOX_COMMAND },

@@ -2,6 +2,8 @@
 import { build, type BuildOptions } from 'esbuild';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { loadEnvironment } from '../dev/environment';
+import { getServerUrls } from './serverUrls';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 
@@ -86,9 +88,20 @@ async function buildServerEngine(): Promise<void> {
   await writeOutput('build/engine/host.js', script);
 }
 
-Promise.all([buildServerEngine(), buildSandboxPage(), buildEditorPage()]).catch(
-  (error: Error) => {
-    console.error(error.message);
-    process.exitCode = 1;
-  },
-);
+function writeServerUrls(): Promise<void> {
+  loadEnvironment();
+  const declarations = Object.entries(getServerUrls(process.env)).map(
+    ([name, url]) => `export const ${name} = ${JSON.stringify(url)};\n`,
+  );
+  return writeOutput('src/generated/serverUrls.ts', declarations.join(''));
+}
+
+Promise.all([
+  writeServerUrls(),
+  buildServerEngine(),
+  buildSandboxPage(),
+  buildEditorPage(),
+]).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,8 +1,6 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
 import blobUtil, {
   listCacheFileNames,
   sendDownloadRequest,
-  writeCacheFile,
 } from '../../../test/fakes/fakeBlobUtil';
 import { saveFile } from './documentDialogs';
 import { nativeFiles } from './nativeFiles';
@@ -11,9 +9,7 @@ import { deleteAllTemporaryFiles } from './temporaryFiles';
 jest.mock('react-native-blob-util', () =>
   require('../../../test/fakes/fakeBlobUtil'),
 );
-jest.mock('@bam.tech/react-native-image-resizer', () => ({
-  createResizedImage: jest.fn(),
-}));
+jest.mock('./resizeImage', () => ({}));
 jest.mock('./documentDialogs', () => ({ saveFile: jest.fn() }));
 
 const document = {
@@ -75,22 +71,6 @@ it('does not save an error response', async () => {
 
   expect(savedTexts).toEqual([]);
   expect(listCacheFileNames()).toEqual([]);
-});
-
-it('names a resized image after its original', async () => {
-  const uri = await writeCacheFile('resized.JPEG', 'pixels');
-  ImageResizer.createResizedImage.mockResolvedValue({ uri });
-
-  const file = await nativeFiles.resizeImage(
-    { uri: 'file:///tea.png', name: 'tea.png' },
-    2048,
-  );
-
-  expect(file).toMatchObject({
-    name: 'tea.jpg',
-    mimeType: 'image/jpeg',
-    sizeBytes: 6,
-  });
 });
 
 it('deletes a temporary file', async () => {

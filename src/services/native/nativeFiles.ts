@@ -1,4 +1,3 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { DownloadError } from '../DeviceError';
 import type {
@@ -8,16 +7,14 @@ import type {
   TextDocument,
 } from '../DeviceServices';
 import { saveFile } from './documentDialogs';
+import { resizeImage } from './resizeImage';
 import {
   convertUriToPath,
   createTemporaryFile,
   deleteTemporaryFile,
-  moveToTemporaryFile,
 } from './temporaryFiles';
 
 const { fs } = ReactNativeBlobUtil;
-
-const JPEG_QUALITY_PERCENT = 80;
 
 function createTextFile(document: TextDocument): Promise<LocalFile> {
   return createTemporaryFile(document.fileName, document.mimeType, path =>
@@ -44,28 +41,6 @@ async function saveAndDeleteFile(file: LocalFile): Promise<boolean> {
   } finally {
     await deleteTemporaryFile(file);
   }
-}
-
-async function resizeImage(
-  file: LocalFile,
-  maxDimension: number,
-): Promise<LocalFile> {
-  const rotation = 0;
-  const outputDirectory = null;
-  const keepsMetadata = false;
-  const { uri } = await ImageResizer.createResizedImage(
-    file.uri,
-    maxDimension,
-    maxDimension,
-    'JPEG',
-    JPEG_QUALITY_PERCENT,
-    rotation,
-    outputDirectory,
-    keepsMetadata,
-    { mode: 'contain', onlyScaleDown: true },
-  );
-  const fileName = file.name.replace(/(\.\w+)?$/, '.jpg');
-  return moveToTemporaryFile(uri, fileName, 'image/jpeg');
 }
 
 export const nativeFiles: FileAccess = {
