@@ -53,6 +53,8 @@ export interface StatementAnalysis {
   /** The columns that the statement reaches only through `*`. */
   wildcardColumns: ColumnKey[];
   resultColumns: ResultColumn[];
+  /** Whether running the statement can evaluate JavaScript, such as a method or a custom function. */
+  usesJavaScript: boolean;
 }
 
 /** One entry of a batch request. `values` is keyed by column name; the caller assigns ids to inserts. */

@@ -65,6 +65,25 @@ describe('analyzeStatement', () => {
     expect(resultColumns).toEqual([{ name: 'price', type: 'currency' }]);
   });
 
+  it.each([
+    ['UPPER(d.name)', false],
+    ['RANDOM()', false],
+    ['name.trim()', true],
+    ['name.length', true],
+    ['name[0]', true],
+    ['fail()', true],
+    ['parseInt(name)', true],
+    ['new Date()', true],
+    ['{name}', true],
+    ['`${name}`', true],
+    ['SUM((SELECT 1 ORDER BY fail()))', true],
+  ])('gives usesJavaScript for %s as %p', (expression, expected) => {
+    expect(
+      analyzeStatement(catalog, { sql: `SELECT ${expression} FROM dishes d` })
+        .usesJavaScript,
+    ).toBe(expected);
+  });
+
   it('runs no user code', () => {
     expect(
       analyzeStatement(catalog, {

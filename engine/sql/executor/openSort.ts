@@ -48,8 +48,9 @@ export function openSort(
     lastKeptRow = undefined;
     runInput();
     sortAndTruncate();
+    const hasKeyColumns = rows.length > 0 && rows[0].length > columnCount;
     return rows.every(row =>
-      consume(row.length > columnCount ? row.slice(0, columnCount) : row),
+      consume(hasKeyColumns ? row.slice(0, columnCount) : row),
     );
   };
 }

@@ -43,6 +43,28 @@ function getRadixDigit(text: string, offset: number): number {
   return text.charCodeAt(offset) * CODE_UNIT_COUNT + secondCodeUnit;
 }
 
+/** Returns the first offset, from `startOffset` on, at which the texts of `positions` differ or one ends. */
+function findCommonPrefixEnd(
+  positions: number[],
+  texts: string[],
+  startOffset: number,
+): number {
+  const firstText = texts[positions[0]];
+  let end = Math.min(firstText.length, MAX_RADIX_OFFSET);
+  for (let index = 1; index < positions.length && end > startOffset; index++) {
+    const text = texts[positions[index]];
+    let offset = startOffset;
+    while (
+      offset < end &&
+      text.charCodeAt(offset) === firstText.charCodeAt(offset)
+    ) {
+      offset++;
+    }
+    end = offset;
+  }
+  return Math.max(end, startOffset);
+}
+
 /** Groups `positions` by the digit at `offset` of their text. */
 function groupByDigit(
   positions: number[],
@@ -93,12 +115,13 @@ function sortByText(
       }
       return;
     }
-    const buckets = groupByDigit(positions, texts, offset, progress);
+    const digitOffset = findCommonPrefixEnd(positions, texts, offset);
+    const buckets = groupByDigit(positions, texts, digitOffset, progress);
     const digits = new Float64Array([...buckets.keys()]).sort();
     for (const digit of isDescending ? digits.reverse() : digits) {
       appendSorted(
         buckets.get(digit)!,
-        digit === END_OF_TEXT ? MAX_RADIX_OFFSET : offset + 2,
+        digit === END_OF_TEXT ? MAX_RADIX_OFFSET : digitOffset + 2,
       );
     }
   }

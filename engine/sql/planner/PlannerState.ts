@@ -38,6 +38,7 @@ export class PlannerState {
   readonly referencedValues: BoundExpression[] = [];
   /** How many of the expressions bound so far can give different results for the same row. */
   volatileExpressionCount = 0;
+  usesJavaScript = false;
   slotCount = 0;
   expressionDepth = 0;
 

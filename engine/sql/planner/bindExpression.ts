@@ -37,6 +37,7 @@ export function bindExpression(
   const expression = bindNode(node, scope);
   planner.expressionDepth--;
   if (expression.javascriptValue !== undefined) {
+    planner.usesJavaScript = true;
     planner.volatileExpressionCount++;
   }
   return expression;

@@ -67,6 +67,7 @@ export function planStatement(
     slotCount: planner.slotCount,
     analysis: {
       kind: statement.kind,
+      usesJavaScript: planner.usesJavaScript,
       readTableIds: [...planner.readTableIds],
       targetTableId: getTargetTableId(statement, catalog),
       namedColumns: planner.namedColumns.toArray(),

@@ -48,7 +48,10 @@ describe('ORDER BY', () => {
 
   it('sorts many texts as a stable comparison sort does, with or without LIMIT', () => {
     const text = fc.option(
-      fc.string({ unit: fc.constantFrom('a', 'b', 'é', '😀'), maxLength: 5 }),
+      fc.string({
+        unit: fc.constantFrom('a', 'tea ', 'é', '😀'),
+        maxLength: 5,
+      }),
     );
     const texts = fc.array(text, { minLength: 300, maxLength: 400 });
     const database = new InMemoryDatabase().runScript(
