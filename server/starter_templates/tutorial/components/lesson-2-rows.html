@@ -1,6 +1,4 @@
-{{! The rows section repeats once for
-    each row of the query.
-    Try: add ORDER BY name to the query. }}
+{{! The rows section repeats once for each row of the query. Try: add ORDER BY name to the query. }}
 <ol>
   {{#rows}}
   <li>{{name}}</li>

@@ -1,6 +1,4 @@
-{{! A section that starts with # shows if
-    its value is true, and one that starts
-    with ^ if it is false or empty. }}
+{{! A section that starts with # shows if its value is true, and one that starts with ^ if it is false or empty. }}
 {{#rows}}
 <p>
   {{name}}

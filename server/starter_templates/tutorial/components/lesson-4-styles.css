@@ -1,6 +1,4 @@
-/* These rules reach only this component:
-   other paragraphs on the page keep
-   their own style. */
+/* These rules reach only this component: other paragraphs on the page keep their own style. */
 p {
   display: grid;
   grid-template-columns: 5rem 1fr;

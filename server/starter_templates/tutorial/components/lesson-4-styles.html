@@ -1,5 +1,4 @@
-{{! Values also work in attributes.
-    The CSS tab styles the bars. }}
+{{! Values also work in attributes. The CSS tab styles the bars. }}
 {{#rows}}
 <p>
   {{name}}

@@ -1,5 +1,4 @@
--- WHERE keeps the rows that match.
--- Text goes in single quotes.
+-- WHERE keeps the rows that match. Text goes in single quotes.
 SELECT name, diameter_km
 FROM planets
 WHERE kind = 'rocky'

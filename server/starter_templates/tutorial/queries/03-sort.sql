@@ -1,5 +1,4 @@
--- ORDER BY sorts, DESC reverses, and
--- LIMIT keeps the first rows.
+-- ORDER BY sorts, DESC reverses, and LIMIT keeps the first rows.
 SELECT name, diameter_km
 FROM moons
 ORDER BY diameter_km DESC

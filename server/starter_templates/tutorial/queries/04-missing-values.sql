@@ -1,5 +1,4 @@
--- NULL means "no value". It equals
--- nothing, so test it with IS NULL.
+-- NULL means "no value". It equals nothing, so test it with IS NULL.
 SELECT name, discovered
 FROM moons
 WHERE discovered IS NULL

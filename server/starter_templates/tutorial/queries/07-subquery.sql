@@ -1,5 +1,4 @@
--- A query in brackets gives a value
--- to the query around it.
+-- A query in brackets gives a value to the query around it.
 SELECT name, diameter_km
 FROM moons
 WHERE diameter_km > (

@@ -1,5 +1,4 @@
--- A script runs statements in order.
--- This one cleans up after itself.
+-- A script runs statements in order. This one cleans up after itself.
 INSERT INTO sightings (object)
 VALUES ('Unknown');
 

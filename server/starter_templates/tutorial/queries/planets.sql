@@ -1,5 +1,4 @@
--- The lessons in the Components tab
--- get their rows from this query.
+-- The lessons in the Components tab get their rows from this query.
 SELECT name, kind, has_rings, colour,
   diameter_km.toLocaleString() AS diameter,
   100 * diameter_km / (

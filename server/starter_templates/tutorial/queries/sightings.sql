@@ -1,4 +1,3 @@
--- Lesson 6 in the Components tab
--- prints this number.
+-- Lesson 6 in the Components tab prints this number.
 SELECT COUNT(*) AS total
 FROM sightings

@@ -1,5 +1,4 @@
-{{! A page includes a component by its
-    name, after a > in double braces. }}
+{{! A page includes a component by its name, after a > in double braces. }}
 <header>
   <h1>The solar system<br>in six lessons</h1>
   <p>Each part of this page is one component. Change a row in the app, then reload.</p>
