@@ -105,6 +105,6 @@ test("revocation closes the database on the member's device and erases its cache
 
   await api.delete(`/members/${membership.id}`);
 
-  await expect(page.getByText('"Shop" is no longer available.')).toBeVisible();
+  await expect(page.getByText('“Shop” is no longer available.')).toBeVisible();
   await expect.poll(() => readStoredText(page)).not.toContain(database.id);
 });

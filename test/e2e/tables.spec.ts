@@ -147,7 +147,7 @@ test('the starter custom view previews the rows', async ({
   await pressButton(page, 'Design dishes');
 
   await pressButton(page, /^HTML/);
-  await pressButton(page, 'Start from columns');
+  await pressButton(page, 'List of rows');
   await openTab(page, 'Preview');
 
   await expect(getPreview(page, 'Custom view').getByRole('heading')).toHaveText(

@@ -8,6 +8,7 @@ import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { RootNavigation } from '../../navigation/types';
+import { summarizeCode } from '../queries/summarizeCode';
 import {
   Card,
   FormScreen,
@@ -18,6 +19,7 @@ import {
   SelectField,
   Text,
 } from '../ui';
+import { useQueryCreation } from './useQueryCreation';
 
 interface BoundQueryPaneProps {
   component: Component;
@@ -39,6 +41,7 @@ export function BoundQueryPane({
   const { canEdit } = usePermissions(databaseId);
   const queries = useResource(getQueriesResource(databaseId));
   const tables = useResource(getTablesResource(databaseId));
+  const openNewQuery = useQueryCreation(databaseId, onQueryChange);
   const formTable = tables.data?.find(({ id }) => id === form?.tableId);
   const liveError = component.renderErrors.find(
     ({ source, componentId }) =>
@@ -86,7 +89,7 @@ export function BoundQueryPane({
                 <ListRow
                   icon="database-search-outline"
                   title={t('components.query.open')}
-                  subtitle={query.sql.replace(/\s+/g, ' ')}
+                  subtitle={summarizeCode(query.sql)}
                   isSubtitleMonospace
                   onPress={() =>
                     navigation.navigate('QueryEditor', {
@@ -100,9 +103,7 @@ export function BoundQueryPane({
                 <ListRow
                   icon="plus"
                   title={t('components.query.create')}
-                  onPress={() =>
-                    navigation.navigate('QueryEditor', { databaseId })
-                  }
+                  onPress={openNewQuery}
                 />
               )}
             </Card>

@@ -81,7 +81,7 @@ export function ComponentMoreButton({
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
-      title: t('components.delete.title', { name }),
+      title: t('common.deleteTitle', { name }),
       message: t(`components.delete.${component.status}`),
       confirmLabel: t('common.delete'),
       isDestructive: true,

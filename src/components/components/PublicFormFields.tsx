@@ -71,7 +71,14 @@ export function PublicFormFields({
       />
       {getColumns(form.tableId).length > 0 && (
         <>
-          <Section title={t('components.form.columns')}>
+          <Section
+            title={t('components.form.columns')}
+            footer={
+              form.columnIds.length === 0
+                ? t('components.form.columnsRequired')
+                : undefined
+            }
+          >
             {getColumns(form.tableId).map(column => (
               <OptionRow
                 key={column.id}

@@ -5,7 +5,10 @@ import { escapeHtml } from '../../../engine/render/html/escaping';
 
 type SnippetFile = Pick<FileEntry, 'path' | 'isImage'>;
 
-function createCellMarkup({ name, type }: ResultColumn): string {
+export function createCellMarkup({
+  name,
+  type,
+}: Pick<ResultColumn, 'name' | 'type'>): string {
   const tag = `{{${name}}}`;
   switch (type) {
     case 'image':

@@ -16,6 +16,6 @@ export function useComponentSnippets(
     title: t('components.insert.components'),
     snippets: components
       .filter(({ id }) => id !== excludedId)
-      .map(({ name }) => ({ label: name, text: `{{> ${name}}}` })),
+      .map(({ name }) => ({ label: name, text: `{{> ${name}}}\n` })),
   };
 }

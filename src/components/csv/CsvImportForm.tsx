@@ -129,7 +129,8 @@ export function CsvImportForm({
             !isCurrent &&
             !previewError && (
               <ActivityIndicator
-                aria-label={t('common.loading')}
+                accessible
+                accessibilityLabel={t('common.loading')}
                 color={colors.textMuted}
               />
             )

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import type { Mutation } from '../../hooks/useMutation';
 import { usePermissions } from '../../hooks/usePermissions';
 import { Button } from '../ui';
 
 interface SaveButtonProps {
   databaseId: string;
   hasChanges: boolean;
-  save: Mutation<[]>;
+  save: { isPending: boolean; mutate: () => void };
 }
 
 /** The Save button in an editor's header. A viewer has none. */

@@ -33,7 +33,8 @@ export function EntryMenu({
   if (move.isPending || deletion.isPending) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessible
+        accessibilityLabel={t('common.loading')}
         color={colors.textMuted}
         style={styles.indicator}
       />
@@ -54,7 +55,7 @@ export function EntryMenu({
         },
         canEdit && {
           label: t('common.rename'),
-          icon: 'rename-outline',
+          icon: 'pencil-outline',
           disabled,
           onPress: move.promptForName,
         },

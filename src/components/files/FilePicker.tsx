@@ -78,19 +78,19 @@ export function FilePicker({
             onPress={() => uploadAndSelect(source)}
           />
         ))}
-      {selectableFiles.length > 0 && (
-        <View style={styles.search}>
-          <Divider />
-          <Text role="heading" variant="label" color="textMuted">
-            {t('files.picker.uploaded')}
-          </Text>
+      <View style={styles.search}>
+        <Divider />
+        <Text role="heading" variant="label" color="textMuted">
+          {t('files.picker.uploaded')}
+        </Text>
+        {selectableFiles.length > 0 && (
           <SearchField
             label={t('files.picker.search')}
             value={searchText}
             onChangeText={setSearchText}
           />
-        </View>
-      )}
+        )}
+      </View>
     </>
   );
 
@@ -106,13 +106,13 @@ export function FilePicker({
         ListHeaderComponent={header}
         ListEmptyComponent={
           <ResourceView resource={files}>
-            {() =>
-              searchText !== '' && (
-                <Text color="textMuted" align="center" style={styles.noMatches}>
-                  {t('files.picker.noMatches')}
-                </Text>
-              )
-            }
+            {() => (
+              <Text color="textMuted" align="center" style={styles.noMatches}>
+                {t(
+                  searchText ? 'files.picker.noMatches' : 'files.picker.empty',
+                )}
+              </Text>
+            )}
           </ResourceView>
         }
         renderItem={({ item }) => (

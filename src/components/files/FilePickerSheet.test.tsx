@@ -112,7 +112,7 @@ it('repeats an interrupted upload on Retry', async () => {
   server.setResponse('POST /files', LOST_RESPONSE);
   const { onSelect } = await renderPicker();
   await pressButton('Browse files');
-  await screen.findByText('Could not upload "bun.jpg"');
+  await screen.findByText('Could not upload “bun.jpg”');
 
   server.setResponse('POST /files', uploadedPhoto);
   await pressButton('Retry');

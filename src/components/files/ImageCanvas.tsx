@@ -10,6 +10,9 @@ import { isSvgImage } from './fileTypes';
 import { SvgFrame } from './SvgFrame';
 import { ZoomableView } from './ZoomableView';
 
+/** Android decodes a larger image at the size of the screen, which saves memory but blurs a zoom. */
+const MAX_DECODED_PIXEL_COUNT = 13_000_000;
+
 /** Fits an image to the available space. Its thumbnail stands in while it loads. */
 export function ImageCanvas({ file }: { file: FileEntry }) {
   const { t } = useTranslation();
@@ -17,6 +20,7 @@ export function ImageCanvas({ file }: { file: FileEntry }) {
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(
     'loading',
   );
+  const pixelCount = (file.width ?? 0) * (file.height ?? 0);
   const handleLoad = () => setStatus('loaded');
   const handleError = () => setStatus('failed');
 
@@ -56,8 +60,9 @@ export function ImageCanvas({ file }: { file: FileEntry }) {
           <Image
             source={{ uri: file.url }}
             resizeMode="contain"
-            resizeMethod="resize"
-            resizeMultiplier={2}
+            resizeMethod={
+              pixelCount > MAX_DECODED_PIXEL_COUNT ? 'resize' : 'scale'
+            }
             accessibilityIgnoresInvertColors
             onLoad={handleLoad}
             onError={handleError}

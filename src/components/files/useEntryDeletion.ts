@@ -40,7 +40,7 @@ export function useEntryDeletion(
       return;
     }
     const isConfirmed = await confirm({
-      title: t('files.deletion.title', { name }),
+      title: t('common.deleteTitle', { name }),
       message: buildWarning(entry, usage, t),
       confirmLabel: t('common.delete'),
       isDestructive: true,

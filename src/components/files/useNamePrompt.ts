@@ -16,7 +16,7 @@ export function useNamePrompt(): (
 
   function validateName(name: string): string | undefined {
     if (name === '') {
-      return t('files.nameRequired');
+      return t('common.nameRequired');
     }
     return name.includes('/') ? t('files.nameHasSlash') : undefined;
   }

@@ -5,7 +5,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutation } from '../../hooks/useMutation';
-import { Badge, Button, Field, ListRow, Sheet, Text } from '../ui';
+import { Badge, Button, Field, IconTile, ListRow, Sheet, Text } from '../ui';
 import { RequestExample } from './RequestExample';
 import { useKeyTableNames } from './useKeyTableNames';
 
@@ -44,7 +44,8 @@ export function KeyRow({ apiKey }: KeyRowProps) {
   return (
     <>
       <ListRow
-        icon="key-outline"
+        leading={<IconTile icon="key-outline" />}
+        hasChevron={false}
         title={label}
         subtitle={
           lastUsedAt

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Table } from '../../api/tablesApi';
-import { Card, Field, OptionRow, SwitchRow } from '../ui';
+import { Card, Field, OptionRow, SwitchRow, Text } from '../ui';
 
 interface KeyTablesFieldProps {
   tables: Table[];
@@ -18,7 +18,18 @@ export function KeyTablesField({
 }: KeyTablesFieldProps) {
   const { t } = useTranslation();
   return (
-    <Field label={t('keys.tables')} error={error}>
+    <Field label={t('keys.tables')}>
+      {/* Below a long list of tables, the error would be off the screen. */}
+      {error ? (
+        <Text
+          role="alert"
+          accessibilityLiveRegion="polite"
+          variant="caption"
+          color="danger"
+        >
+          {error}
+        </Text>
+      ) : null}
       <Card>
         <SwitchRow
           label={t('keys.allTables')}

@@ -10,7 +10,7 @@ import { useSessionServices } from '../../context/SessionContext';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useMutation } from '../../hooks/useMutation';
 import { useToast } from '../../hooks/useToast';
-import { EditorHeader } from './EditorHeader';
+import { EditorHeader } from '../editor/EditorHeader';
 
 interface QueryEditorHeaderProps {
   databaseId: string;
@@ -58,8 +58,9 @@ export function QueryEditorHeader({
       title,
       label: t('common.name'),
       confirmLabel: t('common.save'),
+      placeholder: t('queries.namePlaceholder'),
       initialValue: savedQuery?.name,
-      validate: name => (name.trim() ? undefined : t('queries.nameRequired')),
+      validate: name => (name.trim() ? undefined : t('common.nameRequired')),
       onSubmit,
     });
   }
@@ -82,7 +83,7 @@ export function QueryEditorHeader({
 
   async function confirmDeletion({ id, name }: SavedQuery) {
     const isConfirmed = await confirm({
-      title: t('queries.deleteTitle', { name }),
+      title: t('common.deleteTitle', { name }),
       message: t('queries.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,

@@ -52,7 +52,7 @@ export function ResultPanel({
               {t('common.rowCount', { count: resultSet.rows.length })}
             </Text>
             <Text variant="caption" color="textMuted">
-              {t('queries.result.columnCount', {
+              {t('common.columnCount', {
                 count: resultSet.columns.length,
               })}
             </Text>
@@ -81,7 +81,7 @@ export function ResultPanel({
         )}
         <IconButton
           icon="tray-arrow-down"
-          label={t('queries.result.exportCsv')}
+          label={t('csv.export')}
           disabled={isExporting || isOffline}
           onPress={() => exportResult(name, resultSet)}
         />

@@ -30,7 +30,7 @@ export function AccessSection({ database }: { database: Database }) {
       />
       <ListRow
         icon="key-outline"
-        title={t('settings.access.apiKeys')}
+        title={t('keys.title')}
         subtitle={t('settings.access.apiKeysSubtitle')}
         onPress={() => navigation.navigate('ApiKeys', { databaseId })}
       />

@@ -20,7 +20,7 @@ export function DeleteDatabaseRow({ database }: { database: Database }) {
 
   async function confirmDeletion() {
     const confirmedName = await prompt({
-      title: t('settings.deletion.title', { name }),
+      title: t('common.deleteTitle', { name }),
       message: t('settings.deletion.message'),
       label: t('settings.deletion.label'),
       confirmLabel: t('common.delete'),

@@ -25,8 +25,7 @@ export function ProfileSection({ displayName, email }: ProfileSectionProps) {
       label: t('settings.account.displayName'),
       confirmLabel: t('common.save'),
       initialValue: displayName,
-      validate: text =>
-        text ? undefined : t('settings.account.displayNameRequired'),
+      validate: text => (text ? undefined : t('common.nameRequired')),
       onSubmit: async text => {
         const user = await updateDisplayName(api, text);
         resources.setData(accountResource, user);

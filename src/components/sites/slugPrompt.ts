@@ -14,3 +14,15 @@ export function getSlugField(t: TFunction) {
       SLUG_PATTERN.test(slug) ? undefined : t('sites.slug.invalid'),
   } satisfies Partial<PromptOptions>;
 }
+
+/** Converts `name` to a valid slug, or returns an empty string if too little of it is Latin. */
+export function suggestSlug(name: string): string {
+  const slug = name
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[^a-z0-9]+/g, '-')
+    .slice(0, 30)
+    .replace(/^-|-$/g, '');
+  return SLUG_PATTERN.test(slug) ? slug : '';
+}

@@ -14,6 +14,7 @@ import { useSessionServices } from '../../context/SessionContext';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDraftEdits } from '../../hooks/useDraftEdits';
 import { useMutation } from '../../hooks/useMutation';
+import { closeScreen } from '../../navigation/closeScreen';
 import { changePage } from '../../usecases/sites/ChangePageUseCase';
 import type { EditorTabs } from '../editor/useEditorTabs';
 
@@ -85,7 +86,7 @@ export function usePageEditor(
   const deletion = useMutation(api => sendPage(api, null), {
     onSuccess() {
       draft.discardEdits();
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
 

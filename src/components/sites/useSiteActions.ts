@@ -13,6 +13,7 @@ import { useSessionServices } from '../../context/SessionContext';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useMutation } from '../../hooks/useMutation';
 import { useReleaseErrors } from '../../hooks/useReleaseErrors';
+import { closeScreen } from '../../navigation/closeScreen';
 import { getSlugField } from './slugPrompt';
 
 export function useSiteActions({ id, databaseId, slug, status }: Site) {
@@ -43,7 +44,7 @@ export function useSiteActions({ id, databaseId, slug, status }: Site) {
   const deletion = useMutation(() => deleteSite(api, id), {
     invalidates,
     onSuccess() {
-      navigation.goBack();
+      closeScreen(navigation);
       resources.removeItem(sitesResource, id);
     },
   });

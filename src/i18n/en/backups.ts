@@ -1,5 +1,6 @@
 export const backups = {
   title: 'Backup',
+  summary: 'Save the whole database as a file',
   included: 'One zip file with',
   contents: {
     tables: 'Tables and datatypes',

@@ -3,6 +3,7 @@ export const components = {
   emptyTitle: 'No components yet',
   emptyMessage:
     'A component turns the rows of a query into HTML. Put it on a site, or embed it in any web page.',
+  emptyViewerMessage: 'Components appear here when an editor creates them.',
   updated: { user: 'Updated {{time}}', imported: 'Imported · {{time}}' },
   namePlaceholder: 'price-list',
   invalidName: 'Use 1 to 60 characters, without braces.',
@@ -17,7 +18,6 @@ export const components = {
       'Drafts that include it will need the new name. Live sites and embeds keep working.',
   },
   delete: {
-    title: 'Delete {{name}}?',
     draft:
       'Pages that include it cannot be published until you remove it from them.',
     deployed:
@@ -33,12 +33,19 @@ export const components = {
   placeholders: {
     html: 'For example:',
     css: 'Styles this component only',
-    js: "root is this component's element",
+    js: 'root is this component’s element',
+  },
+  starter: {
+    message: 'Write your own HTML, or start with:',
+    list: 'List of rows',
+    form: 'Form',
+    chooseTable: 'List the rows of',
+    queryName: 'All {{tableName}}',
   },
   query: {
     label: 'Bound query',
     hint: 'Its rows fill the template each time the component loads.',
-    noQueries: 'Save a SELECT query first, then choose it here.',
+    noQueries: 'A saved SELECT query gives the component its rows.',
     none: 'None',
     notSelect: 'A component can only use a SELECT query.',
     open: 'Open query',
@@ -66,6 +73,7 @@ export const components = {
     tableHint: 'Visitors can add rows to it. They cannot read or change any.',
     noTables: 'Create a table for the submissions first.',
     columns: 'Columns that visitors fill in',
+    columnsRequired: 'Choose at least one.',
     requiredColumn: '{{type}} · required',
     fileColumn: 'Visitors cannot upload files',
     successMessage: 'Message after sending',
@@ -108,8 +116,8 @@ export const components = {
     done: 'Package saved',
   },
   import: {
-    action: 'Import',
     title: 'Import component',
+    summary: 'From a zip or JSON package',
     files: 'Files',
     skipped: 'Not imported',
     trust:

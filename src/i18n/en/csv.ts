@@ -1,5 +1,6 @@
 export const csv = {
   title: 'Import CSV',
+  export: 'Export CSV',
   exported: 'CSV file saved',
   import: 'Import',
   importRows_one: 'Import {{count, number}} row',
@@ -22,7 +23,7 @@ export const csv = {
     tableNameRequired: 'Enter a name for the table.',
   },
   ambiguity: {
-    question: 'What does "{{text}}" on line {{line}} mean?',
+    question: 'What does “{{text}}” on line {{line}} mean?',
     footer: 'Your answer applies to all similar values.',
   },
   columns: {

@@ -6,7 +6,7 @@ export const databases = {
   emptyTitle: 'Create your first database',
   emptyMessage:
     'Design tables, query them with SQL, and publish the results as a site or an embed.',
-  unavailable: '"{{name}}" is no longer available.',
+  unavailable: '“{{name}}” is no longer available.',
   create: {
     title: 'New database',
     submit: 'Create database',
@@ -15,6 +15,8 @@ export const databases = {
     invalidName: 'The name must have 3 to 40 characters.',
     description: 'Description',
     descriptionPlaceholder: 'What it is for',
+    limitReached:
+      'You own 3 databases, the most on the free plan. Delete one to make room.',
     planTitle: 'Free plan',
     planLimits:
       'Up to 3 databases, each with 20 tables, 10,000 rows and 50 MB of files.',
@@ -26,7 +28,7 @@ export const databases = {
     decline: 'Decline',
     acceptLabel: 'Accept invitation to {{name}}',
     declineLabel: 'Decline invitation to {{name}}',
-    declineTitle: 'Decline the invitation to "{{name}}"?',
+    declineTitle: 'Decline the invitation to “{{name}}”?',
     declineMessage: 'The owner would have to invite you again.',
   },
 };

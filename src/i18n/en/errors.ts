@@ -10,6 +10,10 @@ export const errors = {
     cancelled: 'Cancelled.',
     unexpected_response:
       'The server sent an unexpected answer. Try again later.',
+    unconfirmed_row_write:
+      'The server did not answer, so this may already be saved. Trying again is safe.',
+    unconfirmed_schema_change:
+      'The server did not answer, so the table may already be changed. Check the Tables tab before you run this again.',
     not_found: 'This was deleted, or you no longer have access to it.',
     read_only: 'Read-only access',
     slug_in_use: 'Address already in use',

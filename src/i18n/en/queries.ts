@@ -1,9 +1,9 @@
 export const queries = {
   add: 'Add query',
   newQuery: 'New query',
-  emptyTitle: 'No saved queries',
+  emptyTitle: 'No queries yet',
   emptyMessage:
-    'Ask your tables anything in SQL. Save a query to bind it to a component.',
+    'Ask your tables anything in SQL. Save a query to show its rows in a component.',
   emptyViewerMessage: 'You can run SELECT queries on this database.',
   write: 'Write a query',
   script: 'Script',
@@ -13,19 +13,18 @@ export const queries = {
   placeholderWithoutTables: 'CREATE TABLE dishes (name VARCHAR)',
   run: 'Run',
   saveTitle: 'Save query',
+  namePlaceholder: 'Dishes by price',
   renameTitle: 'Rename query',
-  nameRequired: 'Enter a name.',
-  deleteTitle: 'Delete "{{name}}"?',
   deleteMessage:
     'Components bound to this query lose it. Deployed versions keep working.',
   confirmation: {
     title_one: 'Run this statement?',
     title_other: 'Run these statements?',
-    update: 'UPDATE without WHERE changes every row of "{{tableName}}".',
-    delete: 'DELETE without WHERE removes every row of "{{tableName}}".',
-    dropTable: 'DROP TABLE deletes "{{tableName}}" and its rows for good.',
+    update: 'UPDATE without WHERE changes every row of “{{tableName}}”.',
+    delete: 'DELETE without WHERE removes every row of “{{tableName}}”.',
+    dropTable: 'DROP TABLE deletes “{{tableName}}” and its rows for good.',
     alterTable:
-      'DROP COLUMN deletes a column of "{{tableName}}" and its values for good.',
+      'DROP COLUMN deletes a column of “{{tableName}}” and its values for good.',
     confirm: 'Run anyway',
   },
   leave: {
@@ -75,10 +74,7 @@ export const queries = {
   },
   result: {
     cached: 'cached',
-    columnCount_one: '{{count}} column',
-    columnCount_other: '{{count}} columns',
     defaultName: 'result',
-    exportCsv: 'Export CSV',
     expand: 'Expand result',
     collapse: 'Show editor',
     showChart: 'Show chart',
@@ -88,7 +84,6 @@ export const queries = {
   chart: {
     bar: 'Bar',
     line: 'Line',
-    series: 'Columns in the chart',
     barLabel: 'Bar chart',
     lineLabel: 'Line chart',
     truncated: 'The chart shows the first {{count, number}} rows.',
@@ -98,7 +93,7 @@ export const queries = {
     summary: 'JavaScript to call from SQL',
     add: 'Add function',
     newFunction: 'New function',
-    emptyTitle: 'No custom functions',
+    emptyTitle: 'No functions yet',
     emptyMessage:
       'Write a function once in JavaScript, then call it by name in any query.',
     write: 'Write a function',

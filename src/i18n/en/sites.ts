@@ -3,13 +3,14 @@ export const sites = {
   emptyTitle: 'No sites yet',
   emptyMessage:
     'A site is a set of pages with its own web address. Its components always show current data.',
+  emptyViewerMessage: 'Sites appear here when an editor creates them.',
   pageCount_one: '{{count}} page',
   pageCount_other: '{{count}} pages',
   create: {
     action: 'Create site',
     title: 'New site',
     message:
-      "Choose the last part of the site's web address. Nothing is public until you publish.",
+      'Choose the last part of the site’s web address. Nothing is public until you publish.',
   },
   slug: {
     label: 'Address',
@@ -35,7 +36,7 @@ export const sites = {
   },
   delete: {
     action: 'Delete site',
-    title: 'Delete {{slug}}?',
+    title: 'Delete “{{slug}}”?',
     message:
       'Its pages are deleted and anyone can take its address. Your components and data stay.',
   },
@@ -47,10 +48,10 @@ export const sites = {
     title: 'Title',
     path: 'Path',
     untitled: 'No title',
-    placeholder: "The page's body. Use Insert to add components.",
+    placeholder: 'The page’s body. Use Insert to add components.',
     links: 'Links to pages',
     delete: 'Delete page',
-    deleteTitle: 'Delete the page {{path}}?',
+    deleteTitle: 'Delete the page “{{path}}”?',
     deleteMessage:
       'This cannot be undone. A live site keeps the page until you publish again.',
   },

@@ -53,7 +53,10 @@ export function BackupScreen({ navigation, route }: ScreenProps<'Backup'>) {
           title={t('backups.contents.tables')}
           subtitle={t('common.rowCount', { count: database.rowCount })}
         />
-        <ListRow icon="console-line" title={t('backups.contents.queries')} />
+        <ListRow
+          icon="database-search-outline"
+          title={t('backups.contents.queries')}
+        />
         <ListRow icon="web" title={t('backups.contents.publishing')} />
         <ListRow
           icon="folder-outline"

@@ -4,6 +4,7 @@ import type { ProblemSource } from '../../../engine/protocol/rendering';
 import { getComponentsResource, type Component } from '../../api/componentsApi';
 import { BoundQueryPane } from '../../components/components/BoundQueryPane';
 import { ComponentMoreButton } from '../../components/components/ComponentMoreButton';
+import { ComponentStarterBar } from '../../components/components/ComponentStarterBar';
 import { DeployBar } from '../../components/components/DeployBar';
 import { EmbedSheet } from '../../components/components/EmbedSheet';
 import { InsertButton } from '../../components/components/InsertButton';
@@ -27,6 +28,7 @@ import { ResourceView, ScreenHeader, Skeleton } from '../../components/ui';
 import { useBoundQuery } from '../../hooks/useBoundQuery';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useResourceItem } from '../../hooks/useResourceItem';
+import { closeScreen } from '../../navigation/closeScreen';
 import type { ScreenProps } from '../../navigation/types';
 
 const EXAMPLES = {
@@ -114,7 +116,7 @@ function ComponentEditor({
           boundSql={boundQuery.query?.sql ?? ''}
           onDeleted={() => {
             draft.discardEdits();
-            navigation.goBack();
+            closeScreen(navigation);
           }}
         />
       </ScreenHeader>
@@ -123,6 +125,17 @@ function ComponentEditor({
         values={component}
         onChange={(source, value) => draft.setFields({ [source]: value })}
         readOnly={!canEdit}
+        header={
+          tabs.activeTab === 'html' &&
+          component.html === '' && (
+            <ComponentStarterBar
+              component={component}
+              boundQuery={boundQuery}
+              onApply={draft.setFields}
+              onOpenForm={() => setOpenSheet('form')}
+            />
+          )
+        }
         sources={[
           {
             name: 'html',

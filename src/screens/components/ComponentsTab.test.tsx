@@ -80,7 +80,7 @@ it('returns to the list when a component is deleted', async () => {
 
   await pressButton('More');
   await pressButton('Delete');
-  await screen.findByText('Delete menu?');
+  await screen.findByText('Delete “menu”?');
   await pressButton('Delete');
 
   expect(await screen.findByText('No components yet')).toBeOnTheScreen();

@@ -9,18 +9,13 @@ import { getComponentNameField } from '../../components/components/componentName
 import { ImportSheet } from '../../components/components/ImportSheet';
 import { ReleaseBadge } from '../../components/components/ReleaseBadge';
 import { usePackagePicker } from '../../components/components/usePackagePicker';
-import {
-  Button,
-  IconTile,
-  ListRow,
-  ResourceList,
-  ScreenHeader,
-} from '../../components/ui';
+import { IconTile, ListRow, ResourceList, Section } from '../../components/ui';
 import { useSessionServices } from '../../context/SessionContext';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
+import { useWriteAction } from '../../hooks/useWriteAction';
 import type { DatabaseTabProps, RootNavigation } from '../../navigation/types';
 
 export function ComponentsTab({ databaseId }: DatabaseTabProps) {
@@ -53,36 +48,38 @@ export function ComponentsTab({ databaseId }: DatabaseTabProps) {
     });
   }
 
-  const createAction = { disabled: !canWrite, onPress: promptForComponent };
+  const createAddAction = useWriteAction(databaseId, promptForComponent);
 
   return (
     <>
-      <ScreenHeader>
-        {canEdit && (
-          <Button
-            label={t('components.import.action')}
-            accessibilityLabel={t('components.import.title')}
-            variant="plain"
-            isCompact
-            disabled={!canWrite}
-            onPress={packagePicker.pickPackage}
-          />
-        )}
-      </ScreenHeader>
       <ResourceList
         resource={components}
         getKey={component => component.id}
-        addButton={
-          canEdit ? { label: t('components.add'), ...createAction } : undefined
-        }
+        addButton={createAddAction(t('components.add'))}
         emptyState={{
           icon: 'code-tags',
           title: t('components.emptyTitle'),
-          message: t('components.emptyMessage'),
-          action: canEdit
-            ? { label: t('components.create.action'), ...createAction }
-            : undefined,
+          message: t(
+            canEdit
+              ? 'components.emptyMessage'
+              : 'components.emptyViewerMessage',
+          ),
+          action: createAddAction(t('components.create.action')),
         }}
+        footer={
+          canEdit && (
+            <Section title={t('common.tools')}>
+              <ListRow
+                icon="package-variant-closed"
+                title={t('components.import.title')}
+                subtitle={t('components.import.summary')}
+                accessibilityLabel={t('components.import.title')}
+                disabled={!canWrite}
+                onPress={packagePicker.pickPackage}
+              />
+            </Section>
+          )
+        }
         renderItem={component => (
           <ListRow
             title={component.name}

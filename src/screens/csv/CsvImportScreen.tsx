@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { CsvImportResult } from '../../api/csvApi';
 import { CsvImportForm } from '../../components/csv/CsvImportForm';
 import { UploadProgress } from '../../components/files/UploadProgress';
@@ -42,16 +43,18 @@ export function CsvImportScreen({
 
   if (!uploadedCsv) {
     return (
-      <EmptyState
-        icon="file-delimited-outline"
-        title={t('csv.start.title')}
-        message={t('csv.start.message')}
-        action={{
-          label: t('csv.start.action'),
-          disabled: !canWrite,
-          onPress: chooseFile,
-        }}
-      />
+      <ScrollView contentContainerStyle={styles.start}>
+        <EmptyState
+          icon="file-delimited-outline"
+          title={t('csv.start.title')}
+          message={t('csv.start.message')}
+          action={{
+            label: t('csv.start.action'),
+            disabled: !canWrite,
+            onPress: chooseFile,
+          }}
+        />
+      </ScrollView>
     );
   }
 
@@ -66,3 +69,5 @@ export function CsvImportScreen({
     />
   );
 }
+
+const styles = StyleSheet.create({ start: { flexGrow: 1 } });

@@ -17,10 +17,13 @@ import {
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutation } from '../../hooks/useMutation';
+import { useResource } from '../../hooks/useResource';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { applyFieldErrors } from '../../utils/applyFieldErrors';
 import { isValidDatabaseName } from '../../utils/databaseName';
+
+const MAX_DATABASE_COUNT = 3;
 
 const INITIAL_TABS = {
   cafe: 'Sites',
@@ -39,6 +42,8 @@ export function CreateDatabaseScreen({
   const { t } = useTranslation();
   const { device } = useDeviceServices();
   const isOffline = useIsOffline();
+  const { data: databases = [] } = useResource(databasesResource);
+  const ownedCount = databases.filter(({ role }) => role === 'owner').length;
   const form = useForm<DatabaseFormValues>({
     defaultValues: { name: '', description: '' },
   });
@@ -61,11 +66,13 @@ export function CreateDatabaseScreen({
       onError: error => applyFieldErrors(error, form),
       onSuccess: (database, resources) => {
         resources.upsertItem(databasesResource, database);
-        allowRemoval();
-        navigation.replace('DatabaseHome', {
-          databaseId: database.id,
-          initialTab: template ? INITIAL_TABS[template] : undefined,
-        });
+        if (navigation.isFocused()) {
+          allowRemoval();
+          navigation.replace('DatabaseHome', {
+            databaseId: database.id,
+            initialTab: template ? INITIAL_TABS[template] : undefined,
+          });
+        }
       },
     },
   );
@@ -79,6 +86,9 @@ export function CreateDatabaseScreen({
         onPress: form.handleSubmit(values => creation.mutate(values)),
       }}
     >
+      {ownedCount >= MAX_DATABASE_COUNT && !creation.isPending && (
+        <Notice tone="warning" message={t('databases.create.limitReached')} />
+      )}
       <FormField
         control={form.control}
         name="name"

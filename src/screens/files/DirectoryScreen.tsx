@@ -3,6 +3,7 @@ import { DirectoryBrowser } from '../../components/files/DirectoryBrowser';
 import { EntryMenu } from '../../components/files/EntryMenu';
 import { ResourceView, ScreenHeader } from '../../components/ui';
 import { useResourceItem } from '../../hooks/useResourceItem';
+import { closeScreen } from '../../navigation/closeScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { getBaseName } from '../../utils/filePaths';
 
@@ -23,7 +24,7 @@ export function DirectoryScreen({
           <ScreenHeader title={getBaseName(directory.path)} isMonospace>
             <EntryMenu
               entry={directory}
-              onDeleted={() => navigation.isFocused() && navigation.goBack()}
+              onDeleted={() => closeScreen(navigation)}
             />
           </ScreenHeader>
           <DirectoryBrowser

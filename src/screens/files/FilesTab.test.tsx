@@ -111,11 +111,11 @@ it('forces the deletion once the warning is confirmed', async () => {
   server.setResponse('DELETE /files/photo-1', null);
   await renderFiles();
   await chooseAction('tea.jpg', 'Delete');
-  await screen.findByText('Delete "tea.jpg"?');
+  await screen.findByText('Delete “tea.jpg”?');
 
   await pressButton('Delete');
 
-  await screen.findByText('Deleted "tea.jpg"');
+  await screen.findByText('“tea.jpg” deleted');
   expect(server.getRequests('DELETE /files/photo-1')[0].query).toEqual({
     force: 'true',
   });

@@ -7,6 +7,7 @@ import { ResourceView, ScreenHeader } from '../../components/ui';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useResourceItem } from '../../hooks/useResourceItem';
 import { useToast } from '../../hooks/useToast';
+import { closeScreen } from '../../navigation/closeScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { getBaseName } from '../../utils/filePaths';
 
@@ -27,7 +28,7 @@ export function ImageViewerScreen({
           <ScreenHeader title={getBaseName(file.path)} isMonospace>
             <EntryMenu
               entry={file}
-              onDeleted={() => navigation.isFocused() && navigation.goBack()}
+              onDeleted={() => closeScreen(navigation)}
               leadingActions={[
                 file.isText && {
                   label: t('files.openSource'),

@@ -2,6 +2,7 @@ import { getFunctionsResource } from '../../api/functionsApi';
 import { FunctionEditor } from '../../components/queries/functions/FunctionEditor';
 import { ResourceView } from '../../components/ui';
 import { useEditedItem } from '../../hooks/useEditedItem';
+import { closeScreen } from '../../navigation/closeScreen';
 import type { ScreenProps } from '../../navigation/types';
 
 export function FunctionEditorScreen({
@@ -21,7 +22,7 @@ export function FunctionEditorScreen({
           databaseId={databaseId}
           savedFunction={savedFunction}
           onSaved={({ id }) => navigation.setParams({ functionId: id })}
-          onDeleted={navigation.goBack}
+          onDeleted={() => closeScreen(navigation)}
         />
       )}
     </ResourceView>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getFunctionsResource } from '../../api/functionsApi';
 import { summarizeCode } from '../../components/queries/summarizeCode';
-import { ListRow, ResourceList } from '../../components/ui';
-import { usePermissions } from '../../hooks/usePermissions';
+import { IconTile, ListRow, ResourceList } from '../../components/ui';
 import { useResource } from '../../hooks/useResource';
+import { useWriteAction } from '../../hooks/useWriteAction';
 import type { ScreenProps } from '../../navigation/types';
 
 export function FunctionListScreen({
@@ -12,15 +12,11 @@ export function FunctionListScreen({
 }: ScreenProps<'Functions'>) {
   const { databaseId } = route.params;
   const { t } = useTranslation();
-  const { canEdit, canWrite } = usePermissions(databaseId);
   const functions = useResource(getFunctionsResource(databaseId));
 
   const openEditor = (functionId?: string) =>
     navigation.navigate('FunctionEditor', { databaseId, functionId });
-  const createAddAction = (label: string) =>
-    canEdit
-      ? { label, disabled: !canWrite, onPress: () => openEditor() }
-      : undefined;
+  const createAddAction = useWriteAction(databaseId, () => openEditor());
 
   return (
     <ResourceList
@@ -35,8 +31,10 @@ export function FunctionListScreen({
       }}
       renderItem={({ id, name, params, body }) => (
         <ListRow
+          leading={<IconTile icon="function-variant" />}
           title={`${name}(${params.join(', ')})`}
           subtitle={summarizeCode(body)}
+          hasChevron={false}
           isMonospace
           isSubtitleMonospace
           onPress={() => openEditor(id)}

@@ -1,9 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { getFunctionsResource } from '../../api/functionsApi';
 import { getQueriesResource } from '../../api/queriesApi';
+import { FunctionsRow } from '../../components/queries/functions/FunctionsRow';
 import { summarizeCode } from '../../components/queries/summarizeCode';
-import { Badge, Card, ListRow, ResourceList } from '../../components/ui';
+import {
+  Badge,
+  IconTile,
+  ListRow,
+  ResourceList,
+  Section,
+} from '../../components/ui';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
 import type { DatabaseTabProps, RootNavigation } from '../../navigation/types';
@@ -13,8 +19,6 @@ export function QueriesTab({ databaseId }: DatabaseTabProps) {
   const navigation = useNavigation<RootNavigation>();
   const { canEdit } = usePermissions(databaseId);
   const queries = useResource(getQueriesResource(databaseId));
-  const functionCount = useResource(getFunctionsResource(databaseId)).data
-    ?.length;
 
   const openEditor = (queryId?: string) =>
     navigation.navigate('QueryEditor', { databaseId, queryId });
@@ -25,18 +29,10 @@ export function QueriesTab({ databaseId }: DatabaseTabProps) {
       resource={queries}
       getKey={query => query.id}
       addButton={{ label: t('queries.add'), onPress: () => openEditor() }}
-      header={
-        <Card>
-          <ListRow
-            icon="function-variant"
-            title={t('queries.functions.title')}
-            subtitle={t('queries.functions.summary')}
-            trailing={
-              functionCount ? <Badge label={String(functionCount)} /> : null
-            }
-            onPress={() => navigation.navigate('Functions', { databaseId })}
-          />
-        </Card>
+      footer={
+        <Section title={t('common.tools')}>
+          <FunctionsRow databaseId={databaseId} />
+        </Section>
       }
       emptyState={{
         icon: 'database-search-outline',
@@ -48,10 +44,12 @@ export function QueriesTab({ databaseId }: DatabaseTabProps) {
       }}
       renderItem={query => (
         <ListRow
+          leading={<IconTile icon="database-search-outline" />}
           title={query.name}
           subtitle={summarizeCode(query.sql)}
           isSubtitleMonospace
           trailing={query.isScript && <Badge label={t('queries.script')} />}
+          hasChevron={false}
           onPress={() => openEditor(query.id)}
         />
       )}

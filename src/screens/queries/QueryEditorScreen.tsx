@@ -2,6 +2,7 @@ import { getQueriesResource } from '../../api/queriesApi';
 import { QueryEditor } from '../../components/queries/QueryEditor';
 import { ResourceView } from '../../components/ui';
 import { useEditedItem } from '../../hooks/useEditedItem';
+import { closeScreen } from '../../navigation/closeScreen';
 import type { ScreenProps } from '../../navigation/types';
 
 export function QueryEditorScreen({
@@ -19,7 +20,7 @@ export function QueryEditorScreen({
           savedQuery={savedQuery}
           initialSql={initialSql}
           onSaved={({ id }) => navigation.setParams({ queryId: id })}
-          onDeleted={navigation.goBack}
+          onDeleted={() => closeScreen(navigation)}
         />
       )}
     </ResourceView>

@@ -16,6 +16,7 @@ import {
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutation } from '../../hooks/useMutation';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { closeScreen } from '../../navigation/closeScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { applyFieldErrors } from '../../utils/applyFieldErrors';
 
@@ -53,7 +54,7 @@ export function InviteMemberScreen({
       onSuccess: (member, resources) => {
         resources.upsertItem(getMembersResource(databaseId), member);
         allowRemoval();
-        navigation.goBack();
+        closeScreen(navigation);
       },
     },
   );

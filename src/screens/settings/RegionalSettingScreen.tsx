@@ -16,6 +16,7 @@ import { useDatabase } from '../../hooks/useDatabase';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutation } from '../../hooks/useMutation';
 import { useResource } from '../../hooks/useResource';
+import { closeScreen } from '../../navigation/closeScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/Theme';
 
@@ -47,9 +48,7 @@ export function RegionalSettingScreen({
       successMessage: t('common.saved'),
       onSuccess: (database, resources) => {
         resources.upsertItem(databasesResource, database);
-        if (navigation.isFocused()) {
-          navigation.goBack();
-        }
+        closeScreen(navigation);
       },
     },
   );

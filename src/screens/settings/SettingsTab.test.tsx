@@ -86,7 +86,7 @@ it('refuses deletion when the typed name differs', async () => {
 
   await submitDeletion('shop');
 
-  expect(await screen.findByText('Type "Shop" exactly.')).toBeVisible();
+  expect(await screen.findByText('Type “Shop” exactly.')).toBeVisible();
   expect(server.getRequests(`DELETE ${DATABASE_PATH}`)).toEqual([]);
 });
 
@@ -106,7 +106,7 @@ it('lets a collaborator leave', async () => {
   await pressButton(/Leave database/);
   await pressButton('Leave');
 
-  expect(await screen.findByText('You left "Shop"')).toBeVisible();
+  expect(await screen.findByText('You left “Shop”')).toBeVisible();
 });
 
 it.each(['editor', 'viewer'] as const)(

@@ -7,12 +7,14 @@ import {
   type PageFields,
 } from '../../api/sitesApi';
 import { ReleaseBadge } from '../../components/components/ReleaseBadge';
-import { getSlugField } from '../../components/sites/slugPrompt';
+import { getSlugField, suggestSlug } from '../../components/sites/slugPrompt';
 import { IconTile, ListRow, ResourceList } from '../../components/ui';
 import { useSessionServices } from '../../context/SessionContext';
+import { useDatabase } from '../../hooks/useDatabase';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
+import { useWriteAction } from '../../hooks/useWriteAction';
 import type { DatabaseTabProps, RootNavigation } from '../../navigation/types';
 
 /** A new site's own, editable CSS: a readable page before the user has written any. */
@@ -45,7 +47,8 @@ export function SitesTab({ databaseId }: DatabaseTabProps) {
   const navigation = useNavigation<RootNavigation>();
   const { api, resources } = useSessionServices();
   const { prompt } = useDialogs();
-  const { canEdit, canWrite } = usePermissions(databaseId);
+  const { canEdit } = usePermissions(databaseId);
+  const databaseName = useDatabase(databaseId).data?.name ?? '';
   const sites = useResource(getSitesResource(databaseId));
 
   function openSite(siteId: string) {
@@ -66,6 +69,7 @@ export function SitesTab({ databaseId }: DatabaseTabProps) {
   function promptForSite() {
     prompt({
       ...getSlugField(t),
+      initialValue: sites.data?.length ? '' : suggestSlug(databaseName),
       title: t('sites.create.title'),
       message: t('sites.create.message'),
       confirmLabel: t('common.create'),
@@ -73,22 +77,18 @@ export function SitesTab({ databaseId }: DatabaseTabProps) {
     });
   }
 
-  const createAction = { disabled: !canWrite, onPress: promptForSite };
+  const createAddAction = useWriteAction(databaseId, promptForSite);
 
   return (
     <ResourceList
       resource={sites}
       getKey={site => site.id}
-      addButton={
-        canEdit ? { label: t('sites.add'), ...createAction } : undefined
-      }
+      addButton={createAddAction(t('sites.add'))}
       emptyState={{
         icon: 'web',
         title: t('sites.emptyTitle'),
-        message: t('sites.emptyMessage'),
-        action: canEdit
-          ? { label: t('sites.create.action'), ...createAction }
-          : undefined,
+        message: t(canEdit ? 'sites.emptyMessage' : 'sites.emptyViewerMessage'),
+        action: createAddAction(t('sites.create.action')),
       }}
       renderItem={site => (
         <ListRow

@@ -88,7 +88,7 @@ it('says which column prevents the deletion', async () => {
   await renderEditor();
 
   await pressButton('More');
-  await pressButton('Delete datatype');
+  await pressButton('Delete');
   await pressButton('Delete');
 
   expect(await screen.findByText(message)).toBeVisible();

@@ -2,6 +2,7 @@ import { getCustomTypesResource } from '../../api/customTypesApi';
 import { CustomTypeEditor } from '../../components/tables/customTypes/CustomTypeEditor';
 import { ResourceView } from '../../components/ui';
 import { useEditedItem } from '../../hooks/useEditedItem';
+import { closeScreen } from '../../navigation/closeScreen';
 import type { ScreenProps } from '../../navigation/types';
 
 export function CustomTypeEditorScreen({
@@ -21,7 +22,7 @@ export function CustomTypeEditorScreen({
           databaseId={databaseId}
           savedType={savedType}
           onSaved={({ id }) => navigation.setParams({ customTypeId: id })}
-          onDeleted={navigation.goBack}
+          onDeleted={() => closeScreen(navigation)}
         />
       )}
     </ResourceView>

@@ -3,8 +3,8 @@ import { getCustomTypesResource } from '../../api/customTypesApi';
 import { summarizeCode } from '../../components/queries/summarizeCode';
 import { COLUMN_TYPE_ICONS } from '../../components/tables/columnTypes';
 import { Badge, IconTile, ListRow, ResourceList } from '../../components/ui';
-import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
+import { useWriteAction } from '../../hooks/useWriteAction';
 import type { ScreenProps } from '../../navigation/types';
 
 export function CustomTypeListScreen({
@@ -13,15 +13,11 @@ export function CustomTypeListScreen({
 }: ScreenProps<'Datatypes'>) {
   const { databaseId } = route.params;
   const { t } = useTranslation();
-  const { canEdit, canWrite } = usePermissions(databaseId);
   const customTypes = useResource(getCustomTypesResource(databaseId));
 
   const openEditor = (customTypeId?: string) =>
     navigation.navigate('DatatypeEditor', { databaseId, customTypeId });
-  const createAddAction = (label: string) =>
-    canEdit
-      ? { label, disabled: !canWrite, onPress: () => openEditor() }
-      : undefined;
+  const createAddAction = useWriteAction(databaseId, () => openEditor());
 
   return (
     <ResourceList
@@ -40,6 +36,7 @@ export function CustomTypeListScreen({
           title={name}
           subtitle={summarizeCode(validator)}
           trailing={<Badge label={baseType} />}
+          hasChevron={false}
           isMonospace
           isSubtitleMonospace
           onPress={() => openEditor(id)}

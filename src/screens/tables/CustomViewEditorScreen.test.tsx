@@ -30,7 +30,7 @@ it('saves only the edited source', async () => {
 });
 
 it('writes a starter template without replacing existing CSS', async () => {
-  await pressButton('Start from columns');
+  await pressButton('List of rows');
 
   expect(await saveAndGetUpdate()).toEqual({
     version: 1,

@@ -37,7 +37,7 @@ async function submitTable() {
 
 async function expectCreatedColumns(columns: object[]) {
   await submitTable();
-  await screen.findByText('Saved');
+  await screen.findByLabelText('Search rows');
   expect(server.getRequests('POST /tables')[0].body).toMatchObject({
     name: 'dishes',
     columns,

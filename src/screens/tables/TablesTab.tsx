@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getTablesResource } from '../../api/tablesApi';
+import { CustomTypesRow } from '../../components/tables/customTypes/CustomTypesRow';
 import {
-  Card,
   IconButton,
   IconTile,
   ListRow,
   ResourceList,
+  Section,
 } from '../../components/ui';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
+import { useWriteAction } from '../../hooks/useWriteAction';
 import type { DatabaseTabProps, RootNavigation } from '../../navigation/types';
 
 export function TablesTab({ databaseId }: DatabaseTabProps) {
@@ -20,10 +22,7 @@ export function TablesTab({ databaseId }: DatabaseTabProps) {
 
   const openDesigner = (tableId?: string) =>
     navigation.navigate('TableDesigner', { databaseId, tableId });
-  const createAddAction = (label: string) =>
-    canEdit
-      ? { label, disabled: !canWrite, onPress: () => openDesigner() }
-      : undefined;
+  const createAddAction = useWriteAction(databaseId, () => openDesigner());
 
   return (
     <ResourceList
@@ -44,7 +43,7 @@ export function TablesTab({ databaseId }: DatabaseTabProps) {
           title={name}
           subtitle={[
             t('common.rowCount', { count: rowCount }),
-            t('tables.columnCount', { count: columns.length }),
+            t('common.columnCount', { count: columns.length }),
           ].join(' · ')}
           isMonospace
           onPress={() =>
@@ -61,25 +60,18 @@ export function TablesTab({ databaseId }: DatabaseTabProps) {
         />
       )}
       footer={
-        <Card>
+        <Section title={t('common.tools')}>
           {canEdit && (
             <ListRow
-              leading={
-                <IconTile icon="file-delimited-outline" tone="neutral" />
-              }
-              title={t('tables.importCsv')}
+              icon="file-delimited-outline"
+              title={t('csv.title')}
               subtitle={t('tables.importCsvSummary')}
               disabled={!canWrite}
               onPress={() => navigation.navigate('CsvImport', { databaseId })}
             />
           )}
-          <ListRow
-            leading={<IconTile icon="shape-outline" tone="neutral" />}
-            title={t('tables.customTypes.title')}
-            subtitle={t('tables.customTypes.summary')}
-            onPress={() => navigation.navigate('Datatypes', { databaseId })}
-          />
-        </Card>
+          <CustomTypesRow databaseId={databaseId} />
+        </Section>
       }
     />
   );

@@ -139,7 +139,7 @@ it('runs no statement of a script when its destructive statement is declined', a
   });
 
   await screen.findByText(
-    'DELETE without WHERE removes every row of "dishes".',
+    'DELETE without WHERE removes every row of “dishes”.',
   );
   await pressButton('Cancel');
 

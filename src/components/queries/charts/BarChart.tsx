@@ -21,7 +21,7 @@ export function BarChart(props: ChartProps) {
   return (
     <FlatList
       role="list"
-      aria-label={t('queries.chart.barLabel')}
+      accessibilityLabel={t('queries.chart.barLabel')}
       data={series[0].values}
       keyExtractor={(_, rowIndex) => String(rowIndex)}
       contentContainerStyle={styles.content}

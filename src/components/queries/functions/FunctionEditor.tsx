@@ -9,7 +9,7 @@ import { usePermissions } from '../../../hooks/usePermissions';
 import { spacing } from '../../../theme/Theme';
 import { CodeEditor } from '../../editor/CodeEditor';
 import { ActionBar, Button, Notice, Skeleton, TextField } from '../../ui';
-import { EditorHeader } from '../EditorHeader';
+import { EditorHeader } from '../../editor/EditorHeader';
 import { FunctionTestSheet } from './FunctionTestSheet';
 import {
   useFunctionEditor,

@@ -104,7 +104,7 @@ export function useFunctionEditor({
 
   async function confirmDeletion(api: ApiClient, { id, name }: CustomFunction) {
     const isConfirmed = await confirm({
-      title: t('queries.deleteTitle', { name }),
+      title: t('common.deleteTitle', { name }),
       message: t('queries.functions.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,

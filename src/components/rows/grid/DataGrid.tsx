@@ -50,7 +50,7 @@ export function DataGrid({ table, onRowPress, onAddRow }: DataGridProps) {
 
   function renderStatus(): ReactElement {
     if (page.data) {
-      return <GridEmptyState query={query} canEdit={canEdit} />;
+      return <GridEmptyState table={table} query={query} onAddRow={onAddRow} />;
     }
     if (page.error) {
       return (

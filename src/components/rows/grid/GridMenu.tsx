@@ -4,6 +4,7 @@ import type { Table } from '../../../api/tablesApi';
 import { useCsvExport } from '../../../hooks/useCsvExport';
 import { usePermissions } from '../../../hooks/usePermissions';
 import type { RootNavigation } from '../../../navigation/types';
+import { buildSelectAllSql } from '../../queries/buildSelectAllSql';
 import { MoreButton } from '../../ui';
 
 export function GridMenu({ table }: { table: Table }) {
@@ -29,7 +30,7 @@ export function GridMenu({ table }: { table: Table }) {
           onPress: () =>
             navigation.navigate('QueryEditor', {
               databaseId,
-              initialSql: `SELECT * FROM "${table.name}"`,
+              initialSql: buildSelectAllSql(table.name),
             }),
         },
         {
@@ -39,15 +40,15 @@ export function GridMenu({ table }: { table: Table }) {
             navigation.navigate('RecentChanges', { databaseId, tableId }),
         },
         canEdit && {
-          label: t('rows.grid.importCsv'),
-          icon: 'tray-arrow-down',
+          label: t('csv.title'),
+          icon: 'file-delimited-outline',
           disabled: isOffline,
           onPress: () =>
             navigation.navigate('CsvImport', { databaseId, tableId }),
         },
         {
-          label: t('rows.grid.exportCsv'),
-          icon: 'tray-arrow-up',
+          label: t('csv.export'),
+          icon: 'tray-arrow-down',
           disabled: isOffline || isExporting,
           onPress: () => exportTable(table),
         },

@@ -51,7 +51,7 @@ export function GridPager({
           variant="cell"
           color="textMuted"
           isNumeric
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={styles.range}
         >
           {isPaged
@@ -68,7 +68,8 @@ export function GridPager({
         )}
         {isLoading && (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             color={colors.primary}
           />
         )}

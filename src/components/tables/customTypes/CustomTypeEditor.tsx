@@ -6,12 +6,11 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useKeyboardVisibility } from '../../../hooks/useKeyboardVisibility';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { spacing } from '../../../theme/Theme';
-import { SaveButton } from '../../editor/SaveButton';
+import { EditorHeader } from '../../editor/EditorHeader';
 import { TabbedEditor } from '../../editor/TabbedEditor';
 import {
   ActionBar,
   Button,
-  ScreenHeader,
   SelectField,
   Sheet,
   Skeleton,
@@ -20,8 +19,8 @@ import {
 } from '../../ui';
 import { getColumnTypeOptions } from '../columnTypes';
 import { FailingRowList } from '../impact/FailingRowList';
-import { CustomTypeMenu } from './CustomTypeMenu';
 import { CustomTypeTestSheet } from './CustomTypeTestSheet';
+import { useCustomTypeDeletion } from './useCustomTypeDeletion';
 import { useCustomTypeForm } from './useCustomTypeForm';
 
 const SOURCES = [
@@ -48,6 +47,10 @@ export function CustomTypeEditor({
   const { canEdit, canWrite } = usePermissions(databaseId);
   const { draft, tabs, errors, failure, save, closeFailure, editFields } =
     useCustomTypeForm(databaseId, savedType, onSaved);
+  const confirmDeletion = useCustomTypeDeletion(() => {
+    draft.discardEdits();
+    onDeleted();
+  });
   const [isTesting, setIsTesting] = useState(false);
   const [isEditorFocused, setIsEditorFocused] = useState(false);
   const isTypingCode = useKeyboardVisibility() && isEditorFocused;
@@ -64,25 +67,15 @@ export function CustomTypeEditor({
   }
   return (
     <>
-      <ScreenHeader
+      <EditorHeader
+        databaseId={databaseId}
         title={savedType?.name ?? t('tables.customTypes.newType')}
         isMonospace={savedType !== null}
-      >
-        <SaveButton
-          databaseId={databaseId}
-          hasChanges={draft.hasChanges}
-          save={save}
-        />
-        {savedType && canEdit && (
-          <CustomTypeMenu
-            customType={savedType}
-            onDeleted={() => {
-              draft.discardEdits();
-              onDeleted();
-            }}
-          />
-        )}
-      </ScreenHeader>
+        canSave={draft.hasChanges}
+        isSaving={save.isPending}
+        onSave={save.mutate}
+        onDelete={savedType ? () => confirmDeletion(savedType) : undefined}
+      />
       {!isTypingCode && (
         <View style={[styles.fields, { backgroundColor: colors.surface }]}>
           <View style={styles.fill}>

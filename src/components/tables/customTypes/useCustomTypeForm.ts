@@ -107,9 +107,7 @@ export function useCustomTypeForm(
       const changes = draft.getChanges(await tabs.getSources());
       const fields = { ...draft.values, ...changes };
       const hasErrors = showErrors({
-        name: fields.name.trim()
-          ? undefined
-          : t('tables.designer.nameRequired'),
+        name: fields.name.trim() ? undefined : t('common.nameRequired'),
         validator: fields.validator.trim()
           ? undefined
           : t('tables.customTypes.validatorRequired'),

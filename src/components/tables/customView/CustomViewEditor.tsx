@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../../api/ApiError';
 import {
   getTablesResource,
@@ -10,18 +9,21 @@ import { useSessionServices } from '../../../context/SessionContext';
 import { useDraftEdits } from '../../../hooks/useDraftEdits';
 import { useMutation } from '../../../hooks/useMutation';
 import { usePermissions } from '../../../hooks/usePermissions';
-import { spacing } from '../../../theme/Theme';
+import {
+  buildRowListHtml,
+  ROW_LIST_CSS,
+} from '../../components/rowListTemplate';
+import { StarterBar } from '../../components/StarterBar';
 import { SaveButton } from '../../editor/SaveButton';
 import { TabbedEditor } from '../../editor/TabbedEditor';
 import { useEditorTabs } from '../../editor/useEditorTabs';
-import { Notice, ScreenHeader, Skeleton } from '../../ui';
+import { ScreenHeader, Skeleton } from '../../ui';
 import { CustomViewPreview } from './CustomViewPreview';
 import {
   CUSTOM_VIEW_SOURCES,
   customViewSchema,
   type CustomViewField,
 } from './customViewSources';
-import { buildStarterHtml, STARTER_CSS } from './starterView';
 
 const editsSchema = customViewSchema.partial();
 
@@ -72,8 +74,8 @@ export function CustomViewEditor({
 
   function insertStarter(): void {
     draft.setFields({
-      customHtml: buildStarterHtml(table.columns),
-      customCss: draft.values.customCss || STARTER_CSS,
+      customHtml: buildRowListHtml(table.columns),
+      customCss: draft.values.customCss || ROW_LIST_CSS,
     });
   }
 
@@ -99,7 +101,7 @@ export function CustomViewEditor({
         panes={[
           {
             name: 'preview',
-            label: t('tables.customView.preview'),
+            label: t('editor.preview.title'),
             content: <CustomViewPreview table={table} {...draft.values} />,
           },
         ]}
@@ -110,21 +112,18 @@ export function CustomViewEditor({
           canEdit &&
           tabs.activeTab === 'customHtml' &&
           !draft.values.customHtml && (
-            <View style={styles.starter}>
-              <Notice
-                tone="primary"
-                message={t('tables.customView.starterMessage')}
-                action={{
-                  label: t('tables.customView.useStarter'),
+            <StarterBar
+              actions={[
+                {
+                  label: t('components.starter.list'),
+                  icon: 'format-list-text',
                   onPress: insertStarter,
-                }}
-              />
-            </View>
+                },
+              ]}
+            />
           )
         }
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({ starter: { padding: spacing.sm } });

@@ -60,7 +60,7 @@ export function DeleteTableRow({ table, onDeleted }: DeleteTableRowProps) {
           title={t(
             isBlocked(impact)
               ? 'tables.impact.deleteBlockedTitle'
-              : 'tables.impact.deleteTitle',
+              : 'common.deleteTitle',
             {
               name: table.name,
             },

@@ -24,7 +24,7 @@ export function parseDesign(
   const definition: TableDefinition = { name: design.name.trim(), columns: [] };
   const errors: DesignError[] = [];
   if (!definition.name) {
-    errors.push({ field: 'name', message: t('tables.designer.nameRequired') });
+    errors.push({ field: 'name', message: t('common.nameRequired') });
   }
   if (design.columns.length === 0) {
     errors.push({
@@ -35,7 +35,7 @@ export function parseDesign(
   for (const draft of design.columns) {
     const result = draft.name.trim()
       ? parseColumnDraft(draft, converter)
-      : { field: 'name', error: t('tables.designer.nameRequired') };
+      : { field: 'name', error: t('common.nameRequired') };
     if ('column' in result) {
       definition.columns.push(result.column);
     } else {

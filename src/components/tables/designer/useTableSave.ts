@@ -69,7 +69,10 @@ export function useTableSave({
     closeReview();
     resources.upsertItem(tablesResource, table);
     invalidateRows(resources, databaseId);
-    showToast(t('common.saved'));
+    // A new table's grid confirms its creation, and a toast would cover its first action.
+    if (savedTable) {
+      showToast(t('common.saved'));
+    }
     onSaved(table);
   }
 

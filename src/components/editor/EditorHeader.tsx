@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePermissions } from '../../hooks/usePermissions';
-import { Button, MoreButton, ScreenHeader } from '../ui';
+import { SaveButton } from './SaveButton';
+import { MoreButton, ScreenHeader } from '../ui';
 
 interface EditorHeaderProps {
   databaseId: string;
@@ -14,7 +15,7 @@ interface EditorHeaderProps {
   onDelete?: () => void;
 }
 
-/** The header of the query and function editors. */
+/** The header of the query, function and datatype editors. */
 export function EditorHeader({
   databaseId,
   title,
@@ -30,16 +31,11 @@ export function EditorHeader({
 
   return (
     <ScreenHeader title={title} isMonospace={isMonospace}>
-      {canEdit && (
-        <Button
-          variant="plain"
-          isCompact
-          label={t('common.save')}
-          disabled={!canWrite || !canSave}
-          isLoading={isSaving}
-          onPress={onSave}
-        />
-      )}
+      <SaveButton
+        databaseId={databaseId}
+        hasChanges={canSave}
+        save={{ isPending: isSaving, mutate: onSave }}
+      />
       {canEdit && onDelete && (
         <MoreButton
           title={title}

@@ -1,0 +1,83 @@
+import type { ResultColumn } from '../../../engine/protocol/statements';
+import { escapeHtml } from '../../../engine/render/html/escaping';
+import { createCellMarkup } from './snippets';
+
+type ListColumn = Pick<ResultColumn, 'name' | 'type'>;
+
+/** Values of these types need no label. */
+const UNLABELLED_TYPES: ListColumn['type'][] = [
+  'varchar',
+  'text',
+  'url',
+  'file',
+  'image',
+  'fsimage',
+];
+
+export const ROW_LIST_CSS = `article {
+  display: flex;
+  align-items: center;
+  gap: 1rem;
+  padding: 1rem 0;
+}
+
+article + article {
+  border-top: 1px solid #8884;
+}
+
+article > img {
+  width: 4.5rem;
+  height: 4.5rem;
+  border-radius: 0.5rem;
+  object-fit: cover;
+}
+
+article > div {
+  flex: 1;
+  overflow-wrap: anywhere;
+}
+
+h2 {
+  margin: 0;
+  font-size: 1.1rem;
+}
+
+p {
+  margin: 0.25rem 0 0;
+  font-size: 0.9rem;
+  opacity: 0.75;
+}
+`;
+
+/** Returns a template that lists rows by their first image, text and currency columns, with the others as details. */
+export function buildRowListHtml(columns: ListColumn[]): string {
+  const image = columns.find(
+    ({ type }) => type === 'image' || type === 'fsimage',
+  );
+  const heading = columns.find(
+    ({ type }) => type === 'varchar' || type === 'text',
+  );
+  const price = columns.find(({ type }) => type === 'currency');
+  const details = columns.filter(
+    column => ![image, heading, price].includes(column),
+  );
+  const lines = [
+    '{{#rows}}',
+    '<article>',
+    image && `  ${createCellMarkup(image)}`,
+    '  <div>',
+    heading && `    <h2>{{${heading.name}}}</h2>`,
+    ...details.map(column => `    <p>${buildDetailMarkup(column)}</p>`),
+    '  </div>',
+    price && `  <b>{{${price.name}}}</b>`,
+    '</article>',
+    '{{/rows}}',
+  ];
+  return `${lines.filter(Boolean).join('\n')}\n`;
+}
+
+function buildDetailMarkup(column: ListColumn): string {
+  return UNLABELLED_TYPES.includes(column.type)
+    ? createCellMarkup(column)
+    : `${escapeHtml(column.name)}: ${createCellMarkup(column)}`;
+}

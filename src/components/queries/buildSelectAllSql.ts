@@ -1,0 +1,3 @@
+export function buildSelectAllSql(tableName: string): string {
+  return `SELECT * FROM "${tableName}"`;
+}
