@@ -11,7 +11,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutation } from '../../hooks/useMutation';
 import { spacing } from '../../theme/Theme';
-import { Button, IconTile, ListRow, RoleBadge } from '../ui';
+import { Button, ListRow, RoleBadge } from '../ui';
 
 export function InvitationRow({ invitation }: { invitation: Invitation }) {
   const { t } = useTranslation();
@@ -48,7 +48,6 @@ export function InvitationRow({ invitation }: { invitation: Invitation }) {
         subtitle={t('databases.invitations.invitedBy', {
           name: invitation.ownerEmail,
         })}
-        leading={<IconTile icon="email-outline" tone="warning" />}
         trailing={<RoleBadge role={invitation.role} />}
       />
       <View style={styles.actions}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { ApiClient } from '../../api/apiClient';
@@ -12,6 +13,7 @@ import { useSessionServices } from '../../context/SessionContext';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useMutation, type Mutation } from '../../hooks/useMutation';
 import { useToast } from '../../hooks/useToast';
+import type { RootNavigation } from '../../navigation/types';
 import { invalidateFiles } from '../../sync/invalidateFiles';
 import { getBaseName } from '../../utils/filePaths';
 
@@ -23,21 +25,36 @@ export function useEntryDeletion(
   const { t } = useTranslation();
   const { resources } = useSessionServices();
   const { confirm } = useDialogs();
-  const { showToast, showError } = useToast();
+  const { showToast } = useToast();
+  const navigation = useNavigation<RootNavigation>();
   const name = getBaseName(entry.path);
+
+  async function explainRefusal({
+    tableId,
+    tableName,
+    requiredColumnName,
+  }: FileUsage['tables'][number]): Promise<void> {
+    const opensTable = await confirm({
+      title: t('files.deletion.requiredTitle', { name }),
+      message: t('files.deletion.requiredMessage', {
+        tableName,
+        columnName: requiredColumnName,
+      }),
+      confirmLabel: t('files.deletion.openTable'),
+    });
+    if (opensTable) {
+      navigation.navigate('DataGrid', {
+        databaseId: entry.databaseId,
+        tableId,
+      });
+    }
+  }
 
   async function deleteAfterConfirmation(api: ApiClient): Promise<void> {
     const usage = await fetchEntryUsage(api, entry);
     const blockingUse = usage.tables.find(use => use.requiredColumnName);
     if (blockingUse) {
-      showError(
-        t('files.deletion.required', {
-          name,
-          tableName: blockingUse.tableName,
-          columnName: blockingUse.requiredColumnName,
-        }),
-      );
-      return;
+      return explainRefusal(blockingUse);
     }
     const isConfirmed = await confirm({
       title: t('common.deleteTitle', { name }),

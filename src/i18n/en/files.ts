@@ -53,8 +53,10 @@ export const files = {
     fileMessage: 'This cannot be undone.',
     directoryMessage:
       'Everything in this folder is deleted too. This cannot be undone.',
-    required:
-      '“{{name}}” cannot be deleted: the required column “{{columnName}}” of “{{tableName}}” uses it. Choose another file in those rows first.',
+    openTable: 'Open table',
+    requiredTitle: '“{{name}}” cannot be deleted yet',
+    requiredMessage:
+      'The required column “{{columnName}}” of “{{tableName}}” uses it. Choose another file in those rows first.',
     usedByCells: 'These rows use it, and their cells will be emptied:',
     tableUse_one: '• {{name}}: {{count, number}} row',
     tableUse_other: '• {{name}}: {{count, number}} rows',

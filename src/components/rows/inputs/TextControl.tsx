@@ -10,6 +10,9 @@ const INPUT_PROPS_BY_TYPE: Partial<Record<ColumnType, TextInputProps>> = {
   tel: { inputMode: 'tel' },
 };
 
+/** About one line on the smallest phone. */
+const MAX_SINGLE_LINE_LENGTH = 30;
+
 export function TextControl({
   column,
   label,
@@ -19,12 +22,15 @@ export function TextControl({
   isInvalid,
   disabled,
 }: CellControlProps) {
+  const text = String(value ?? '');
   return (
     <Input
+      // A disabled input cannot be scrolled sideways.
+      multiline={disabled && text.length > MAX_SINGLE_LINE_LENGTH}
       {...INPUT_PROPS_BY_TYPE[column.type]}
       aria-label={label}
-      value={String(value ?? '')}
-      onChangeText={text => onChange(text === '' ? null : text)}
+      value={text}
+      onChangeText={newText => onChange(newText === '' ? null : newText)}
       placeholder={placeholder}
       isInvalid={isInvalid}
       disabled={disabled}
