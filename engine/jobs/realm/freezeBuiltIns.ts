@@ -69,6 +69,25 @@ function allowShadowing(prototype: object): void {
   }
 }
 
+/**
+ * Freezes the two prototypes of an array in steps. After `Object.freeze` alone, V8 assumes that they
+ * have read-only elements, and assigning to a new index of any array takes 20 times as long.
+ */
+function freezeArrayPrototypeChain(): void {
+  // Resizing turns its elements into an empty dictionary, which `Object.freeze` leaves as it is.
+  // Redefining its properties instead would disable V8's fast paths for `map`, `slice` and spread.
+  Object.preventExtensions(Array.prototype);
+  Reflect.set(Array.prototype, 'length', 1);
+  Reflect.set(Array.prototype, 'length', 0);
+  Object.freeze(Array.prototype);
+
+  // After `allowShadowing` it has only accessors, which have no `writable` attribute.
+  Object.preventExtensions(Object.prototype);
+  for (const key of Reflect.ownKeys(Object.prototype)) {
+    Reflect.defineProperty(Object.prototype, key, { configurable: false });
+  }
+}
+
 /** Freezes every built-in object, so that user code cannot change the engine's behaviour. */
 export function freezeBuiltIns(): void {
   const builtIns = collectReachableObjects([
@@ -76,5 +95,7 @@ export function freezeBuiltIns(): void {
     ...createHiddenIntrinsicSamples(),
   ]);
   SHADOWABLE_PROTOTYPES.forEach(allowShadowing);
+  freezeArrayPrototypeChain();
+  builtIns.delete(Object.prototype);
   builtIns.forEach(builtIn => Object.freeze(builtIn));
 }
