@@ -32,6 +32,10 @@ export class JobRunner {
     this.store.applySnapshot(snapshot);
   }
 
+  removeTable(tableId: string): void {
+    this.store.removeTable(tableId);
+  }
+
   /** Returns the JobResponse as JSON. The first heartbeat marks the start of the job. */
   runJob(job: Job): string {
     const monitor = createHeartbeatMonitor(this.sendHeartbeat);

@@ -70,6 +70,26 @@ def test_write_reaches_loaded_table_as_delta(database, dishes, build_snapshot):
     assert build_snapshot.call_args.args[1] is not None
 
 
+@pytest.mark.parametrize("expressions", [["name", "name.trim()"], ["name.trim()", "name"]])
+def test_delta_reaches_statements_with_and_without_javascript(database, dishes, expressions):
+    first_sql, second_sql = (f"SELECT {expression} FROM dishes" for expression in expressions)
+    run_sql(database, first_sql)
+    insert_rows(dishes, [{"name": "Soup"}])
+    run_sql(database, second_sql)
+
+    result = run_sql(database, first_sql)
+
+    assert result["rows"] == [["Tea"], ["Bun"], ["Soup"]]
+
+
+def test_statement_with_javascript_sees_no_state_of_earlier_job(database):
+    run_sql(database, "SELECT [globalThis[Symbol.for('state')] = 1]")
+
+    result = run_sql(database, "SELECT [Symbol.for('state') in globalThis]")
+
+    assert result["rows"] == [[[False]]]
+
+
 @pytest.mark.parametrize("is_other_database", [False, True])
 def test_job_cannot_read_table_outside_its_analysis_or_database(
     database, other_database, dishes, is_other_database
