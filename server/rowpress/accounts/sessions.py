@@ -1,6 +1,7 @@
 """Session tokens: simplejwt sliding tokens, each linked to one Device."""
 
 from datetime import timedelta
+from functools import lru_cache
 
 from django.db import transaction
 from django.utils import timezone
@@ -37,16 +38,16 @@ def create_session_token(user: User, device_name: str = "") -> str:
 
 def authenticate_token(encoded_token: str) -> Device:
     """Return the Device of `encoded_token` with its user, or raise UnauthenticatedError."""
+    now = timezone.now()
     try:
-        # UntypedToken checks the signature and expiry; the query below checks the blacklist.
-        token = UntypedToken(encoded_token)  # type: ignore[arg-type]  # simplejwt annotates the encoded string as Token.
+        token = _decode_token(encoded_token)
+        token.check_exp(current_time=now)
         device = DEVICE_LOOKUP.find_object(token__jti=token["jti"])
     except TokenError:
         device = None
     if device is None:
         raise UnauthenticatedError("Your session has ended. Sign in again.")
 
-    now = timezone.now()
     if now - device.last_used_at > LAST_USED_RESOLUTION:
         Device.objects.filter(id=device.id).update(last_used_at=now)
     return device
@@ -55,3 +56,9 @@ def authenticate_token(encoded_token: str) -> Device:
 def sign_out_device(device: Device) -> None:
     BlacklistedToken.objects.get_or_create(token_id=device.token_id)
     publish_sign_out(device)
+
+
+@lru_cache(maxsize=1024)
+def _decode_token(encoded_token: str) -> UntypedToken:
+    """Verify the signature once. The caller checks the expiry and the blacklist every time."""
+    return UntypedToken(encoded_token)  # type: ignore[arg-type]  # simplejwt annotates the encoded string as Token.

@@ -1,12 +1,11 @@
 """The read, insert, update and delete operations."""
 
-import hashlib
 from typing import Any
 
 import orjson
 
-from rowpress.core.cache import get_cached, set_cached
 from rowpress.core.renderers import render_json
+from rowpress.core.response_cache import get_or_build_body
 from rowpress.core.serializers import validate_data
 from rowpress.recordset.authorization import get_authorized_table, validate_write_scope
 from rowpress.recordset.records import (
@@ -25,18 +24,12 @@ from rowpress.recordset.writes import RecordsetCall, write_changes
 from rowpress.tables.filters import resolve_column, select_rows
 from rowpress.tables.writes import Change
 
-READ_CACHE_TIMEOUT_SECONDS = 60
-
 
 def read_records(call: RecordsetCall) -> orjson.Fragment:
     """The response is cached by the database's revision, which every write increments."""
-    body_hash = hashlib.sha256(orjson.dumps(call.body)).hexdigest()
-    cache_key = f"recordset:{call.api_key.id}:{call.api_key.database.revision}:{body_hash}"
-    response_body = get_cached(cache_key)
-    if response_body is None:
-        response_body = render_json(_read_page(call))
-        set_cached(cache_key, response_body, READ_CACHE_TIMEOUT_SECONDS)
-    return orjson.Fragment(response_body)
+    request_json = orjson.dumps(call.body).decode()
+    cache_key = f"recordset:{call.api_key.id}:{call.api_key.database.revision}:{request_json}"
+    return orjson.Fragment(get_or_build_body(cache_key, lambda: render_json(_read_page(call))))
 
 
 def insert_records(call: RecordsetCall) -> dict[str, Any]:

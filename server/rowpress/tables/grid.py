@@ -1,7 +1,7 @@
 """Reads rows for the app, with the labels and thumbnails that it displays for them."""
 
 from collections.abc import Sequence
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
 from rowpress.core.errors import NotFoundError
@@ -11,7 +11,7 @@ from rowpress.tables.column_types import FILE_TYPE_NAMES
 from rowpress.tables.columns import Column
 from rowpress.tables.errors import RowNotFoundError
 from rowpress.tables.filters import RowFilter, select_rows
-from rowpress.tables.models import Table
+from rowpress.tables.models import Row, Table
 from rowpress.tables.references import load_reference_targets
 from rowpress.tables.rows import RowData, serialize_row
 
@@ -28,7 +28,9 @@ def read_row_page(
 ) -> dict[str, Any]:
     matching_rows = select_rows(table, filters, search, ordering)
     columns = table.get_columns()
-    rows = [serialize_row(row, columns) for row in matching_rows[offset : offset + limit]]
+    # A named tuple has the attributes of a Row, and takes a fraction of the time to create.
+    page = matching_rows.values_list(named=True)[offset : offset + limit]
+    rows = [serialize_row(cast(Row, row), columns) for row in page]
     _add_display_data(table, rows, user_id)
     return {
         "rows": rows,

@@ -29,6 +29,7 @@ def test_signed_token_is_not_stored(owner):
 
 
 def test_token_expires_after_a_year(api_client, time_machine):
+    api_client.get("/account")
     time_machine.move_to(timezone.now() + timedelta(days=366))
 
     assert api_client.get("/account").status_code == 401

@@ -1,4 +1,3 @@
-import hashlib
 from uuid import UUID
 
 from django.http import HttpResponse
@@ -8,8 +7,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from rowpress.accounts.authentication import get_request_user
-from rowpress.core.cache import get_cached, set_cached
 from rowpress.core.renderers import render_json
+from rowpress.core.response_cache import get_or_build_body
 from rowpress.core.serializers import validate_data
 from rowpress.databases.models import Database, Role
 from rowpress.databases.permissions import get_authorized_database
@@ -27,8 +26,6 @@ from rowpress.tables.serializers.rows import (
 )
 from rowpress.tables.writes import write_rows
 
-PAGE_CACHE_TIMEOUT_SECONDS = 60
-
 
 class RowPageView(APIView):
     @extend_schema(
@@ -37,14 +34,14 @@ class RowPageView(APIView):
     def get(self, request: Request, pk: UUID, table_id: UUID) -> HttpResponse:
         database = get_authorized_database(request, pk, Role.VIEWER)
         user = get_request_user(request)
-        # Every write increments the revision. The user matters because URLs are signed for one.
-        path_hash = hashlib.sha256(request.get_full_path().encode()).hexdigest()
-        cache_key = f"rows:{database.revision}:{user.id}:{path_hash}"
-        body = get_cached(cache_key)
-        if body is None:
+
+        def build_body() -> bytes:
             query = validate_data(RowPageQuerySerializer, request.query_params)
-            body = render_json(read_row_page(_get_table(database, table_id), user.id, **query))
-            set_cached(cache_key, body, PAGE_CACHE_TIMEOUT_SECONDS)
+            return render_json(read_row_page(_get_table(database, table_id), user.id, **query))
+
+        # Every write increments the revision. The user matters because URLs are signed for one.
+        cache_key = f"rows:{database.revision}:{user.id}:{request.get_full_path()}"
+        body = get_or_build_body(cache_key, build_body)
         # Under ASGI, rendering a DRF Response costs one more thread switch.
         return HttpResponse(body, content_type="application/json")
 
