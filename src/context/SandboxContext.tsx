@@ -10,7 +10,9 @@ import { StyleSheet, View } from 'react-native';
 import { sandboxPage } from '../generated/sandboxPage';
 import type { WebViewHandle } from '../services/DeviceControls';
 import { SandboxClient, type Sandbox } from '../services/sandbox/SandboxClient';
+import { subscribeToDatabaseIds } from '../sync/subscribeToDatabaseIds';
 import { useDeviceServices } from './DeviceServicesContext';
+import { useSessionServices } from './SessionContext';
 
 const SandboxContext = createContext<Sandbox | null>(null);
 
@@ -21,6 +23,7 @@ interface SandboxProviderProps {
 /** Hosts the web view in which user JavaScript runs. It is attached and 1x1, since iOS suspends a detached one. */
 export function SandboxProvider({ children }: SandboxProviderProps) {
   const { WebView } = useDeviceServices().controls;
+  const { resourceStore } = useSessionServices();
   const webViewRef = useRef<WebViewHandle>(null);
   const [pageKey, setPageKey] = useState(0);
   const [client] = useState(
@@ -32,6 +35,13 @@ export function SandboxProvider({ children }: SandboxProviderProps) {
   );
 
   useEffect(() => () => client.cancelAllJobs(), [client]);
+  useEffect(
+    () =>
+      subscribeToDatabaseIds(resourceStore, databaseIds =>
+        client.retainDatabases(databaseIds),
+      ),
+    [resourceStore, client],
+  );
 
   return (
     <SandboxContext value={client}>

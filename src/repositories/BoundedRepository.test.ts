@@ -95,3 +95,13 @@ it('keeps the previous value when storage refuses a write', async () => {
 
   expect(await repository.readValue('rows')).toBe('previous');
 });
+
+it('keeps a value that is written again after a queued removal', async () => {
+  const repository = createRepository();
+
+  repository.writeValue('query', 'SELECT 1');
+  repository.removeValues(() => true);
+  repository.writeValue('query', 'SELECT 1');
+
+  expect(await repository.readValue('query')).toBe('SELECT 1');
+});

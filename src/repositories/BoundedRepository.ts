@@ -26,7 +26,7 @@ type Index = Map<string, { length: number; chunkCount: number }>;
 export class BoundedRepository {
   private index: Index | undefined;
   private queue: Promise<unknown> = Promise.resolve();
-  private readonly latestValues = new Map<string, unknown>();
+  private readonly latestWrites = new Map<string, symbol>();
   private isClosed = false;
 
   constructor(
@@ -53,10 +53,11 @@ export class BoundedRepository {
 
   /** A write that a later one supersedes while it waits is skipped. */
   writeValue(key: string, value: unknown): Promise<void> {
-    this.latestValues.set(key, value);
+    const write = Symbol(key);
+    this.latestWrites.set(key, write);
     return this.enqueueOperation(async index => {
-      if (this.latestValues.get(key) === value) {
-        this.latestValues.delete(key);
+      if (this.latestWrites.get(key) === write) {
+        this.latestWrites.delete(key);
         await this.storeText(index, key, JSON.stringify(value));
       }
     });

@@ -36,10 +36,10 @@ export class ChangeTracker {
       case 'ready':
       case 'access.changed':
         this.onOutdated([ACCOUNT_SCOPE]);
-        this.catchUp(event.revisions);
+        this.reconcileRevisions(event.revisions);
         break;
       case 'pong':
-        if (this.catchUp(event.revisions)) {
+        if (this.reconcileRevisions(event.revisions)) {
           this.onOutdated([ACCOUNT_SCOPE]);
         }
         break;
@@ -51,7 +51,7 @@ export class ChangeTracker {
   }
 
   /** Takes the revisions of all the user's databases. Returns true if one advanced or a database is gone. */
-  catchUp(currentRevisions: Record<string, number>): boolean {
+  reconcileRevisions(currentRevisions: Record<string, number>): boolean {
     const entries = Object.entries(currentRevisions);
     const advancedEntries = entries.filter(
       ([databaseId, revision]) =>

@@ -114,3 +114,17 @@ it('refuses a partly cached table while offline', async () => {
     snapshots.loadSnapshot(DATABASE_ID, table),
   ).rejects.toMatchObject({ tableName: 'dishes', isPartlyCached: true });
 });
+
+it('does not keep a snapshot that was released while it loaded', async () => {
+  server.setResponse(SNAPSHOT_ROUTE, fullSnapshot);
+  const { snapshots, network } = startTestSession(server);
+  const loading = snapshots.loadSnapshot(DATABASE_ID, table);
+
+  snapshots.releaseSnapshots(() => true);
+  await loading;
+
+  network.setConnected(false);
+  await expect(snapshots.loadSnapshot(DATABASE_ID, table)).rejects.toThrow(
+    'no complete cached snapshot',
+  );
+});

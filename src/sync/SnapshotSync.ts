@@ -40,8 +40,8 @@ interface SnapshotSyncDependencies {
 
 /** Keeps complete copies of tables for the SQL engine: one full request for each table, then deltas. */
 export class SnapshotSync {
-  /** The snapshots of the database that was queried last, by storage key. */
-  private readonly snapshots = new Map<string, TableSnapshot>();
+  /** The snapshots of the database that was queried last, by storage key. Undefined marks a first load. */
+  private readonly snapshots = new Map<string, TableSnapshot | undefined>();
 
   constructor(private readonly dependencies: SnapshotSyncDependencies) {}
 
@@ -53,6 +53,7 @@ export class SnapshotSync {
   ): Promise<LoadedSnapshot> {
     this.releaseSnapshots(key => !key.startsWith(serializeKey([databaseId])));
     const key = serializeKey([databaseId, 'snapshots', table.id]);
+    this.snapshots.set(key, this.snapshots.get(key));
     const base = await this.readSnapshot(key);
 
     if (!this.dependencies.isOffline()) {
@@ -105,6 +106,10 @@ export class SnapshotSync {
     const snapshot =
       base && response.isDelta ? applyDelta(base, response) : response;
 
+    // A snapshot that was released during the request can belong to a revoked database.
+    if (!this.snapshots.has(key)) {
+      return snapshot;
+    }
     this.snapshots.set(key, snapshot);
     if (
       snapshot.dataRevision !== base?.dataRevision ||

@@ -23,7 +23,7 @@ export function startLiveUpdates(
   async function probeServer(): Promise<void> {
     try {
       const databases = await resources.fetchData(databasesResource);
-      tracker.catchUp(
+      tracker.reconcileRevisions(
         Object.fromEntries(databases.map(({ id, revision }) => [id, revision])),
       );
     } catch (error) {

@@ -144,3 +144,34 @@ it('runs a queued job with its tables once the reloaded page is ready', async ()
 
   expect(getCommandTypes()).toEqual(['loadTable', 'runJob']);
 });
+
+it('fails a queued job when the page never loads', async () => {
+  client.recoverPage();
+  const job = runJob();
+
+  jest.advanceTimersByTime(PAGE_TIMEOUT_MS);
+
+  await expect(job).rejects.toThrow('did not start');
+});
+
+it.each([
+  [[], ['reset']],
+  [['shop'], []],
+])('retaining the databases %j sends %j', (databaseIds, expected) => {
+  runJob({ tables: [TABLE] });
+  finishLastJob();
+  commands = [];
+
+  client.retainDatabases(databaseIds);
+
+  expect(getCommandTypes()).toEqual(expected);
+});
+
+it('does not start a queued job of a removed database', async () => {
+  const jobs = Promise.allSettled([runJob(), runJob({ tables: [TABLE] })]);
+
+  client.retainDatabases([]);
+
+  await jobs;
+  expect(getCommandTypes()).toEqual(['runJob', 'reset']);
+});
