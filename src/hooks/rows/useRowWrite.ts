@@ -1,10 +1,16 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '../../api/ApiError';
+import { ApiError, hasErrorCode } from '../../api/ApiError';
 import type { Table } from '../../api/tablesApi';
 import { useSessionServices } from '../../context/SessionContext';
 import { applyRowToPages } from '../../sync/applyRowToPages';
 import { invalidateRows } from '../../sync/invalidateRows';
-import { saveRow, type RowWrite } from '../../usecases/rows/SaveRowUseCase';
+import {
+  createAttempt,
+  saveRow,
+  type RowWrite,
+  type RowWriteAttempt,
+} from '../../usecases/rows/SaveRowUseCase';
 import { useMutation, type Mutation } from '../useMutation';
 import { useUndo } from '../useUndo';
 
@@ -29,10 +35,13 @@ export function useRowWrite(
   const { t } = useTranslation();
   const { resources } = useSessionServices();
   const { showUndoToast } = useUndo(databaseId);
+  const unconfirmedAttempt = useRef<RowWriteAttempt>(null);
 
   return useMutation(async (api, write: RowWrite) => {
+    const attempt = createAttempt(write, unconfirmedAttempt.current);
     try {
-      const { rows, operationId } = await saveRow(api, table, write);
+      const { rows, operationId } = await saveRow(api, table, attempt);
+      unconfirmedAttempt.current = null;
       applyRowToPages(
         resources,
         { databaseId, tableId: table.id },
@@ -42,6 +51,9 @@ export function useRowWrite(
       showUndoToast(t(SUCCESS_MESSAGE_KEYS[write.operation]), operationId);
       onSuccess();
     } catch (error) {
+      if (hasErrorCode(error, 'unconfirmed_row_write')) {
+        unconfirmedAttempt.current = attempt;
+      }
       const isDisplayed =
         error instanceof ApiError &&
         write.operation !== 'delete' &&

@@ -94,3 +94,11 @@ it('deletes the files that an earlier launch left', async () => {
 
   expect(listCacheFileNames()).toEqual([]);
 });
+
+it('reports an interrupted download as a network error', async () => {
+  sendDownloadRequest.mockRejectedValueOnce(new Error('Connection reset'));
+
+  await expect(nativeFiles.saveDownload(download)).rejects.toMatchObject({
+    code: 'network_error',
+  });
+});

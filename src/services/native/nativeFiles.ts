@@ -1,4 +1,5 @@
 import ReactNativeBlobUtil from 'react-native-blob-util';
+import { ApiError } from '../../api/ApiError';
 import { DownloadError } from '../DeviceError';
 import type {
   DownloadRequest,
@@ -26,7 +27,11 @@ function downloadFile(request: DownloadRequest): Promise<LocalFile> {
   const { fileName, mimeType, url, headers } = request;
   return createTemporaryFile(fileName, mimeType, async path => {
     const downloader = ReactNativeBlobUtil.config({ path });
-    const response = await downloader.fetch('GET', url, headers);
+    const response = await downloader
+      .fetch('GET', url, headers)
+      .catch((error: unknown) => {
+        throw new ApiError(0, 'network_error', String(error));
+      });
     const { status } = response.info();
     // The library resolves, and writes the body, whatever the status.
     if (status !== 200) {

@@ -1,4 +1,5 @@
 import type { SchemaChange } from '../../../engine/protocol/statements';
+import { ApiError, isConnectionError } from '../../api/ApiError';
 import {
   createTable,
   deleteTable,
@@ -9,6 +10,25 @@ import type { SessionServices } from '../../sync/createSessionServices';
 
 /** Saves the result of CREATE, ALTER or DROP TABLE, and updates the cached tables for the next statement. */
 export async function applySchemaChange(
+  services: SessionServices,
+  databaseId: string,
+  change: SchemaChange,
+): Promise<void> {
+  try {
+    await sendSchemaChange(services, databaseId, change);
+  } catch (error) {
+    // The request is not idempotent, so it is not repeated.
+    throw isConnectionError(error)
+      ? new ApiError(
+          0,
+          'unconfirmed_schema_change',
+          'The schema change got no response.',
+        )
+      : error;
+  }
+}
+
+async function sendSchemaChange(
   { api, resources }: SessionServices,
   databaseId: string,
   change: SchemaChange,

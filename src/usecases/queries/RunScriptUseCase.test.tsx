@@ -191,3 +191,13 @@ it('undoes a statement by its operation id', async () => {
 
   expect(await screen.findByText('Undone')).toBeVisible();
 });
+
+it('says that a schema statement without a response may have been applied', async () => {
+  server.setResponse('POST /tables', LOST_RESPONSE);
+  await openEditor(3);
+
+  await runSql('CREATE TABLE log (note TEXT)');
+
+  expect(await screen.findByText(/may already be changed/)).toBeVisible();
+  expect(server.getRequests('POST /tables')).toHaveLength(1);
+});
