@@ -11,6 +11,7 @@ import type { Extension } from '@codemirror/state';
 import { Decoration, MatchDecorator } from '@codemirror/view';
 import { createMatchPlugin } from './createMatchPlugin';
 import type { CodeLanguage, CompletionSchema } from './messages';
+import { templateComments } from './templateComments';
 
 /** Lists only what the engine supports, so that completion offers nothing else. */
 const dialect = SQLDialect.define({
@@ -50,7 +51,7 @@ function createColumnSource(schema: CompletionSchema): CompletionSource {
 
 const templateTagHighlighting = createMatchPlugin(
   new MatchDecorator({
-    regexp: /\{\{\{?[^{}]*\}?\}\}/g,
+    regexp: /\{\{(?!!)\{?[^{}]*\}?\}\}/g,
     decoration: Decoration.mark({ class: 'cm-templateTag' }),
   }),
 );
@@ -66,7 +67,11 @@ export function createLanguageSupport(
         dialect.language.data.of({ autocomplete: createColumnSource(schema) }),
       ];
     case 'html':
-      return [html({ autoCloseTags: false }), templateTagHighlighting];
+      return [
+        html({ autoCloseTags: false }),
+        templateTagHighlighting,
+        templateComments,
+      ];
     case 'css':
       return css();
     case 'javascript':

@@ -52,7 +52,10 @@ export function createTheme({
         minWidth: '32px',
         padding: '0 4px 0 8px',
       },
-      '.cm-placeholder': { color: colors.textMuted, fontStyle: 'italic' },
+      '.cm-placeholder, .cm-templateComment, .cm-templateComment *': {
+        color: colors.textMuted,
+        fontStyle: 'italic',
+      },
       '.cm-errorLine': {
         background: `linear-gradient(90deg, ${colors.danger} 2px, ${colors.dangerSoft} 0) border-box`,
       },
