@@ -8,10 +8,11 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { Keyboard, Modal } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useOverlayStore } from '../../../context/OverlayContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { showKeyboardForFocusedInput } from './showKeyboardForFocusedInput';
 
 const ParentModalIdContext = createContext<string | undefined>(undefined);
 
@@ -59,6 +60,9 @@ export function SheetModal({
       supportedOrientations={['portrait', 'landscape']}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
+      onShow={
+        Platform.OS === 'android' ? showKeyboardForFocusedInput : undefined
+      }
     >
       <PresentationTracker modalId={modalId} onClosed={onClosed} />
       <ParentModalIdContext value={modalId}>{children}</ParentModalIdContext>
