@@ -8,6 +8,7 @@ import {
   spacing,
   typography,
 } from '../../theme/Theme';
+import { getControlColors } from './getControlColors';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -34,8 +35,11 @@ export function Input({
 }: InputProps) {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.primary : colors.borderStrong;
-  const borderColor = isInvalid ? colors.danger : validBorderColor;
+  const controlColors = getControlColors(colors, {
+    isInvalid,
+    isFocused,
+    disabled,
+  });
 
   return (
     <TextInput
@@ -54,17 +58,9 @@ export function Input({
       }}
       style={[
         styles.input,
-        {
-          color: colors.text,
-          backgroundColor: colors.surface,
-          borderColor,
-          outlineColor: borderColor,
-        },
+        controlColors,
+        { color: colors.text, outlineColor: controlColors.borderColor },
         isFocused && styles.focused,
-        disabled && {
-          backgroundColor: colors.surfaceMuted,
-          borderColor: colors.border,
-        },
         isMonospace && styles.monospace,
         props.multiline && styles.multiline,
         style,

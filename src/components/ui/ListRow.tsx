@@ -16,7 +16,6 @@ interface ListRowProps {
   /** A separate control beside the pressable area, such as a "More" button. */
   accessory?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   accessibilityLabel?: string;
   /** Defaults to true for a pressable row without `accessory`. */
   hasChevron?: boolean;
@@ -34,7 +33,6 @@ export function ListRow({
   trailing,
   accessory,
   onPress,
-  onLongPress,
   accessibilityLabel,
   isMonospace,
   isSubtitleMonospace,
@@ -90,7 +88,6 @@ export function ListRow({
           aria-label={accessibilityLabel}
           disabled={disabled}
           onPress={() => onPress()}
-          onLongPress={onLongPress}
           style={({ pressed }) => [
             contentStyle,
             pressed && { backgroundColor: colors.surfaceMuted },

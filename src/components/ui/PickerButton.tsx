@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/Theme';
+import { getControlColors } from './getControlColors';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -42,17 +43,7 @@ export function PickerButton({
 
   return (
     <View
-      style={[
-        styles.frame,
-        {
-          backgroundColor: colors.surface,
-          borderColor: isInvalid ? colors.danger : colors.borderStrong,
-        },
-        disabled && {
-          backgroundColor: colors.surfaceMuted,
-          borderColor: colors.border,
-        },
-      ]}
+      style={[styles.frame, getControlColors(colors, { isInvalid, disabled })]}
     >
       <Pressable
         role="button"

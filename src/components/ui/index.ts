@@ -14,6 +14,7 @@ export { estimateColumnWidth } from './estimateColumnWidth';
 export { Field } from './Field';
 export { FormField } from './FormField';
 export { FormScreen } from './FormScreen';
+export { getControlColors } from './getControlColors';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
