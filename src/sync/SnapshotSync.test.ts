@@ -128,3 +128,17 @@ it('does not keep a snapshot that was released while it loaded', async () => {
     'no complete cached snapshot',
   );
 });
+
+it('returns the same object for a table that has not changed', async () => {
+  const { snapshots } = await startSessionWithSnapshot();
+  server.setResponse(SNAPSHOT_ROUTE, {
+    ...fullSnapshot,
+    isDelta: true,
+    rows: [],
+  });
+
+  const first = await snapshots.loadSnapshot(DATABASE_ID, table);
+  const second = await snapshots.loadSnapshot(DATABASE_ID, table);
+
+  expect(second.snapshot).toBe(first.snapshot);
+});

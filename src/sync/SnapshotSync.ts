@@ -146,6 +146,13 @@ export class SnapshotSync {
 }
 
 function applyDelta(base: TableSnapshot, delta: TableSnapshot): TableSnapshot {
+  // The sandbox skips the transfer of a snapshot that keeps its identity.
+  if (
+    delta.dataRevision === base.dataRevision &&
+    delta.version === base.version
+  ) {
+    return base;
+  }
   const rowsById = new Map<string, SnapshotRow>(
     base.rows.map(row => [row[0], row]),
   );
