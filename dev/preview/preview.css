@@ -26,11 +26,11 @@ textarea {
 }
 
 /* React Navigation's web header leaves room for one button. Native headers shorten the title instead. */
-div:has(> h1:only-child):has(+ div:last-child button) {
+div + div:has(> h1:only-child):has(+ div:last-child button) {
   flex-shrink: 1;
 }
 
-div:has(> h1:only-child) + div:last-child:has(button) {
+div + div:has(> h1:only-child) + div:last-child:has(button) {
   min-width: min-content;
 }
 
