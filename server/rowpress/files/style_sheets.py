@@ -30,11 +30,12 @@ def get_requested_scope(request: HttpRequest) -> str:
 
 
 def rewrite_style_sheet(
-    entry: FileEntry, scope: str, urls_by_path: Mapping[str, str]
+    entry: FileEntry, scope: str, urls_by_path: Mapping[str, str], base_path: str | None = None
 ) -> StyleSheetResult:
+    """Relative paths are resolved against `base_path`, by default the path of `entry`."""
     request = {
         "css": read_content(entry).decode(errors="replace"),
-        "path": entry.path,
+        "path": base_path or entry.path,
         "scope": scope,
         "fileUrls": urls_by_path,
     }

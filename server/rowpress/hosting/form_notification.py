@@ -1,7 +1,10 @@
 from collections.abc import Mapping
+from contextlib import suppress
+from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from rowpress.core.mail import send_email
+from rowpress.tables.columns import Column
 from rowpress.tables.models import Table
 from rowpress.tables.text_format import TextFormat
 from rowpress.tables.values import CellValue
@@ -10,9 +13,9 @@ from rowpress.tables.values import CellValue
 def notify_owner(table: Table, values: Mapping[str, CellValue]) -> None:
     """E-mail the submitted `values`. They appear in the body only, never in a header."""
     database = table.database
-    text_format = TextFormat(time_zone=ZoneInfo(database.time_zone))
+    time_zone = ZoneInfo(database.time_zone)
     lines = [
-        f"{column.name}: {column.format_text(values[column.name], text_format)}"
+        f"{column.name}: {_format_value(column, values[column.name], time_zone)}"
         for column in table.get_columns()
         if column.name in values
     ]
@@ -24,3 +27,12 @@ def notify_owner(table: Table, values: Mapping[str, CellValue]) -> None:
         f"New form submission in {database.name}: {table.name}",
         "\n".join([introduction, "", *lines]),
     )
+
+
+def _format_value(column: Column, value: CellValue, time_zone: ZoneInfo) -> str:
+    text = column.format_text(value, TextFormat())
+    if column.type == "datetime":
+        # The local time of an instant at the end of the year 9999 is out of range.
+        with suppress(OverflowError):
+            return f"{datetime.fromisoformat(text).astimezone(time_zone):%Y-%m-%d %H:%M %Z}"
+    return text

@@ -1,10 +1,8 @@
 """Inserts one row from a public form. A visitor can fill only the form's declared columns."""
 
 import re
-import time
 from collections.abc import Collection, Mapping
 from typing import Any, NamedTuple, Self
-from uuid import UUID, uuid5
 
 from django.http import Http404, HttpRequest, QueryDict
 
@@ -13,21 +11,18 @@ from rowpress.core.throttling import RateLimit, enforce_rate_limit, get_client_a
 from rowpress.databases.limits import MEGABYTE
 from rowpress.hosting.form_notification import notify_owner
 from rowpress.hosting.form_values import SubmissionRefusedError, parse_form_values
+from rowpress.hosting.submission_ids import FORM_KEY_FIELD, derive_batch_id
 from rowpress.publishing.models import Release
 from rowpress.publishing.protocol import FormDeclaration, ReleaseContent
 from rowpress.tables.column_types import FILE_TYPE_NAMES
 from rowpress.tables.columns import Column
 from rowpress.tables.errors import InvalidRowsError
 from rowpress.tables.models import ChangeSource, Table
-from rowpress.tables.writes import Change, find_batch_result, write_rows
+from rowpress.tables.writes import Change, WriteResult, write_rows
 
-# Column names have no hyphens, so these cannot clash with a form's own fields.
-FORM_KEY_FIELD = "rowpress-form"
-SUBMISSION_ID_FIELD = "rowpress-submission"
 FORM_KEY_PATTERN = re.compile(r"([0-9a-f-]{36})\.([0-9]{1,4})")
 
 MAX_BODY_BYTES = MEGABYTE
-DUPLICATE_WINDOW_SECONDS = 60
 CLIENT_RATE_LIMITS = [
     RateLimit("form submissions", 10, "minute"),
     RateLimit("form submissions", 60, "hour"),
@@ -92,16 +87,13 @@ def get_released_form(
     raise Http404
 
 
-def submit_form(request: HttpRequest, release: Release, form: FormDeclaration) -> None:
-    """Insert the row, unless this repeats a submission. Raise SubmissionRefusedError otherwise."""
+def submit_form(request: HttpRequest, release: Release, form: FormDeclaration) -> WriteResult:
+    """Insert the row, unless this repeats a submission, or raise SubmissionRefusedError."""
     database = release.database
     for limit in CLIENT_RATE_LIMITS:
         enforce_rate_limit(limit, f"{database.id}:{get_client_address(request)}")
     enforce_rate_limit(DATABASE_RATE_LIMIT, str(database.id))
 
-    batch_id, previous_batch_id = _derive_batch_ids(request, database.id)
-    if find_batch_result(database, previous_batch_id):
-        return
     table = database.tables.filter(id=form["tableId"]).first()
     if table is None:
         raise SubmissionRefusedError
@@ -116,7 +108,7 @@ def submit_form(request: HttpRequest, release: Release, form: FormDeclaration) -
             [change],
             author=None,
             source=ChangeSource.FORM,
-            batch_id=batch_id,
+            batch_id=derive_batch_id(database.id, request.POST),
             return_rows=False,
         )
     except InvalidRowsError as error:
@@ -127,21 +119,7 @@ def submit_form(request: HttpRequest, release: Release, form: FormDeclaration) -
         raise SubmissionRefusedError from error
     if form["notifyOwner"] and not result.is_replay:
         notify_owner(table, values)
-
-
-def _derive_batch_ids(request: HttpRequest, database_id: UUID) -> tuple[UUID, UUID]:
-    """Return the id of this submission, and the id that it had in the previous time window.
-
-    A cached page cannot carry a token for each visitor, so the same values from the same client
-    count as one submission. The embed loader adds a random id, which needs no window.
-    """
-    fields = sorted(request.POST.lists())
-    if SUBMISSION_ID_FIELD in request.POST:
-        batch_id = uuid5(database_id, repr(fields))
-        return batch_id, batch_id
-    content = repr([fields, get_client_address(request), request.headers.get("User-Agent")])
-    window = int(time.time()) // DUPLICATE_WINDOW_SECONDS
-    return uuid5(database_id, f"{window}{content}"), uuid5(database_id, f"{window - 1}{content}")
+    return result
 
 
 def _get_columns_by_field_name(

@@ -20,6 +20,7 @@ from rowpress.hosting.responses import (
 )
 
 ACCEPTED_FORM_PARAMETER = "sent"
+REPLAY_PARAMETER = "repeated"
 
 
 @require_http_methods(["GET", "HEAD", "POST"])
@@ -46,7 +47,8 @@ def _serve_page(
     if request.method == "POST":
         return _submit_page_form(request, version, slug, path)
     accepted_form = FormKey.parse(request.GET.get(ACCEPTED_FORM_PARAMETER, ""))
-    output = get_page_output(version, slug, path, accepted_form)
+    is_replay = REPLAY_PARAMETER in request.GET
+    output = get_page_output(version, slug, path, accepted_form, is_replay=is_replay)
     if not output.body:
         raise UnavailableError
     return build_output_response(request, output, is_sandboxed=not settings.SITES_DOMAIN)
@@ -60,7 +62,7 @@ def _submit_page_form(
     component_ids = get_released_page(release, path)["componentIds"]
     form_key = read_form_key(request)
     try:
-        submit_form(request, release, get_released_form(release, component_ids, form_key))
+        result = submit_form(request, release, get_released_form(release, component_ids, form_key))
     except SubmissionRefusedError as error:
         if is_json_preferred(request):
             raise
@@ -68,7 +70,9 @@ def _submit_page_form(
             release, path, base_path, form_key.build_refused_state(error, request.POST)
         )
         return build_html_response(
-            html, is_sandboxed=not settings.SITES_DOMAIN, status=error.status_code
+            html.encode(), is_sandboxed=not settings.SITES_DOMAIN, status=error.status_code
         )
     url = f"{base_path}{path}?{ACCEPTED_FORM_PARAMETER}={form_key}"
+    if result.is_replay:
+        url += f"&{REPLAY_PARAMETER}"
     return HttpResponseRedirect(url, status=HTTPStatus.SEE_OTHER)

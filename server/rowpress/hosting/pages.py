@@ -6,6 +6,8 @@ from rowpress.hosting.output_cache import Output, OutputVersion, get_or_render
 from rowpress.hosting.rendering import get_released_page, load_release, render_page
 from rowpress.publishing.models import Site
 
+REPLAY_NOTE = "It arrived twice and was saved only once. To send another, fill in the form again."
+
 
 def get_site_version(slug: str) -> OutputVersion:
     """Raise Http404 unless the site is published. This is a cached page's only query."""
@@ -17,7 +19,12 @@ def get_site_version(slug: str) -> OutputVersion:
 
 
 def get_page_output(
-    version: OutputVersion, slug: str, path: str, accepted_form: FormKey | None = None
+    version: OutputVersion,
+    slug: str,
+    path: str,
+    accepted_form: FormKey | None = None,
+    *,
+    is_replay: bool = False,
 ) -> Output:
     """Return the page at `path`, with the success message of `accepted_form` if that is given."""
     base_path = get_base_path(slug)
@@ -29,8 +36,7 @@ def get_page_output(
         form = get_released_form(
             release, get_released_page(release, path)["componentIds"], accepted_form
         )
-        return render_page(
-            release, path, base_path, accepted_form.build_accepted_state(form["successMessage"])
-        )
+        message = f"{form['successMessage']} {REPLAY_NOTE}" if is_replay else form["successMessage"]
+        return render_page(release, path, base_path, accepted_form.build_accepted_state(message))
 
-    return get_or_render(version, repr((base_path, path, accepted_form)), render)
+    return get_or_render(version, repr((base_path, path, accepted_form, is_replay)), render)

@@ -9,17 +9,15 @@ from django.db import IntegrityError
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 
-from rowpress.core.errors import InvalidRequestError
 from rowpress.hosting.file_urls import sign_file_urls
+from rowpress.publishing.bound_queries import run_bound_queries
 from rowpress.publishing.models import Release, RenderFailure
 from rowpress.publishing.protocol import (
     ReleaseContent,
-    ReleasedComponent,
     ReleasedPage,
     RenderProblem,
 )
 from rowpress.publishing.released_names import build_release_catalog
-from rowpress.queries.engine import run_statement
 from rowpress.sandbox.errors import JobError
 from rowpress.sandbox.jobs import run_sandbox_job
 
@@ -76,7 +74,7 @@ def _render_target(
 ) -> str:
     content: ReleaseContent = release.content
     components = [content["components"][component_id] for component_id in component_ids]
-    query_outcomes = _run_bound_queries(release, components)
+    query_outcomes = run_bound_queries(release.database, build_release_catalog(release), components)
     file_urls = sign_file_urls(release)
     request = {
         "components": [component["source"] for component in components],
@@ -102,44 +100,6 @@ def _render_target(
     _record_errors(release, page_path, result["errors"])
     html: str = result["html"]
     return html
-
-
-def _run_bound_queries(release: Release, components: Sequence[ReleasedComponent]) -> dict[str, Any]:
-    """Return each QueryOutcome by component id. Components with the same query share one run."""
-    table_ids_by_sql = {
-        sql: component["tableIds"]
-        for component in components
-        if (sql := component["source"]["sql"])
-    }
-    if not table_ids_by_sql:
-        return {}
-    catalog = build_release_catalog(release)
-    outcomes_by_sql = {
-        sql: _run_query(release, catalog, sql, table_ids)
-        for sql, table_ids in table_ids_by_sql.items()
-    }
-    return {
-        component["source"]["id"]: outcomes_by_sql[sql]
-        for component in components
-        if (sql := component["source"]["sql"])
-    }
-
-
-def _run_query(
-    release: Release, catalog: Mapping[str, Any], sql: str, table_ids: Sequence[str]
-) -> dict[str, Any]:
-    try:
-        return run_statement(
-            release.database, catalog, sql, {"kind": "select", "readTableIds": table_ids}
-        )
-    except InvalidRequestError as error:
-        return {
-            "error": {
-                "code": error.code,
-                "message": error.message,
-                "line": error.details.get("line"),
-            }
-        }
 
 
 def _record_errors(release: Release, page_path: str, errors: list[RenderProblem]) -> None:

@@ -12,6 +12,7 @@ from django.utils.cache import get_conditional_response
 from rowpress.core.errors import ApiError, NotFoundError, UnavailableError
 from rowpress.core.exception_handler import build_error_response, convert_exception
 from rowpress.hosting.output_cache import Output
+from rowpress.hosting.submission_ids import has_connected_form, insert_submission_id
 
 Parameters = ParamSpec("Parameters")
 
@@ -26,7 +27,7 @@ SANDBOX_POLICY = (
 
 
 def build_html_response(
-    body: bytes | str, *, is_sandboxed: bool, status: int = HTTPStatus.OK
+    body: bytes, *, is_sandboxed: bool, status: int = HTTPStatus.OK
 ) -> HttpResponse:
     headers = {
         "Access-Control-Allow-Origin": "*",
@@ -35,7 +36,7 @@ def build_html_response(
     }
     if is_sandboxed:
         headers["Content-Security-Policy"] = SANDBOX_POLICY
-    return HttpResponse(body, status=status, headers=headers)
+    return HttpResponse(insert_submission_id(body), status=status, headers=headers)
 
 
 def build_output_response(
@@ -43,6 +44,9 @@ def build_output_response(
 ) -> HttpResponseBase:
     """Respond with `output`, or with 304 if the visitor already has it."""
     response = build_html_response(output.body, is_sandboxed=is_sandboxed)
+    # A 304 would make the browser reuse the submission id of an earlier response.
+    if has_connected_form(output.body):
+        return response
     response["ETag"] = output.etag
     return get_conditional_response(request, output.etag, response=response) or response
 
@@ -76,6 +80,13 @@ def handle_visitor_errors(
             raise
 
     return handle_request
+
+
+def handle_server_error(request: HttpRequest) -> HttpResponse:
+    """The handler500 of the hosts that serve only sites."""
+    response = _build_error_response(request, UnavailableError())
+    response.status_code = HTTPStatus.INTERNAL_SERVER_ERROR
+    return response
 
 
 def _build_error_response(request: HttpRequest, error: ApiError) -> HttpResponse:

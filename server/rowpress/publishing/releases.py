@@ -1,12 +1,13 @@
 """Deploys components and publishes sites. Each stores a Release and deletes the previous one."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from typing import Any
 
 from django.db import transaction
 
 from rowpress.core.errors import ConflictError, NotFoundError
 from rowpress.databases.revisions import lock_database, record_object_change
+from rowpress.publishing.bound_queries import find_query_problems
 from rowpress.publishing.drafts import (
     ComponentDrafts,
     build_component_source,
@@ -83,15 +84,29 @@ def _validate_sources(
         ]
     if any(problems_by_page_path.values()):
         raise ReleaseRefusedError.from_problems(problems_by_page_path)
+    _validate_query_runs(drafts, catalog, analyses_by_page_path)
 
 
-def _build_release(
+def _validate_query_runs(
     drafts: ComponentDrafts,
     catalog: Mapping[str, Any],
-    analyses: Sequence[RenderAnalysis],
-    site: ReleasedSite | None,
-) -> Release:
-    components: dict[str, ReleasedComponent] = {
+    analyses_by_page_path: Mapping[str | None, RenderAnalysis],
+) -> None:
+    components = _collect_components(drafts, analyses_by_page_path.values())
+    if problems := find_query_problems(drafts.database, catalog, components):
+        problems_by_page_path = {
+            page_path: [
+                item for item in problems if item["componentId"] in analysis["componentIds"]
+            ]
+            for page_path, analysis in analyses_by_page_path.items()
+        }
+        raise ReleaseRefusedError.from_problems(problems_by_page_path)
+
+
+def _collect_components(
+    drafts: ComponentDrafts, analyses: Iterable[RenderAnalysis]
+) -> dict[str, ReleasedComponent]:
+    return {
         component_id: {
             "source": build_component_source(drafts.components_by_id[component_id]),
             "form": drafts.components_by_id[component_id].form,
@@ -100,6 +115,15 @@ def _build_release(
         for analysis in analyses
         for component_id in analysis["componentIds"]
     }
+
+
+def _build_release(
+    drafts: ComponentDrafts,
+    catalog: Mapping[str, Any],
+    analyses: Sequence[RenderAnalysis],
+    site: ReleasedSite | None,
+) -> Release:
+    components = _collect_components(drafts, analyses)
     file_paths = {path for analysis in analyses for path in analysis["filePaths"]}
     content: ReleaseContent = {
         "site": site,

@@ -24,6 +24,7 @@ from rowpress.publishing.sites import (
 )
 from rowpress.tables.serializers.fields import SourceCodeField
 
+MAX_PAGE_PATH_LENGTH = 100
 PAGE_PATH_PATTERN = re.compile(r"/|(/(?!\.+(/|$))[\w.~-]+)+")
 
 
@@ -143,7 +144,7 @@ class ComponentSerializer(DraftSerializer[Component]):
 
 class PageSerializer(CamelCaseModelSerializer[Page]):
     site_id = serializers.UUIDField(read_only=True)
-    path = serializers.CharField(max_length=100, allow_blank=True, required=False)
+    path = serializers.CharField(allow_blank=True, required=False)
     html = SourceCodeField(required=False, allow_blank=True)
 
     class Meta:
@@ -152,6 +153,8 @@ class PageSerializer(CamelCaseModelSerializer[Page]):
 
     def validate_path(self, path: str) -> str:
         normalized_path = "/" + unicodedata.normalize("NFC", path).strip("/")
+        if len(normalized_path.removeprefix("/")) > MAX_PAGE_PATH_LENGTH:
+            raise serializers.ValidationError(f"Use at most {MAX_PAGE_PATH_LENGTH} characters.")
         if not PAGE_PATH_PATTERN.fullmatch(normalized_path):
             raise serializers.ValidationError(
                 "Use letters, digits, hyphens and slashes, as in /menu/drinks."

@@ -105,3 +105,15 @@ def test_style_sheet_imported_by_a_component_is_scoped(client, database, find_fi
     css = client.get(find_file_urls(HOME_URL)[0]).text
 
     assert css.startswith(f'[data-rowpress="{component.id.hex[-12:]}"] p')
+
+
+def test_moved_style_sheet_keeps_its_relative_paths(
+    client, api_client, database, menu_file, find_file_urls
+):
+    style_sheet = store_test_file(database, "/site.css", b"p { background: url(menu.txt) }")
+    publish_test_site(database, head_html='<link href="{{#fileUrl}}/site.css{{/fileUrl}}">')
+    api_client.patch(f"/files/{style_sheet.id}", {"path": "/css/site.css"})
+
+    [style_sheet_url] = find_file_urls(HOME_URL)
+
+    assert [client.get(url).text for url in find_file_urls(style_sheet_url)] == ["Tea"]

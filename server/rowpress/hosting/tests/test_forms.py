@@ -1,12 +1,11 @@
-from datetime import UTC, datetime, timedelta
 from urllib.parse import urlencode
 
 import pytest
-import time_machine
 from django.test import Client
 
 from rowpress.core.tests.concurrency import run_concurrently
 from rowpress.core.throttling import RateLimit
+from rowpress.databases.lifecycle import update_database
 from rowpress.databases.limits import MAX_ROW_COUNT
 from rowpress.hosting import form_submission
 from rowpress.publishing.releases import withdraw_release
@@ -24,6 +23,8 @@ from rowpress.tables.tests.factories import (
     read_values,
     set_columns,
 )
+
+IDENTIFIED_FIELDS = {"name": "Customer A", "rowpress-submission": "first"}
 
 
 @pytest.fixture
@@ -190,16 +191,11 @@ def test_submissions_of_all_visitors_together_are_throttled(component, monkeypat
     assert submit(component, {"name": "Customer B"}, REMOTE_ADDR="192.0.2.1").status_code == 429
 
 
-@pytest.mark.parametrize(("delay_seconds", "expected_row_count"), [(0, 1), (59, 1), (120, 2)])
-def test_repeated_submission_is_stored_once_within_a_minute(
-    component, bookings, delay_seconds, expected_row_count
-):
-    with time_machine.travel(datetime(2027, 6, 10, 12, 0, 30, tzinfo=UTC), tick=False) as clock:
-        submit(component, {"name": "Customer A"})
-        clock.shift(timedelta(seconds=delay_seconds))
-        response = submit(component, {"name": "Customer A"})
+def test_each_submission_without_an_id_is_stored(component, bookings):
+    submit(component, {"name": "Customer A"})
+    submit(component, {"name": "Customer A"})
 
-    assert (response.status_code, len(read_values(bookings))) == (200, expected_row_count)
+    assert len(read_values(bookings)) == 2
 
 
 def test_submission_id_tells_a_retry_from_a_new_submission(component, bookings):
@@ -211,7 +207,7 @@ def test_submission_id_tells_a_retry_from_a_new_submission(component, bookings):
 
 @pytest.mark.django_db(transaction=True)
 def test_simultaneous_submissions_are_stored_once(component, bookings):
-    responses = run_concurrently(lambda index: submit(component, {"name": "Customer A"}), 4)
+    responses = run_concurrently(lambda index: submit(component, IDENTIFIED_FIELDS), 4)
 
     assert [response.status_code for response in responses] == [200] * 4
     assert len(read_values(bookings)) == 1
@@ -231,8 +227,23 @@ def test_owner_gets_one_email_if_the_form_asks_for_it(
     )
 
     with django_capture_on_commit_callbacks(execute=True):
-        submit(component, {"name": "Customer A"})
-        submit(component, {"name": "Customer A"})
+        submit(component, IDENTIFIED_FIELDS)
+        submit(component, IDENTIFIED_FIELDS)
 
     messages = [(message.to, message.body.splitlines()[-1]) for message in mailoutbox]
     assert messages == [(["owner@example.com"], "name: Customer A")] * expected_count
+
+
+def test_email_gives_a_datetime_in_the_databases_time_zone(
+    database, mailoutbox, django_capture_on_commit_callbacks
+):
+    update_database(database.id, time_zone="Europe/Berlin")
+    table = create_table(database, "bookings", arrival="datetime")
+    component = deploy_test_component(
+        database, form=declare_form(table, "arrival", notifyOwner=True)
+    )
+
+    with django_capture_on_commit_callbacks(execute=True):
+        submit(component, {"arrival": "2027-06-10T19:30"})
+
+    assert mailoutbox[0].body.splitlines()[-1] == "arrival: 2027-06-10 19:30 CEST"

@@ -1,5 +1,10 @@
-import pytest
+from unittest.mock import Mock
 
+import pytest
+from django.db import OperationalError
+from django.test import Client
+
+from rowpress.hosting import page_views
 from rowpress.publishing.tests.factories import publish_test_site
 
 SITE_HOST = {"Host": "my-cafe.sites.example.com"}
@@ -70,3 +75,16 @@ def test_hosting_url_can_be_the_root_of_its_own_host(client, settings):
     response = client.get("/my-cafe", headers={"Host": "pages.example.com"})
 
     assert '<a href="/my-cafe/tables">' in response.text
+
+
+@pytest.mark.parametrize(
+    ("exception", "expected_status"), [(OperationalError, 503), (KeyError, 500)]
+)
+def test_server_failure_on_a_subdomain_shows_the_visitors_page(
+    sites_domain, monkeypatch, exception, expected_status
+):
+    monkeypatch.setattr(page_views, "get_site_version", Mock(side_effect=exception))
+
+    response = Client(raise_request_exception=False).get("/", headers=SITE_HOST)
+
+    assert (response.status_code, "Page unavailable" in response.text) == (expected_status, True)

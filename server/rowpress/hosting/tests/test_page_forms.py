@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from rowpress.publishing.tests.factories import (
@@ -5,6 +7,7 @@ from rowpress.publishing.tests.factories import (
     declare_form,
     publish_test_site,
 )
+from rowpress.tables.tests.factories import read_column
 
 BOOKING_HTML = """
 {{#rows}}<p>{{name}}</p>{{/rows}}
@@ -59,3 +62,52 @@ def test_submitted_template_syntax_is_printed_as_text(submit):
 
 def test_page_without_the_form_returns_404(submit):
     assert submit({"name": "Customer A"}, url="/s/my-cafe").status_code == 404
+
+
+def get_hidden_fields(response):
+    return dict(re.findall(r'<input type="hidden" name="(.+?)" value="(.+?)">', response.text))
+
+
+@pytest.fixture
+def order(client, submit):
+    """The fields of one loaded and completed form."""
+    return get_hidden_fields(client.get("/s/my-cafe/book")) | {"name": "Customer A"}
+
+
+def test_one_form_sent_twice_adds_one_row(submit, order, bookings):
+    submit(order)
+    submit(order)
+
+    assert read_column(bookings, "name") == ["Customer A"]
+
+
+def test_visitor_is_told_that_a_repeated_form_added_nothing(submit, order):
+    assert ["only once" in submit(order).text for _ in range(2)] == [False, True]
+
+
+def test_same_values_from_the_success_page_add_another_row(submit, order, bookings):
+    response = submit(order)
+
+    submit(order | get_hidden_fields(response))
+
+    assert read_column(bookings, "name") == ["Customer A"] * 2
+
+
+def test_same_values_from_two_visitors_at_one_address_add_two_rows(client, submit, order, bookings):
+    other_order = order | get_hidden_fields(client.get("/s/my-cafe/book"))
+
+    submit(order)
+    submit(other_order)
+
+    assert read_column(bookings, "name") == ["Customer A"] * 2
+
+
+def test_other_values_from_the_same_page_add_another_row(submit, order, bookings):
+    submit(order)
+    submit(order | {"name": "Customer B"})
+
+    assert read_column(bookings, "name") == ["Customer A", "Customer B"]
+
+
+def test_page_with_a_form_cannot_be_revalidated(client, submit):
+    assert "ETag" not in client.get("/s/my-cafe/book")

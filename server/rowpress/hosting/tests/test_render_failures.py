@@ -7,13 +7,14 @@ from django.db import connection
 from django.test import Client
 
 from rowpress.hosting import rendering
+from rowpress.publishing import bound_queries
 from rowpress.publishing.tests.factories import (
     MENU,
     create_dishes,
     create_test_component,
     publish_test_site,
 )
-from rowpress.tables.tests.factories import insert_rows
+from rowpress.tables.tests.factories import create_table, delete_row, insert_rows
 
 HOME_URL = "/s/my-cafe"
 
@@ -27,7 +28,10 @@ def failing_site(database, dishes):
     create_test_component(
         database, "offer", html="Two for one", sql="SELECT requirePair(COUNT(*)) FROM dishes"
     )
-    return publish_test_site(database, "{{> offer}}{{> menu}}")
+    [second_row] = insert_rows(dishes, [{"name": "Bun"}])
+    site = publish_test_site(database, "{{> offer}}{{> menu}}")
+    delete_row(dishes, second_row)
+    return site
 
 
 def test_visitor_sees_the_rest_of_the_page_and_no_error(client, failing_site):
@@ -82,6 +86,15 @@ def test_page_above_5_mb_is_unavailable_and_names_the_limit_to_members(
     assert "5 MB" in api_client.get(f"/sites/{site.id}").json()["renderErrors"][0]["message"]
 
 
+def test_table_above_the_size_limit_fails_only_its_component(client, database, dishes, monkeypatch):
+    create_test_component(database, **MENU)
+    publish_test_site(database, "Welcome {{> menu}}")
+    insert_rows(dishes, [{"name": "Bun"}])
+    monkeypatch.setattr("rowpress.tables.snapshots.MAX_SNAPSHOT_BYTES", 1)
+
+    assert "Welcome" in client.get(HOME_URL).text
+
+
 def get_page_text(url):
     try:
         return Client().get(url).text
@@ -93,22 +106,24 @@ def get_page_text(url):
 def test_endless_function_does_not_delay_another_databases_page(
     database, other_database, monkeypatch
 ):
+    jobs = create_table(database, "jobs", name="varchar")
     database.custom_functions.create(name="spin", body="while (true) {}")
-    create_test_component(database, sql="SELECT spin()")
+    create_test_component(database, sql="SELECT spin() FROM jobs")
     publish_test_site(database, "Welcome {{> menu}}")
+    insert_rows(jobs, [{"name": "Job A"}])
     create_dishes(other_database)
     create_test_component(other_database, **MENU)
     publish_test_site(other_database, "{{> menu}}", slug="other-site")
     cache.clear()
 
     query_started = threading.Event()
-    run_statement = rendering.run_statement
+    run_statement = bound_queries.run_statement
 
     def signal_and_run_statement(*arguments, **options):
         query_started.set()
         return run_statement(*arguments, **options)
 
-    monkeypatch.setattr(rendering, "run_statement", signal_and_run_statement)
+    monkeypatch.setattr(bound_queries, "run_statement", signal_and_run_statement)
     # More visitors than there are sandbox processes or PostgreSQL connections.
     with ThreadPoolExecutor(20) as executor:
         slow_requests = [executor.submit(get_page_text, HOME_URL) for _ in range(20)]

@@ -33,6 +33,7 @@ def has_changes(api_client):
         ({"js": "\nif ("}, "js", 2),
         ({"sql": "SELECT *\nFROM missing"}, "query", 2),
         ({"sql": "DELETE FROM dishes"}, "query", None),
+        ({"sql": "SELECT\nname.foo() FROM dishes"}, "query", 2),
     ],
 )
 def test_error_in_a_source_refuses_the_release(api_client, database, dishes, fields, source, line):
@@ -178,3 +179,16 @@ def test_deploy_lists_the_published_sites_with_an_older_copy(api_client, databas
     sites = api_client.post(f"/components/{component.id}/deploy").json()["publishedSites"]
 
     assert {site["slug"]: site["isOutdated"] for site in sites} == {"earlier": True, "later": False}
+
+
+def test_query_that_fails_when_run_refuses_publishing(api_client, database, dishes):
+    create_test_component(database, sql="SELECT name.foo() FROM dishes")
+    site = create_test_site(database, other_pages=[{"path": "/menu", "html": "{{> menu}}"}])
+
+    [error] = api_client.post(f"/sites/{site.id}/publish").json()["details"]["errors"]
+
+    assert (error["componentName"], error["source"], error["pagePath"]) == (
+        "menu",
+        "query",
+        "/menu",
+    )
