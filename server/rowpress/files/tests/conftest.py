@@ -18,7 +18,8 @@ def upload_file(api_client, database):
 
 @pytest.fixture
 def list_stored_files(settings):
-    return lambda: [path for path in Path(settings.MEDIA_ROOT).rglob("*") if path.is_file()]
+    """Lists content and thumbnails. Markers have no suffix."""
+    return lambda: list(Path(settings.MEDIA_ROOT).rglob("*.*"))
 
 
 @pytest.fixture

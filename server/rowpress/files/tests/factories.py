@@ -1,10 +1,12 @@
 from io import BytesIO
 
 import factory
-from PIL import Image
+from PIL import ExifTags, Image
 
 from rowpress.files.models import FileEntry
 from rowpress.files.uploads import store_file
+
+GPS_MARKER = "gps-position-marker"
 
 
 class FileEntryFactory(factory.django.DjangoModelFactory):
@@ -33,3 +35,13 @@ def encode_image(image, image_format, **options):
     output = BytesIO()
     image.save(output, image_format, **options)
     return output.getvalue()
+
+
+def build_exif(orientation=1):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    exif[ExifTags.IFD.GPSInfo] = {
+        ExifTags.GPS.GPSLatitude: (52.0, 31.0, 12.0),
+        ExifTags.GPS.GPSMapDatum: GPS_MARKER,
+    }
+    return exif.tobytes()

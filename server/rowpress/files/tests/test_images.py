@@ -2,23 +2,11 @@ import random
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageCms, PngImagePlugin
+from PIL import Image, ImageCms, PngImagePlugin
 
 from rowpress.files import images
 from rowpress.files.images import DamagedImageError, ImageTooLargeError, process_image
-from rowpress.files.tests.factories import build_image, encode_image
-
-GPS_MARKER = "gps-position-marker"
-
-
-def build_exif(orientation=1):
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = orientation
-    exif[ExifTags.IFD.GPSInfo] = {
-        ExifTags.GPS.GPSLatitude: (52.0, 31.0, 12.0),
-        ExifTags.GPS.GPSMapDatum: GPS_MARKER,
-    }
-    return exif.tobytes()
+from rowpress.files.tests.factories import GPS_MARKER, build_exif, build_image, encode_image
 
 
 def build_rotated_photo(image_format="JPEG"):
