@@ -77,8 +77,7 @@ def convert_exception(exception: BaseException | None) -> ApiError | None:
             return TooLargeError(f"The request exceeds {megabytes} MB.")
         case OperationalError():
             logger.error("PostgreSQL is unavailable.", exc_info=exception)
-            # A PostgreSQL restart breaks every pooled connection. CONN_HEALTH_CHECKS would find
-            # them one at a time, with an exponential delay after each.
+            # A host that fails without closing its sockets breaks the other pooled connections too.
             cast(DatabaseWrapper, connection).pool.check()
             return UnavailableError("The server cannot reach its PostgreSQL database. Try again.")
     return None

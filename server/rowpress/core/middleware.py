@@ -29,3 +29,15 @@ def compress_text_responses(get_response: AsyncHandler) -> AsyncHandler:
         return await sync_to_async(compress_response)(request, response)
 
     return handle_request
+
+
+@async_only_middleware
+def set_default_cache_control(get_response: AsyncHandler) -> AsyncHandler:
+    """Keep responses out of a phone's HTTP cache, where they would outlast sign-out."""
+
+    async def handle_request(request: HttpRequest) -> HttpResponseBase:
+        response = await get_response(request)
+        response.headers.setdefault("Cache-Control", "no-store")
+        return response
+
+    return handle_request

@@ -1,7 +1,7 @@
-from functools import cached_property
-from typing import Any
+from typing import Any, cast
 
-from django.core.cache.backends.redis import RedisCache, RedisCacheClient
+from django.core.cache.backends.base import DEFAULT_TIMEOUT, BaseCache
+from django.core.cache.backends.redis import RedisSerializer
 from redis import Redis
 
 INCREMENT_SCRIPT = (
@@ -9,25 +9,38 @@ INCREMENT_SCRIPT = (
 )
 
 
-class SharedRedisCacheClient(RedisCacheClient):
-    @cached_property
-    def shared_client(self) -> Redis:
-        return super().get_client(write=True)
+class SharedClientRedisCache(BaseCache):
+    """The operations that `rowpress.core.cache` needs, on one `Redis` object.
 
-    def get_client(self, key: Any = None, *, write: bool = False) -> Redis:
-        return self.shared_client
+    Django's RedisCache constructs one per command, which costs more than a GET.
+    """
 
-    def incr(self, key: Any, delta: int) -> Any:
-        """Takes one round trip where Django takes two."""
-        value = self.shared_client.eval(INCREMENT_SCRIPT, 1, key, str(delta))
+    def __init__(self, location: str, params: dict[str, Any]) -> None:
+        super().__init__(params)
+        self._client = Redis.from_url(location, **params["OPTIONS"])
+        self._serializer = RedisSerializer()
+
+    def get(self, key: str, default: Any = None, version: int | None = None) -> Any:
+        data = self._client.get(self.make_key(key, version))
+        return default if data is None else self._serializer.loads(cast(bytes, data))
+
+    def set(
+        self, key: str, value: Any, timeout: Any = DEFAULT_TIMEOUT, version: int | None = None
+    ) -> None:
+        self._store_value(self.make_key(key, version), value, timeout, overwrites=True)
+
+    def add(
+        self, key: str, value: Any, timeout: Any = DEFAULT_TIMEOUT, version: int | None = None
+    ) -> bool:
+        return self._store_value(self.make_key(key, version), value, timeout, overwrites=False)
+
+    def incr(self, key: str, delta: int = 1, version: int | None = None) -> int:
+        value = self._client.eval(INCREMENT_SCRIPT, 1, self.make_key(key, version), str(delta))
         if value is None:
             raise ValueError(f"The key {key!r} does not exist.")
-        return value
+        return cast(int, value)
 
-
-class SharedClientRedisCache(RedisCache):
-    """Keeps one `Redis` object. Django constructs one per command, which costs more than a GET."""
-
-    def __init__(self, server: str, params: dict[str, Any]) -> None:
-        super().__init__(server, params)
-        self._class = SharedRedisCacheClient
+    def _store_value(self, redis_key: str, value: Any, timeout: Any, *, overwrites: bool) -> bool:
+        timeout_seconds: Any = self.default_timeout if timeout is DEFAULT_TIMEOUT else timeout
+        data = self._serializer.dumps(value)
+        return bool(self._client.set(redis_key, data, ex=timeout_seconds, nx=not overwrites))

@@ -46,6 +46,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "corsheaders.middleware.CorsMiddleware",
     "rowpress.core.middleware.compress_text_responses",
+    "rowpress.core.middleware.set_default_cache_control",
     "rowpress.hosting.middleware.route_site_hosts",
 ]
 
@@ -83,6 +84,7 @@ if not DATABASES["default"].get("NAME"):
     raise ImproperlyConfigured(
         "DATABASE_URL must have the form postgres://user:password@host/name."
     )
+DATABASES["default"]["ENGINE"] = "rowpress.core.postgresql"
 DATABASES["default"]["OPTIONS"] = {
     "connect_timeout": 5,
     "pool": {
@@ -90,6 +92,8 @@ DATABASES["default"]["OPTIONS"] = {
         "max_size": env.int("DATABASE_POOL_SIZE", default=10),
         # Below the app's 15 s request timeout, so that the 503 response reaches it.
         "timeout": 12,
+        # The delay between attempts doubles until this timeout; the next request starts anew.
+        "reconnect_timeout": 5,
     },
     **DATABASES["default"].get("OPTIONS", {}),
 }
@@ -149,6 +153,7 @@ CELERY_BEAT_SCHEDULE = {
         ("rowpress.core.tasks.deliver_pending_emails", timedelta(minutes=1)),
         ("rowpress.core.tasks.delete_expired_rate_counters", timedelta(hours=1)),
         ("rowpress.accounts.tasks.delete_expired_credentials", timedelta(hours=1)),
+        ("rowpress.files.tasks.delete_orphaned_content", timedelta(hours=1)),
         ("rowpress.tables.tasks.prune_change_log", timedelta(hours=1)),
         ("rowpress.csv_transfer.tasks.delete_expired_csv_imports", timedelta(hours=1)),
     ]

@@ -86,7 +86,7 @@ def test_write_interrupted_by_a_killed_sandbox_is_applied_once_on_retry(
     assert_row_count(table, 1)
 
 
-def test_service_resumes_after_postgresql_closes_every_connection(cluster, clients):
+def test_no_request_fails_after_postgresql_closes_every_connection(cluster, clients):
     run_concurrently(lambda index: clients[0].get("/databases"), 2 * POOL_SIZE)
     with connection.cursor() as cursor:
         cursor.execute(
@@ -97,4 +97,4 @@ def test_service_resumes_after_postgresql_closes_every_connection(cluster, clien
 
     status_codes = [clients[0].get("/health").status_code for _ in range(POOL_SIZE)]
 
-    assert sorted(status_codes) == [200] * (POOL_SIZE - 1) + [503]
+    assert status_codes == [200] * POOL_SIZE

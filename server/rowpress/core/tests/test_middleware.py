@@ -33,3 +33,11 @@ def test_cors_allows_any_origin_without_credentials(client):
 
     assert response["Access-Control-Allow-Origin"] == "*"
     assert "Access-Control-Allow-Credentials" not in response
+
+
+def test_api_response_must_not_be_stored(api_client):
+    assert api_client.get("/databases")["Cache-Control"] == "no-store"
+
+
+def test_response_keeps_its_own_cache_control(client):
+    assert client.get("/embed.js")["Cache-Control"] == "public, max-age=3600"
