@@ -3,6 +3,9 @@
 import re
 from unicodedata import normalize
 
+# The first cell of a row of NULLs, which would otherwise be skipped as an empty row.
+NULL_ROW_MARKER = "'"
+
 # In many locales, a spreadsheet starts a new cell after a semicolon.
 _CELL_START = "(?:^|(?<=;))"
 # Matching after any apostrophes makes the escape reversible for text that already has them.

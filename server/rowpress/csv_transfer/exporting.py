@@ -7,7 +7,7 @@ from typing import Any
 
 import orjson
 
-from rowpress.csv_transfer.escaping import escape_cell
+from rowpress.csv_transfer.escaping import NULL_ROW_MARKER, escape_cell
 from rowpress.tables.column_types import NUMERIC_TYPE_NAMES, InvalidValueError
 from rowpress.tables.columns import Column
 from rowpress.tables.models import Table
@@ -49,7 +49,7 @@ def _write_csv(column_names: list[str], rows: Iterable[list[str]]) -> str:
         output, quoting=csv.QUOTE_ALL if len(column_names) == 1 else csv.QUOTE_MINIMAL
     )
     writer.writerow(escape_cell(name) for name in column_names)
-    writer.writerows(rows)
+    writer.writerows(row if any(row) else [NULL_ROW_MARKER, *row[1:]] for row in rows)
     # Excel needs the byte order mark to recognize UTF-8.
     return "\N{BYTE ORDER MARK}" + output.getvalue()
 

@@ -10,7 +10,7 @@ from itertools import dropwhile, islice
 from typing import NamedTuple
 
 from rowpress.csv_transfer.errors import InvalidCsvError
-from rowpress.csv_transfer.escaping import unescape_cell
+from rowpress.csv_transfer.escaping import NULL_ROW_MARKER, unescape_cell
 
 SAMPLE_RECORD_COUNT = 50
 _SAMPLE_LENGTH = 100_000
@@ -35,11 +35,13 @@ class Record(NamedTuple):
     @property
     def used_width(self) -> int:
         """The number of cells up to the last one that has a value."""
-        return max(index + 1 for index, cell in enumerate(self.cells) if cell is not None)
+        return max(
+            (index + 1 for index, cell in enumerate(self.cells) if cell is not None), default=0
+        )
 
 
 def read_records(text: str) -> Iterator[Record]:
-    """Yield each record that has a value. Excel's `sep=` line overrides delimiter detection."""
+    """Yield each record that is not empty. Excel's `sep=` line overrides delimiter detection."""
     if declaration := _DELIMITER_DECLARATION.match(text):
         return _split_records(text[declaration.end() :], declaration[1])
     return _split_records(text, _detect_delimiter(text[:_SAMPLE_LENGTH]))
@@ -61,7 +63,7 @@ def _split_records(text: str, delimiter: str) -> Iterator[Record]:
         for fields in reader:
             is_empty = not "".join(fields).strip()
             if not is_empty:
-                yield Record(line, [unescape_cell(field) for field in fields], follows_empty_row)
+                yield Record(line, _read_cells(fields), follows_empty_row)
             follows_empty_row = is_empty
             line = reader.line_num + 1
     except csv.Error as error:
@@ -69,6 +71,12 @@ def _split_records(text: str, delimiter: str) -> Iterator[Record]:
             f"Line {line} has a quotation mark that is misplaced or never closed, "
             "or a cell that is too long."
         ) from error
+
+
+def _read_cells(fields: list[str]) -> list[str | None]:
+    if fields[0] == NULL_ROW_MARKER and not any(fields[1:]):
+        return [None] * len(fields)
+    return [unescape_cell(field) for field in fields]
 
 
 def _detect_delimiter(text: str) -> str:

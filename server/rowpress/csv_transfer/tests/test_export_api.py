@@ -52,6 +52,18 @@ def test_single_column_with_delimiters_imports_back(api_client, import_csv, data
     assert read_column(database.tables.get(name="copy"), "note") == ["a;b", "c;d"]
 
 
+@pytest.mark.parametrize("columns", [{"name": "varchar"}, {"stock": "int", "name": "varchar"}])
+@pytest.mark.parametrize("names", [[None], [None, "Tea", None, None, "'", None]])
+def test_row_of_nulls_imports_back(api_client, import_csv, database, columns, names):
+    source = create_table(database, "source", **columns)
+    target = create_table(database, "target", **columns)
+    insert_rows(source, [{"name": name} for name in names])
+
+    import_csv(api_client.get(f"/tables/{source.id}/csv").content, tableId=target.id)
+
+    assert read_values(target) == read_values(source)
+
+
 def test_table_export_escapes_formulas_but_not_negative_numbers(viewer_client, database):
     table = create_table(database, "dishes", name="varchar", price="currency")
     insert_rows(table, [{"name": "=1+1", "price": -250}])
