@@ -16,6 +16,7 @@ from rowpress.recordset.models import ApiKey
 from rowpress.recordset.records import convert_result_set
 from rowpress.recordset.serializers.operations import RecordsetQuerySerializer
 from rowpress.recordset.writes import RecordsetCall, write_changes
+from rowpress.sandbox.errors import JobError
 from rowpress.tables.writes import Change
 
 ROW_WRITE_KINDS = {"insert", "update", "delete"}
@@ -26,7 +27,15 @@ def run_query(call: RecordsetCall) -> dict[str, Any]:
     api_key, parameters = call.api_key, request.get("params")
     sql = request.get("sql") or _get_saved_sql(api_key, request["name"])
     catalog = build_authorized_catalog(api_key)
-    analysis = _analyze_and_authorize(api_key, catalog, sql)
+    try:
+        analysis = _analyze_and_authorize(api_key, catalog, sql)
+    except JobError as error:
+        # The error would quote a saved query that is not meant for this key.
+        if "name" in request and api_key.table_ids is not None:
+            raise TableNotAuthorizedError(
+                "This saved query has an error, or uses a table that this API key has no access to."
+            ) from error
+        raise
 
     if analysis["kind"] == "select":
         result_set = run_statement(api_key.database, catalog, sql, analysis, parameters)

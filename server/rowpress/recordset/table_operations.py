@@ -68,7 +68,10 @@ def _read_page(call: RecordsetCall) -> dict[str, Any]:
     columns = [resolve_column(table, name) for name in request["columns"]]
     columns = columns or get_record_columns(table)
 
-    rows = select_rows(table, filters, search, request["order_by"], are_user_values=True)
+    # Labels come from referenced tables, which the key may not authorize.
+    rows = select_rows(
+        table, filters, search, request["order_by"], are_user_values=True, searches_labels=False
+    )
     page = rows.values_list("id", "values")[offset : offset + request["limit"]]
     return {
         "rows": [build_record(columns, str(row_id), cells) for row_id, cells in page],

@@ -52,7 +52,9 @@ def select_rows(
     filters: Sequence[RowFilter] = (),
     search: str = "",
     ordering: Sequence[str] = (),
+    *,
     are_user_values: bool = False,
+    searches_labels: bool = True,
 ) -> QuerySet[Row]:
     """Return the rows that match `search` and all `filters`.
 
@@ -76,7 +78,7 @@ def select_rows(
             raise InvalidFilterError(f'The filter value for "{column.name}" {error}.') from error
         rows = rows.alias(**{alias: get_comparable_cell(column)}).filter(condition)
     if search.strip():
-        rows = rows.filter(build_search_condition(table, search))
+        rows = rows.filter(build_search_condition(table, search, searches_labels=searches_labels))
     return rows.order_by(*(_build_order(table, term) for term in ordering), "position")
 
 

@@ -32,10 +32,10 @@ class JsonPathMatch(Func):
     output_field = BooleanField()
 
 
-def build_search_condition(table: Table, search: str) -> Q:
-    """Match rows in which each word of `search` is in a cell or in a referenced row's label."""
+def build_search_condition(table: Table, search: str, *, searches_labels: bool) -> Q:
+    """Match each word of `search` in a cell or, if `searches_labels`, a referenced row's label."""
     columns = table.get_columns()
-    targets = load_reference_targets(columns)
+    targets = load_reference_targets(columns) if searches_labels else {}
     condition = Q()
     for term in search.split(maxsplit=MAX_SEARCH_TERM_COUNT - 1):
         has_term = _match_text("$.*", term) | _match_number(columns, term)

@@ -114,3 +114,21 @@ def test_concurrent_decrements_all_apply(writer, dishes):
     run_concurrently(lambda index: writer.send_request("query", sql=sql), 6)
 
     assert read_column(dishes, "stock")[-1] == 2
+
+
+def test_retry_returns_the_first_result_without_running_the_statement(database, writer):
+    body = 'if (stock < 4) throw new Error("Sold out"); return stock - 4'
+    database.custom_functions.create(name="sell", params=["stock"], body=body)
+    sql = "UPDATE dishes SET stock = sell(stock) WHERE id = 1"
+
+    results = [writer.send_request("query", "order-1", sql=sql).json() for _ in range(2)]
+
+    assert results == [{"affectedRowCount": 1}] * 2
+
+
+def test_saved_query_of_another_table_reveals_none_of_its_text(database, reader, bookings):
+    database.saved_queries.create(name="Guests", sql="SELECT email FROM bookings")
+
+    response = reader.send_request("query", name="Guests")
+
+    assert (response.status_code, "bookings" in response.text) == (403, False)

@@ -1,7 +1,7 @@
 import pytest
 
 from rowpress.recordset.tests.factories import create_recordset_client
-from rowpress.tables.tests.factories import insert_rows
+from rowpress.tables.tests.factories import build_reference, create_table, insert_rows
 
 pytestmark = pytest.mark.django_db
 
@@ -104,3 +104,17 @@ def test_invalid_request_names_the_cause(reader, fields, expected_text):
 @pytest.mark.parametrize("operation", ["select", None, ["read"]])
 def test_unknown_operation_lists_the_valid_ones(reader, operation):
     assert "read, insert, update" in reader.send_request(operation).json()["message"]
+
+
+def test_search_cannot_probe_a_referenced_table(database):
+    customers = create_table(database, "customers", id={"type": "int", "unique": True}, name="text")
+    orders = create_table(
+        database,
+        "orders",
+        customer_id={"type": "int", "reference": build_reference(customers, "id")},
+    )
+    insert_rows(customers, [{"id": 1, "name": "Customer A"}])
+    insert_rows(orders, [{"customer_id": 1}])
+    client = create_recordset_client(database, table_ids=[orders.id])
+
+    assert client.send_request("read", table="orders", search="Customer").json()["rows"] == []
