@@ -62,7 +62,7 @@ def open_zip_archive(file: IO[bytes]) -> BackupArchive:
         raise InvalidBackupError("This file is not a zip file, or it is incomplete.") from error
     validate_backup_size(sum(entry.file_size for entry in zip_file.infolist()))
 
-    entries = {unicodedata.normalize("NFC", entry.filename): entry for entry in zip_file.infolist()}
+    entries = {_normalize_entry_name(entry.filename): entry for entry in zip_file.infolist()}
     manifest_names = [name for name in entries if PurePosixPath(name).name == MANIFEST_NAME]
     if not manifest_names:
         raise InvalidBackupError(f"This is not a Rowpress backup: it has no {MANIFEST_NAME}.")
@@ -79,6 +79,11 @@ def open_directory_archive(directory: Path) -> BackupArchive:
             for path in directory.rglob("*")
         }
     )
+
+
+def _normalize_entry_name(name: str) -> str:
+    """macOS decomposes accents, and Windows PowerShell separates directories with backslashes."""
+    return unicodedata.normalize("NFC", name).replace("\\", "/")
 
 
 def _open_binary_file(path: Path) -> IO[bytes]:

@@ -28,7 +28,7 @@ class DefinitionSerializer(serializers.Serializer[Any]):
         match value:
             case {"file": str(name)}:
                 try:
-                    return self.context["archive"].read_entry(name).decode()
+                    return self.context["archive"].read_entry(name).decode("utf-8-sig")
                 except UnicodeDecodeError as error:
                     raise InvalidBackupError(f"{name} is not UTF-8 text.") from error
         return value

@@ -152,4 +152,4 @@ def _build_insert(table_id: UUID, columns_by_name: dict[str, Column], row: Any) 
         except InvalidValueError as error:
             raise InvalidBackupError(column.describe_error(error)) from error
     row_id = ROW_ID_FIELD.run_validation(row["id"]) if "id" in row else uuid4()
-    return Change("insert", table_id, row_id, values)
+    return Change("insert", table_id, row_id, values, is_restoration=True)

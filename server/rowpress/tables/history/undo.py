@@ -33,7 +33,14 @@ class RowReversal:
             # An updated row that was deleted later stays deleted.
             if self.before is None or self.after is not None:
                 return None
-            return Change("insert", self.table_id, self.row_id, self.before, position=self.position)
+            return Change(
+                "insert",
+                self.table_id,
+                self.row_id,
+                self.before,
+                position=self.position,
+                is_restoration=True,
+            )
         revision = self.current["revision"]
         if self.before is None:
             return Change("delete", self.table_id, self.row_id, expected_revision=revision)

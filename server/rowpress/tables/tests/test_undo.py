@@ -182,3 +182,12 @@ def test_operation_of_another_database_returns_404(post_undo, other_database):
 
     assert post_undo(result.operation_id).status_code == 404
     assert len(read_rows(table)) == 1
+
+
+def test_restored_row_keeps_null_in_an_auto_increment_column(post_undo, dishes):
+    [row] = insert_rows(dishes, [{"name": "Tea"}])
+    change_column(dishes, "stock", default_generator="autoIncrement")
+
+    post_undo(delete_row(dishes, row).operation_id)
+
+    assert read_column(dishes, "stock") == [None]

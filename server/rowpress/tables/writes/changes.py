@@ -22,6 +22,8 @@ class Change:
     table_version: int | None = None
     # For an insert that restores a deleted row, the position that the row had.
     position: int | None = None
+    # For an insert by undo or from a backup, in which an auto-increment column's NULL stays NULL.
+    is_restoration: bool = False
 
 
 class ValidatedChange(NamedTuple):

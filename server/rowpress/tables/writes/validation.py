@@ -35,7 +35,7 @@ class ChangeValidator:
                 message = f'Table "{self._table.name}" has no column "{name}".'
                 errors.append(CellError(change_index, name, message))
         if change.operation == "insert":
-            values_by_id = self._add_defaults(values_by_id)
+            values_by_id = self._add_defaults(change, values_by_id)
 
         cells = {}
         for column_id, value in values_by_id.items():
@@ -46,14 +46,15 @@ class ChangeValidator:
                 errors.append(CellError(change_index, column.name, column.describe_error(error)))
         return cells, errors
 
-    def _add_defaults(self, values_by_id: dict[str, object]) -> dict[str, object]:
+    def _add_defaults(self, change: Change, values_by_id: dict[str, object]) -> dict[str, object]:
         """As in SQL, an explicit NULL stays NULL, except in an auto-increment column."""
         all_values = {}
         for column_id, column in self._columns_by_id.items():
             value = values_by_id.get(column_id)
-            if value is None and (
-                column_id not in values_by_id or column.default_generator == "autoIncrement"
-            ):
+            replaces_null = (
+                column.default_generator == "autoIncrement" and not change.is_restoration
+            )
+            if column_id not in values_by_id or (value is None and replaces_null):
                 value = self._defaults.generate_value(column)
             all_values[column_id] = value
         return all_values

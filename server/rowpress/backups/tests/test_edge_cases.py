@@ -1,0 +1,43 @@
+"""Backups of unusual but valid databases, and backups that other tools have rewritten."""
+
+import codecs
+
+import pytest
+
+from rowpress.backups.tests.support import build_backup, download_backup, restore_backup
+from rowpress.tables.tests.factories import change_column, create_table, insert_rows, read_column
+
+
+@pytest.fixture
+def copy_database(api_client, database):
+    return lambda: restore_backup(api_client, download_backup(api_client, database))
+
+
+def test_null_in_an_auto_increment_column_stays_null(database, copy_database):
+    table = create_table(database, "invoices", number="int")
+    insert_rows(table, [{"number": None}, {"number": 1}])
+    change_column(table, "number", default_generator="autoIncrement")
+
+    assert read_column(copy_database().tables.get(), "number") == [None, 1]
+
+
+def test_longest_page_path_restores(api_client, database, copy_database):
+    site = {"databaseId": database.id, "slug": "my-cafe", "pages": [{"path": "a" * 100}]}
+    api_client.post("/sites", site)
+
+    assert copy_database().sites.get().pages.get().path == "/" + "a" * 100
+
+
+def test_byte_order_mark_of_a_source_text_is_removed(api_client):
+    backup = build_backup(
+        {"menu.css": codecs.BOM_UTF8 + b"p {}"},
+        components=[{"name": "menu", "css": {"file": "menu.css"}}],
+    )
+
+    assert restore_backup(api_client, backup).components.get().css == "p {}"
+
+
+def test_entry_names_with_backslashes_restore(api_client):
+    backup = build_backup({"files\\menu.txt": "Tea"}, files=["/menu.txt"])
+
+    assert restore_backup(api_client, backup).files.get().path == "/menu.txt"
