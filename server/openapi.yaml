@@ -4660,7 +4660,6 @@ components:
           readOnly: true
         path:
           type: string
-          maxLength: 100
         title:
           type: string
           maxLength: 200
@@ -4677,7 +4676,6 @@ components:
       properties:
         path:
           type: string
-          maxLength: 100
         title:
           type: string
           maxLength: 200
@@ -5553,6 +5551,15 @@ components:
           type: string
           description: How to read text such as 03/04/2027 in a column that becomes
             a date.
+        renamedValues:
+          type: object
+          additionalProperties:
+            type: object
+            additionalProperties:
+              type: string
+              minLength: 1
+          description: By the id of an enum or set column, the new value for each
+            old one in its cells.
       required:
       - version
     UndoRequest:

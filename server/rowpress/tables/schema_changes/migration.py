@@ -1,6 +1,6 @@
 import copy
-from collections.abc import Collection, Sequence
-from dataclasses import asdict, dataclass, replace
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import asdict, dataclass, field, replace
 
 from rowpress.core.errors import InvalidRequestError
 from rowpress.core.serializers import convert_to_camel_case
@@ -34,6 +34,8 @@ class TableUpdate:
     custom_js: str | None = None
     # How to read text such as 03/04/2027 in a column that becomes a date or datetime.
     date_order: DateOrder | None = None
+    # By the id of an enum or set column, the new value for each old one in its cells.
+    renamed_values: Mapping[str, Mapping[str, str]] = field(default_factory=dict)
 
 
 class MigrationFailedError(InvalidRequestError):
@@ -87,7 +89,9 @@ def plan_migration(
         new_table.set_columns(_clear_dropped_labels(new_table, target=new_table))
     new_table.set_columns(validate_definition(schema, new_table))
 
-    plan = MigrationPlan(schema, table, new_table, update.date_order)
+    plan = MigrationPlan(
+        schema, table, new_table, update.date_order, _validate_renamed_values(schema, table, update)
+    )
     plan.compute_values(rechecked_column_ids)
     return plan
 
@@ -132,6 +136,24 @@ def find_broken_references(
                 Dependent("table", source_table.id, source_table.name, reason, is_blocking=True)
             )
     return dependents
+
+
+def _validate_renamed_values(
+    schema: LockedSchema, table: Table, update: TableUpdate
+) -> dict[str, Mapping[str, str]]:
+    """Return the renames that apply to an enum or set column of `table`."""
+    renamed_values = {
+        column.id: update.renamed_values[column.id]
+        for column in table.get_columns()
+        if column.type in {"enum", "set"} and update.renamed_values.get(column.id)
+    }
+    for source_table, source_column, reference in schema.find_references(table):
+        if reference.column_id in renamed_values:
+            raise TableReferencedError(
+                f'Column "{source_column.name}" of "{source_table.name}" references the renamed '
+                "values. Remove that reference first."
+            )
+    return renamed_values
 
 
 def _convert_defaults(

@@ -1,5 +1,5 @@
 from collections import Counter
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass, replace
 from functools import cached_property
 from uuid import UUID
@@ -46,7 +46,8 @@ class MigrationPlan:
         schema: LockedSchema,
         table: Table,
         new_table: Table,
-        date_order: DateOrder | None = None,
+        date_order: DateOrder | None,
+        renamed_values: Mapping[str, Mapping[str, str]],
     ) -> None:
         self.table = table
         self.new_table = new_table
@@ -55,6 +56,7 @@ class MigrationPlan:
         self.new_values: dict[str, list[CellValue]] = {}
         self._schema = schema
         self._date_order = date_order
+        self._renamed_values = renamed_values
         self._defaults = DefaultValueGenerator(schema.database, table, timezone.now())
         # The first column that each failing row fails in, and the rule, by row index.
         self._errors: dict[int, tuple[Column, str]] = {}
@@ -77,6 +79,7 @@ class MigrationPlan:
 
     def compute_values(self, rechecked_column_ids: Collection[str] = ()) -> None:
         """Convert and check each column whose rules change, and each in `rechecked_column_ids`."""
+        rechecked_column_ids = {*rechecked_column_ids, *self._renamed_values}
         for column in self.new_table.get_columns():
             source = self.old_columns.get(column.id)
             if source is None:
@@ -118,6 +121,8 @@ class MigrationPlan:
 
     def _convert_values(self, source: Column, column: Column) -> list[CellValue]:
         values = [row.values.get(column.id) for row in self.rows]
+        if new_names := self._renamed_values.get(column.id):
+            values = [_rename_value(value, new_names) for value in values]
         text_format = choose_text_format(self._schema.database, column, values, self._date_order)
         for index, value in enumerate(values):
             try:
@@ -170,3 +175,9 @@ class MigrationPlan:
 
 def _has_same_rules(source: Column, column: Column) -> bool:
     return replace(source, name=column.name, default_value=column.default_value) == column
+
+
+def _rename_value(value: CellValue, new_names: Mapping[str, str]) -> CellValue:
+    if isinstance(value, list):
+        return [new_names.get(item, item) for item in value]
+    return new_names.get(value, value) if isinstance(value, str) else value

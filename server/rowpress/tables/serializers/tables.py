@@ -129,6 +129,11 @@ class TableUpdateSerializer(CustomViewSerializer):
         required=False,
         help_text="How to read text such as 03/04/2027 in a column that becomes a date.",
     )
+    renamed_values = serializers.DictField(
+        child=serializers.DictField(child=serializers.CharField()),
+        required=False,
+        help_text="By the id of an enum or set column, the new value for each old one in its cells.",
+    )
 
 
 class FailingRowSerializer(CamelCaseSerializer):
