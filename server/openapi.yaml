@@ -5559,7 +5559,7 @@ components:
               type: string
               minLength: 1
           description: By the id of an enum or set column, the new value for each
-            old one in its cells.
+            old one.
       required:
       - version
     UndoRequest:

@@ -132,7 +132,7 @@ class TableUpdateSerializer(CustomViewSerializer):
     renamed_values = serializers.DictField(
         child=serializers.DictField(child=serializers.CharField()),
         required=False,
-        help_text="By the id of an enum or set column, the new value for each old one in its cells.",
+        help_text="By the id of an enum or set column, the new value for each old one.",
     )
 
 
