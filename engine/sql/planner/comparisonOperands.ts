@@ -1,3 +1,4 @@
+import { SqlError } from '../SqlError';
 import { parseBoolean, parseNumericText } from '../values/conversions';
 import { toDate, toDateTime } from '../values/dates';
 import {
@@ -13,11 +14,20 @@ import {
 } from './BoundExpression';
 import { coerceToText } from './coercions';
 
+/** Matches `1/3/2027` and `2027-3-1`, whose text order is not their time order. */
+const NON_ISO_DATE = /^(?!\d{4}-\d\d-\d\d)\d+[-/.]\d+[-/.]\d+/;
+
 function toMidnight(date: string): string {
   return `${date}T00:00:00Z`;
 }
 
 function toDateTimeOrSelf(value: Value): Value {
+  if (typeof value === 'string' && NON_ISO_DATE.test(value)) {
+    throw new SqlError(
+      'invalid_value',
+      `Write the date '${value}' as YYYY-MM-DD.`,
+    );
+  }
   return toDateTime(value) ?? value;
 }
 

@@ -78,6 +78,16 @@ describe('dates and datetimes', () => {
     );
   });
 
+  it.each(['3/1/2027', '1.3.2027', '2027-3-1'])(
+    'refuses to compare a date with %p',
+    text => {
+      expect(
+        getStatementError(`DELETE FROM products WHERE added < '${text}'`)
+          .message,
+      ).toBe(`Write the date '${text}' as YYYY-MM-DD.`);
+    },
+  );
+
   it('names an unknown modifier', () => {
     expect(
       getStatementError("SELECT DATE('now', 'next week')").message,
