@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Circle } from 'react-native-svg';
 import { DATABASE_ID } from '../../../test/support/appFixtures';
 import { buildPhoto } from '../../../test/support/fileFixtures';
 import { renderInSession } from '../../../test/support/renderScreen';
@@ -45,3 +46,30 @@ it.each([
     ).toHaveProp('source', { uri: expectedUrl });
   },
 );
+
+it('draws a small SVG file as its own thumbnail', async () => {
+  const logo = {
+    ...photo,
+    path: '/logo.svg',
+    mimeType: 'image/svg+xml',
+    thumbnailUrl: null,
+  };
+  server.setResponse('GET /files', [logo]);
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async () => new Response('<svg><circle r="4"/></svg>'));
+
+  await renderInSession(
+    <CellThumbnail
+      databaseId={DATABASE_ID}
+      value={logo.path}
+      thumbnailUrl={null}
+      size={32}
+    />,
+    { server },
+  );
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(Circle).props.r).toBe('4'),
+  );
+});

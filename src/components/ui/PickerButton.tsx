@@ -63,7 +63,7 @@ export function PickerButton({
           isMonospace={isMonospace && hasValue}
           style={styles.value}
         >
-          {valueText ?? placeholder ?? t('common.choose')}
+          {valueText ?? placeholder ?? (disabled ? '' : t('common.choose'))}
         </Text>
         {!isClearable && !disabled && <Icon name={icon} />}
       </Pressable>

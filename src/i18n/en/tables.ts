@@ -60,6 +60,7 @@ export const tables = {
     values: 'Values',
     valuesHint: 'One on each line.',
     valuesPlaceholder: 'open\nclosed',
+    renameValues: 'Rename in existing rows',
     min: 'Minimum',
     max: 'Maximum',
     step: 'Step',

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/support/renderScreen';
 import {
   buildColumn,
@@ -195,4 +195,37 @@ it('is read-only for a viewer', async () => {
       name: /Save changes|Add column|Reorder|Delete table/,
     }),
   ).toBeNull();
+});
+
+describe('replacing a listed value', () => {
+  const column = buildColumn('status', 'enum', {
+    options: { values: ['open', 'closed'] },
+    defaultValue: 'open',
+  });
+
+  beforeEach(async () => {
+    await renderDesigner(server, [buildTable({ columns: [column] })]);
+    await pressButton(/status/);
+    await fillField('Values', 'active\nclosed');
+  });
+
+  it('renames it in rows and in the default when asked to', async () => {
+    fireEvent(
+      screen.getByLabelText('Rename in existing rows'),
+      'valueChange',
+      true,
+    );
+    await pressButton('Done');
+
+    expect(await saveAndGetUpdate()).toMatchObject({
+      columns: [{ defaultValue: 'active' }],
+      renamedValues: { [column.id]: { open: 'active' } },
+    });
+  });
+
+  it('renames nothing otherwise', async () => {
+    await pressButton('Done');
+
+    expect((await saveAndGetUpdate()).renamedValues).toBeUndefined();
+  });
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
 import { radius, sizes, spacing } from '../../../theme/Theme';
-import { IconButton } from '../../ui';
+import { getControlColors, IconButton } from '../../ui';
 import type { CellControlProps } from './CellControlProps';
 
 /** The outline around a control that has no empty state of its own, with a button that sets an optional value to NULL. */
@@ -20,17 +20,7 @@ export function ControlFrame({
   const { t } = useTranslation();
   return (
     <View
-      style={[
-        styles.frame,
-        {
-          backgroundColor: colors.surface,
-          borderColor: isInvalid ? colors.danger : colors.borderStrong,
-        },
-        disabled && {
-          backgroundColor: colors.surfaceMuted,
-          borderColor: colors.border,
-        },
-      ]}
+      style={[styles.frame, getControlColors(colors, { isInvalid, disabled })]}
     >
       <View style={styles.content}>{children}</View>
       {!column.required && !disabled && (

@@ -29,9 +29,11 @@ export function FileControl({
       <PickerButton
         label={label}
         valueText={path}
-        placeholder={t(
-          isImage ? 'rows.input.chooseImage' : 'rows.input.chooseFile',
-        )}
+        placeholder={
+          disabled
+            ? ''
+            : t(isImage ? 'rows.input.chooseImage' : 'rows.input.chooseFile')
+        }
         leading={
           path !== undefined && (
             <CellThumbnail

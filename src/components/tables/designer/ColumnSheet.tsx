@@ -8,6 +8,7 @@ import { DefaultField } from './DefaultField';
 import type { DesignError } from './designErrors';
 import { OptionsField } from './OptionsField';
 import { ReferenceField } from './ReferenceField';
+import { RenameValuesSwitch } from './RenameValuesSwitch';
 import { RuleSwitches } from './RuleSwitches';
 import { TypeField } from './TypeField';
 import type { ColumnEditing } from './useColumnEditing';
@@ -84,6 +85,7 @@ export function ColumnSheet({ databaseId, editing, errors }: ColumnSheetProps) {
         />
         <TypeField {...fieldProps} error={getError('type')} />
         <OptionsField {...fieldProps} error={getError('options')} />
+        <RenameValuesSwitch {...fieldProps} />
         <RuleSwitches {...fieldProps} />
         {!draft.defaultGenerator && (
           <DefaultField {...fieldProps} error={getError('defaultValue')} />

@@ -7,6 +7,7 @@ import { CellInput } from '../../rows/inputs/CellInput';
 import { Notice } from '../../ui';
 import { parseOptions } from './columnDrafts';
 import type { ColumnFieldProps } from './ColumnFieldProps';
+import { getSavedDefault } from './valueRenames';
 
 export function DefaultField({
   databaseId,
@@ -19,7 +20,7 @@ export function DefaultField({
   const formatters = useFormatters();
   const converter = useCellDrafts();
   const { name, type, savedColumn, defaultValue } = draft;
-  const savedDefault = savedColumn?.defaultValue ?? null;
+  const savedDefault = getSavedDefault(draft);
   const options = parseOptions(draft, converter);
 
   const isRetyped = savedColumn !== null && savedColumn.type !== type;

@@ -68,12 +68,19 @@ export function DeleteTableRow({ table, onDeleted }: DeleteTableRowProps) {
           onClose={() => setIsReviewing(false)}
           footer={
             !isBlocked(impact) && (
-              <Button
-                variant="danger"
-                label={t('common.delete')}
-                isLoading={deletion.isPending}
-                onPress={() => deletion.mutate(table.id)}
-              />
+              <>
+                <Button
+                  variant="danger"
+                  label={t('common.delete')}
+                  isLoading={deletion.isPending}
+                  onPress={() => deletion.mutate(table.id)}
+                />
+                <Button
+                  variant="secondary"
+                  label={t('common.cancel')}
+                  onPress={() => setIsReviewing(false)}
+                />
+              </>
             )
           }
         >

@@ -7,6 +7,7 @@ import type { Column } from '../../../api/tablesApi';
 import type { useCellDrafts } from '../../../hooks/useCellDrafts';
 import type { CellDraft } from '../../../utils/cells/cellDrafts';
 import { formatChoiceList, parseChoiceList } from '../choiceList';
+import { getSavedDefault } from './valueRenames';
 
 export type CellDraftConverter = ReturnType<typeof useCellDrafts>;
 
@@ -17,6 +18,8 @@ export interface ColumnDraft extends Omit<Column, 'options' | 'defaultValue'> {
   /** The column as the server has it, or null for a new one. */
   savedColumn: Column | null;
   choiceList: string;
+  /** True if rows follow the values that were replaced in `choiceList`. */
+  renamesValues: boolean;
   range: Record<(typeof RANGE_OPTIONS)[number], string>;
   /** Undefined while the saved default applies, which the server converts if the type changes. */
   defaultValue: CellDraft | undefined;
@@ -35,6 +38,7 @@ export function createColumnDraft(): ColumnDraft {
     reference: null,
     savedColumn: null,
     choiceList: '',
+    renamesValues: false,
     range: { min: '0', max: '100', step: '1' },
   };
 }
@@ -52,6 +56,7 @@ export function toColumnDraft(
     savedColumn,
     defaultValue: undefined,
     choiceList: formatChoiceList(values),
+    renamesValues: false,
     range: {
       min: toNumberDraft(min),
       max: toNumberDraft(max),
@@ -134,7 +139,7 @@ export function parseColumnDraft(
   }
   const defaultValue =
     draft.defaultValue === undefined
-      ? { value: draft.savedColumn?.defaultValue ?? null }
+      ? { value: getSavedDefault(draft) }
       : converter.parseDraft(draft, draft.defaultValue);
   if ('error' in defaultValue) {
     return { field: 'defaultValue', error: defaultValue.error };

@@ -22,6 +22,7 @@ import {
   type DesignError,
 } from './designErrors';
 import type { TableDesign } from './useTableDesign';
+import { collectRenamedValues } from './valueRenames';
 
 interface TableSaveOptions {
   databaseId: string;
@@ -98,7 +99,8 @@ export function useTableSave({
         return;
       }
       const { id: tableId, version } = savedTable;
-      const update = { ...definition, version, dateOrder };
+      const renamedValues = collectRenamedValues(design.columns);
+      const update = { ...definition, version, dateOrder, renamedValues };
       const impact = await previewMigration(api, tableId, update);
       if (needsReview(impact)) {
         setReview({ tableId, update, impact, isVisible: true });

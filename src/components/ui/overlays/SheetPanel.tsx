@@ -82,7 +82,7 @@ export function SheetPanel({
             role="heading"
             variant="heading"
             numberOfLines={3}
-            style={styles.fill}
+            style={styles.title}
           >
             {title}
           </Text>
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  title: { flex: 1, paddingVertical: spacing.sm },
   form: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
