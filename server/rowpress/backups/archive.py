@@ -37,6 +37,7 @@ class BackupArchive:
 
     @contextmanager
     def _open_entry(self, name: str) -> Iterator[IO[bytes]]:
+        name = _normalize_entry_name(name)
         if name not in self._openers_by_name:
             raise InvalidBackupError(f"The backup lacks {name}.")
         try:

@@ -19,7 +19,15 @@ def attribute_errors_to(subject: str) -> Iterator[None]:
     try:
         yield
     except ValidationError as error:
-        message = convert_validation_error(error).message
-        raise InvalidBackupError(f"{subject}: {message}") from error
+        raise InvalidBackupError(f"{subject}: {_describe_validation_error(error)}") from error
     except (ConflictError, InvalidRequestError, FileTooLargeError, ImageTooLargeError) as error:
         raise InvalidBackupError(f"{subject}: {error.message}") from error
+
+
+def _describe_validation_error(error: ValidationError) -> str:
+    """A nested field is named by its whole path, as a manifest has many with the same name."""
+    converted_error = convert_validation_error(error)
+    for path, messages in converted_error.details["fields"].items():
+        if "." in path:
+            return f"{path}: {messages[0]}"
+    return converted_error.message

@@ -1,6 +1,7 @@
 """Checks the structure of a manifest. The API's own serializers check the values on restore."""
 
 import codecs
+import json
 from typing import Any, TypeAlias
 
 from rest_framework import serializers
@@ -9,6 +10,7 @@ from rowpress.backups.archive import MANIFEST_NAME, BackupArchive
 from rowpress.backups.errors import InvalidBackupError, attribute_errors_to
 from rowpress.backups.limits import MAX_LIST_LENGTH
 from rowpress.core.parsers import parse_json
+from rowpress.tables.column_types.numeric import MAX_SAFE_INTEGER
 
 FORMAT_NAME = "rowpress-backup"
 FORMAT_VERSION = 1
@@ -49,6 +51,12 @@ class ReferenceSerializer(DefinitionSerializer):
 
 class ColumnSerializer(NamedDefinitionSerializer):
     reference = ReferenceSerializer(allow_null=True, default=None)
+
+    def get_fields(self) -> dict[str, Any]:
+        last_value = serializers.IntegerField(
+            allow_null=True, default=None, min_value=0, max_value=MAX_SAFE_INTEGER
+        )
+        return {**super().get_fields(), "autoIncrementValue": last_value}
 
 
 class TableSerializer(NamedDefinitionSerializer):
@@ -93,7 +101,7 @@ def read_manifest(archive: BackupArchive) -> Definition:
         raise InvalidBackupError("This is not a Rowpress backup: its manifest has another format.")
     if data.get("version") != FORMAT_VERSION:
         raise InvalidBackupError(
-            f"This backup has format version {data.get('version')}. "
+            f"This backup has format version {json.dumps(data.get('version'))}. "
             f"This server reads version {FORMAT_VERSION}."
         )
     with attribute_errors_to(MANIFEST_NAME):

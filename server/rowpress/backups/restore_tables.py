@@ -106,7 +106,7 @@ def _build_table(
     table.auto_increment_values = {
         column["id"]: column["autoIncrementValue"]
         for column in columns
-        if isinstance(column.get("autoIncrementValue"), int)
+        if column["autoIncrementValue"] is not None
     }
     return table
 

@@ -4,7 +4,12 @@ import codecs
 
 import pytest
 
-from rowpress.backups.tests.support import build_backup, download_backup, restore_backup
+from rowpress.backups.tests.support import (
+    build_backup,
+    download_backup,
+    post_backup,
+    restore_backup,
+)
 from rowpress.tables.tests.factories import change_column, create_table, insert_rows, read_column
 
 
@@ -41,3 +46,34 @@ def test_entry_names_with_backslashes_restore(api_client):
     backup = build_backup({"files\\menu.txt": "Tea"}, files=["/menu.txt"])
 
     assert restore_backup(api_client, backup).files.get().path == "/menu.txt"
+
+
+def test_manifest_with_decomposed_accents_finds_its_entries(api_client):
+    backup = build_backup({"files/caf\u00e9.txt": "Tea"}, files=["/cafe\u0301.txt"])
+
+    assert restore_backup(api_client, backup).files.get().path == "/caf\u00e9.txt"
+
+
+def build_counter_backup(last_value):
+    column = {"name": "number", "type": "int", "defaultGenerator": "autoIncrement"}
+    return build_backup(
+        tables=[{"name": "invoices", "columns": [column | {"autoIncrementValue": last_value}]}]
+    )
+
+
+def test_auto_increment_value_with_a_decimal_point_is_kept(api_client):
+    table = restore_backup(api_client, build_counter_backup(7.0)).tables.get()
+
+    assert insert_rows(table, [{}])[0]["values"] == {"number": 8}
+
+
+def test_invalid_auto_increment_value_is_refused_with_its_path(api_client):
+    response = post_backup(api_client, build_counter_backup("seven"))
+
+    assert "tables.0.columns.0.autoIncrementValue" in response.json()["message"]
+
+
+def test_version_given_as_text_is_quoted_in_the_refusal(api_client):
+    response = post_backup(api_client, build_backup(version="1"))
+
+    assert 'format version "1".' in response.json()["message"]

@@ -39,7 +39,7 @@ BACKUPS_BY_EXPECTED_TEXT = {
     "lacks /etc/hostname": build_backup(queries=[{"name": "q", "sql": {"file": "/etc/hostname"}}]),
     'Query "q": This name is already in use': build_backup(queries=[{"name": "q", "sql": "1"}] * 2),
     'query "q" is not in the backup': build_backup(components=[{"name": "c", "query": "q"}]),
-    'Table "t": Type:': build_table_backup("", type="money"),
+    'Table "t": columns.0.type:': build_table_backup("", type="money"),
     't.jsonl, line 2: Column "stock" must be': build_table_backup(
         ROW + '{"values": {"stock": "a"}}'
     ),
