@@ -1,6 +1,8 @@
+from rowpress.tables.column_types import NUMERIC_TYPE_NAMES
 from rowpress.tables.columns import Column
 from rowpress.tables.conversion import choose_text_format
 from rowpress.tables.models import RowChange, RowOperation, Table
+from rowpress.tables.text_format import TextFormat
 from rowpress.tables.values import Cells, CellValue, InvalidValueError
 
 
@@ -24,8 +26,8 @@ class LoggedValueReader:
         }
 
     def _convert(self, value: CellValue, logged_type: str, column: Column) -> CellValue:
-        """A value that the current type cannot hold is returned as text, which a write refuses."""
-        if logged_type == column.type:
+        """An invalid or ambiguous value is returned as text, which a write refuses."""
+        if logged_type == column.type or _has_two_readings(value, column):
             return value
         source = Column(column.name, logged_type)
         text_format = choose_text_format(self._database, column, [value])
@@ -33,3 +35,15 @@ class LoggedValueReader:
             return column.convert_value(value, source, text_format)
         except InvalidValueError:
             return source.format_text(value, text_format)
+
+
+def _has_two_readings(value: CellValue, column: Column) -> bool:
+    """The migration read text such as "1,250" like the rest of its column, which is not logged."""
+    if not isinstance(value, str) or column.type not in NUMERIC_TYPE_NAMES:
+        return False
+    try:
+        return column.parse_text(value, TextFormat(".")) != column.parse_text(
+            value, TextFormat(",")
+        )
+    except InvalidValueError:
+        return False

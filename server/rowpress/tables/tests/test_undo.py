@@ -191,3 +191,14 @@ def test_restored_row_keeps_null_in_an_auto_increment_column(post_undo, dishes):
     post_undo(delete_row(dishes, row).operation_id)
 
     assert read_column(dishes, "stock") == [None]
+
+
+def test_undo_does_not_guess_the_separator_of_text_logged_before_a_retype(post_undo, database):
+    table = create_table(database, "parcels", weight="varchar")
+    [row] = insert_rows(table, [{"weight": "1,250"}])
+    result = update_row(table, row, weight="1,5")
+    change_column(table, "weight", type="number")
+
+    response = post_undo(result.operation_id)
+
+    assert (response.status_code, read_column(table, "weight")) == (400, [1.5])
