@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from typing import Any, TypeAlias
+from uuid import UUID
 
 from rowpress.tables.cell_expressions import ROW_ID_COLUMN
 from rowpress.tables.columns import Column
@@ -52,6 +53,13 @@ def convert_to_stored_values(table: Table, records: Sequence[Record]) -> list[Re
         {name: convert_value(index, name, value) for name, value in record.items()}
         for index, record in enumerate(records)
     ]
+
+
+def omit_row_id(table: Table, record: Record, row_id: UUID) -> Record:
+    """Remove the UUID that a read added to `record`, so that the record can be written back."""
+    if record.get("id") != str(row_id) or table.find_column("id"):
+        return record
+    return {name: value for name, value in record.items() if name != "id"}
 
 
 def convert_result_set(result_set: Mapping[str, Any]) -> list[Record]:

@@ -13,6 +13,7 @@ from rowpress.recordset.records import (
     convert_to_stored_values,
     convert_written_rows,
     get_record_columns,
+    omit_row_id,
 )
 from rowpress.recordset.serializers.operations import (
     RecordsetDeleteSerializer,
@@ -89,7 +90,7 @@ def _change_matching_rows(call: RecordsetCall, request: dict[str, Any]) -> dict[
                 request["operation"],
                 table.id,
                 row_id,
-                values,
+                omit_row_id(table, values, row_id),
                 expected_revision=revision,
                 table_version=table.version,
             )

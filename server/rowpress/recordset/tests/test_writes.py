@@ -130,3 +130,13 @@ def test_idempotency_key_reused_for_another_body_returns_409(writer):
     response = writer.send_request("insert", "order-17", table="dishes", values={"name": "Tart"})
 
     assert (response.status_code, response.json()["code"]) == (409, "idempotency_key_reused")
+
+
+def test_record_that_was_read_can_be_written_back_with_its_id(database, bookings):
+    client = create_recordset_client(database, scope="readwrite")
+    [record] = client.send_request("read", table="bookings").json()["rows"]
+
+    values = record | {"email": "other@example.com"}
+    client.send_request("update", table="bookings", where={"id": record["id"]}, values=values)
+
+    assert read_column(bookings, "email") == ["other@example.com"]
