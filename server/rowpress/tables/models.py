@@ -92,7 +92,10 @@ class Row(models.Model):
 
     class Meta:
         ordering = ["position"]
-        indexes = [models.Index(fields=["table", "position"], name="row_insertion_order")]
+        indexes = [
+            models.Index(fields=["table", "position"], name="row_insertion_order"),
+            models.Index(fields=["table", "revision"], name="row_revision"),
+        ]
 
     def __str__(self) -> str:
         return str(self.id)

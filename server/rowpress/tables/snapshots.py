@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 import orjson
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 
 from rowpress.core.errors import PlanLimitError
 from rowpress.databases.limits import MEGABYTE
@@ -34,7 +34,8 @@ def _read_snapshot(table: Table, since_revision: int | None) -> dict[str, Any]:
         since_revision is not None
         and table.delta_base_revision <= since_revision <= table.data_revision
     ):
-        changed_rows = table.rows.filter(revision__gt=since_revision)
+        # To order by the bare column, PostgreSQL would read every row through the position index.
+        changed_rows = table.rows.filter(revision__gt=since_revision).order_by(F("position") + 0)
         rows = [] if since_revision == table.data_revision else _read_rows(table, changed_rows)
         deleted_row_ids = {str(row_id) for row_id in _read_deleted_row_ids(table, since_revision)}
         # A row that was deleted and inserted again has moved, which a delta cannot express.

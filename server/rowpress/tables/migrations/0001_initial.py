@@ -230,7 +230,10 @@ class Migration(migrations.Migration):
             ],
             options={
                 "ordering": ["position"],
-                "indexes": [models.Index(fields=["table", "position"], name="row_insertion_order")],
+                "indexes": [
+                    models.Index(fields=["table", "position"], name="row_insertion_order"),
+                    models.Index(fields=["table", "revision"], name="row_revision"),
+                ],
             },
         ),
         migrations.AddConstraint(

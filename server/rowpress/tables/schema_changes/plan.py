@@ -83,7 +83,8 @@ class MigrationPlan:
         for column in self.new_table.get_columns():
             source = self.old_columns.get(column.id)
             if source is None:
-                self.new_values[column.id] = self._generate_values(column)
+                if not _can_start_empty(column):
+                    self.new_values[column.id] = self._generate_values(column)
             elif column.id in rechecked_column_ids or not _has_same_rules(source, column):
                 self.new_values[column.id] = self._convert_values(source, column)
         for column in self.new_table.get_columns():
@@ -171,6 +172,11 @@ class MigrationPlan:
                 row.revision = self.new_table.data_revision
                 changed_rows.append(row)
         save_rows(changed_rows)
+
+
+def _can_start_empty(column: Column) -> bool:
+    """Return whether `column` can be added without reading or changing any row."""
+    return not column.required and column.default_value is None and not column.default_generator
 
 
 def _has_same_rules(source: Column, column: Column) -> bool:

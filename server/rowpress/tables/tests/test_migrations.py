@@ -1,6 +1,8 @@
 from dataclasses import replace
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from rowpress.databases.models import Database
 from rowpress.tables.columns import Column
@@ -218,3 +220,12 @@ def test_converted_row_gets_a_new_revision(dishes, tea):
     change_column(dishes, "stock", type="currency")
 
     assert dishes.rows.get().revision > tea["revision"]
+
+
+def test_adding_optional_column_reads_no_rows(create_column):
+    table = create_column("int", [1])
+
+    with CaptureQueriesContext(connection) as queries:
+        set_columns(table, [*table.get_columns(), Column("note", "text")])
+
+    assert not any('"tables_row"' in query["sql"] for query in queries)
