@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { formatNumber, printTable } from '../../benchmarks/support/report';
 import { parseRecords } from './parseRecords';
 import { runRecords } from './runRecords';
 
@@ -10,6 +12,7 @@ if (paths.length === 0) {
   process.exit(2);
 }
 
+const rows: string[][] = [];
 let totalPassedCount = 0;
 let totalFailedCount = 0;
 for (const path of paths) {
@@ -22,14 +25,13 @@ for (const path of paths) {
   )) {
     console.log(`${path}:${record.lineNumber}\n  ${record.sql}\n  ${reason}`);
   }
-  const skipped =
-    skippedCount > 0 ? `, ${skippedCount} index statements skipped` : '';
-  console.log(
-    `${path}: ${passedCount} passed, ${failures.length} failed${skipped}`,
-  );
+  const counts = [passedCount, failures.length, skippedCount];
+  rows.push([basename(path), ...counts.map(count => formatNumber(count))]);
   totalPassedCount += passedCount;
   totalFailedCount += failures.length;
 }
 
-console.log(`${totalPassedCount} passed, ${totalFailedCount} failed`);
+printTable(['File', 'Passed', 'Failed', 'Skipped index statements'], rows).then(
+  () => console.log(`${totalPassedCount} passed, ${totalFailedCount} failed`),
+);
 process.exitCode = totalFailedCount === 0 ? 0 : 1;
