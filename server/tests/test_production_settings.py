@@ -38,9 +38,16 @@ def test_deployment_check_is_clean():
     assert result.returncode == 0, result.stderr
 
 
-@pytest.mark.parametrize("variable_name", PRODUCTION_VARIABLES)
-def test_asgi_application_refuses_to_start_without_a_required_variable(variable_name):
-    result = run_python("-c", "import rowpress.asgi", **{variable_name: ""})
+@pytest.mark.parametrize(
+    ("module_name", "variable_name"),
+    [
+        ("rowpress.asgi", "SECRET_KEY"),
+        ("rowpress.settings.production", "DATABASE_URL"),
+        ("rowpress.settings.production", "REDIS_URL"),
+    ],
+)
+def test_production_refuses_to_start_without_a_required_variable(module_name, variable_name):
+    result = run_python("-c", f"import {module_name}", **{variable_name: ""})
 
     assert variable_name in result.stderr.splitlines()[-1]
 

@@ -77,13 +77,9 @@ def find_mapping_errors(targets: list[Column], table: Table | None) -> list[str]
         *(
             f'Column "{column.name}" is required. Choose the column of the file that fills it.'
             for column in (table.get_columns() if table else [])
-            if column.required and not has_default(column) and column not in targets
+            if column.requires_value and column not in targets
         ),
     ]
-
-
-def has_default(column: Column) -> bool:
-    return column.default_value is not None or column.default_generator is not None
 
 
 def _get_column(table: Table, name: str) -> Column:

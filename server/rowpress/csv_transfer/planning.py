@@ -12,7 +12,6 @@ from rowpress.csv_transfer.inference import find_outlier
 from rowpress.csv_transfer.mapping import (
     build_new_columns,
     find_mapping_errors,
-    has_default,
     match_existing_columns,
 )
 from rowpress.csv_transfer.options import ImportOptions
@@ -87,7 +86,7 @@ def truncate_text(text: str) -> str:
 def _convert_column(plan: ImportPlan, source: SourceColumn, text_format: TextFormat) -> None:
     target = plan.targets[source.index]
     # The write path gives an omitted column its default.
-    omits_blank_cells = target.required and has_default(target)
+    omits_blank_cells = target.required and not target.requires_value
     # parse_text reads "" as NULL, but here it is an escaped empty string: a blank cell is None.
     values_by_text: dict[str | None, CellValue] = (
         {"": ""} if target.type in FREE_TEXT_TYPE_NAMES else {}

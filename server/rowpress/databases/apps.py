@@ -1,12 +1,10 @@
-from django.apps import AppConfig
+from importlib import import_module
 
-from rowpress.accounts.signals import account_deleting
+from django.apps import AppConfig
 
 
 class DatabasesConfig(AppConfig):
     name = "rowpress.databases"
 
     def ready(self) -> None:
-        from rowpress.databases.lifecycle import remove_user_from_databases
-
-        account_deleting.connect(remove_user_from_databases)
+        import_module("rowpress.databases.receivers")

@@ -39,13 +39,3 @@ def delete_database(database_id: UUID) -> None:
     database = lock_database(database_id)
     notify_accounts([membership.invited_email for membership in database.memberships.all()])
     database.delete()
-
-
-def remove_user_from_databases(user: User, **kwargs: Any) -> None:
-    """Delete the databases that `user` owns, and announce the departure in the others."""
-    databases = Database.objects.filter(memberships__user=user).order_by("id")
-    for database in databases.select_for_update(no_key=True, of=["self"]):
-        if database.owner_id == user.id:
-            delete_database(database.id)
-        else:
-            record_object_change(database, "member", None, "deleted")

@@ -3,13 +3,16 @@
 from rowpress.core.errors import PlanLimitError
 from rowpress.databases.models import Database
 
-MEGABYTE = 1024 * 1024
+KILOBYTE = 1024
+MEGABYTE = 1024 * KILOBYTE
 
 MAX_DATABASE_COUNT = 3
 MAX_TABLE_COUNT = 20
 MAX_ROW_COUNT = 10_000
 MAX_STORAGE_BYTES = 50 * MEGABYTE
 MAX_FILE_BYTES = 5 * MEGABYTE
+# One HTML, CSS or JavaScript source.
+MAX_SOURCE_BYTES = 256 * KILOBYTE
 
 
 def validate_database_limit(database_count: int) -> None:
@@ -50,4 +53,14 @@ def validate_storage_limit(database: Database, added_bytes: int) -> None:
             "per database.",
             limit="storage",
             maximum=MAX_STORAGE_BYTES,
+        )
+
+
+def validate_object_limit(object_count: int, *, maximum: int, limit: str, plural_noun: str) -> None:
+    """Raise PlanLimitError if `object_count`, including the new object, exceeds `maximum`."""
+    if object_count > maximum:
+        raise PlanLimitError(
+            f"Limit reached: a database can have {maximum:,} {plural_noun}.",
+            limit=limit,
+            maximum=maximum,
         )

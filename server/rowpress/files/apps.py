@@ -1,3 +1,5 @@
+from importlib import import_module
+
 from django.apps import AppConfig
 
 
@@ -5,4 +7,4 @@ class FilesConfig(AppConfig):
     name = "rowpress.files"
 
     def ready(self) -> None:
-        from rowpress.files import receivers  # noqa: F401 (the import connects the receivers)
+        import_module("rowpress.files.receivers")

@@ -5,7 +5,8 @@ from pathlib import PurePosixPath
 
 from django.db import transaction
 
-from rowpress.core.errors import ConflictError, PlanLimitError
+from rowpress.core.errors import ConflictError
+from rowpress.databases.limits import validate_object_limit
 from rowpress.databases.models import Database
 from rowpress.databases.revisions import lock_database, record_object_change
 from rowpress.files.models import Directory
@@ -70,9 +71,7 @@ def find_unused_path(database: Database, path: str) -> str:
 
 def validate_entry_limit(locked_database: Database) -> None:
     """Raise PlanLimitError if the enclosing transaction has exceeded MAX_ENTRY_COUNT."""
-    if locked_database.files.count() + locked_database.directories.count() > MAX_ENTRY_COUNT:
-        raise PlanLimitError(
-            f"Limit reached: a database can have {MAX_ENTRY_COUNT:,} files and folders.",
-            limit="files",
-            maximum=MAX_ENTRY_COUNT,
-        )
+    entry_count = locked_database.files.count() + locked_database.directories.count()
+    validate_object_limit(
+        entry_count, maximum=MAX_ENTRY_COUNT, limit="files", plural_noun="files and folders"
+    )

@@ -1,11 +1,10 @@
 from uuid import UUID
 
 from rowpress.core.errors import InvalidRequestError, TooLargeError
+from rowpress.databases.limits import KILOBYTE, MAX_SOURCE_BYTES
 from rowpress.files.models import FileEntry
 from rowpress.files.storage import read_content
 from rowpress.files.uploads import replace_content
-
-MAX_EDITABLE_KILOBYTES = 256
 
 
 def read_text(entry: FileEntry) -> str:
@@ -23,7 +22,8 @@ def save_text(entry: FileEntry, text: str, expected_storage_id: UUID | None) -> 
 def _validate_editable(entry: FileEntry, size_bytes: int) -> None:
     if not entry.is_text:
         raise InvalidRequestError("Only UTF-8 text files can be edited.", code="not_a_text_file")
-    if size_bytes > MAX_EDITABLE_KILOBYTES * 1024:
+    if size_bytes > MAX_SOURCE_BYTES:
         raise TooLargeError(
-            f"Only files of up to {MAX_EDITABLE_KILOBYTES} KB can be edited.", code="text_too_large"
+            f"Only files of up to {MAX_SOURCE_BYTES // KILOBYTE} KB can be edited.",
+            code="text_too_large",
         )

@@ -1,3 +1,5 @@
+from importlib import import_module
+
 from django.apps import AppConfig
 
 
@@ -5,4 +7,4 @@ class HostingConfig(AppConfig):
     name = "rowpress.hosting"
 
     def ready(self) -> None:
-        from rowpress.hosting import tasks  # noqa: F401 (the import connects the receiver)
+        import_module("rowpress.hosting.receivers")

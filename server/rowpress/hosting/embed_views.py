@@ -4,7 +4,8 @@ from django.conf import settings
 from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase, JsonResponse
 from django.views.decorators.http import require_http_methods, require_safe
 
-from rowpress.hosting.form_submission import get_released_form, read_form_key, submit_form
+from rowpress.hosting.form_keys import get_released_form, read_form_key
+from rowpress.hosting.form_submission import submit_form
 from rowpress.hosting.output_cache import OutputVersion, get_or_render
 from rowpress.hosting.rendering import load_release, render_embed
 from rowpress.hosting.responses import (

@@ -1,17 +1,14 @@
 """Inserts one row from a public form. A visitor can fill only the form's declared columns."""
 
-import re
-from collections.abc import Collection, Mapping
-from typing import Any, NamedTuple, Self
+from collections.abc import Mapping
 
-from django.http import Http404, HttpRequest, QueryDict
+from django.http import HttpRequest
 
-from rowpress.core.errors import ApiError, InvalidRequestError, PlanLimitError, TooLargeError
+from rowpress.core.errors import ApiError, PlanLimitError
 from rowpress.core.throttling import RateLimit, enforce_rate_limit, get_client_address
-from rowpress.databases.limits import MEGABYTE
 from rowpress.hosting.form_notification import notify_owner
 from rowpress.hosting.form_values import SubmissionRefusedError, parse_form_values
-from rowpress.hosting.submission_ids import FORM_KEY_FIELD, derive_batch_id
+from rowpress.hosting.submission_ids import derive_batch_id
 from rowpress.publishing.models import Release
 from rowpress.publishing.protocol import FormDeclaration, ReleaseContent
 from rowpress.tables.column_types import FILE_TYPE_NAMES
@@ -20,71 +17,11 @@ from rowpress.tables.errors import InvalidRowsError
 from rowpress.tables.models import ChangeSource, Table
 from rowpress.tables.writes import Change, WriteResult, write_rows
 
-FORM_KEY_PATTERN = re.compile(r"([0-9a-f-]{36})\.([0-9]{1,4})")
-
-MAX_BODY_BYTES = MEGABYTE
 CLIENT_RATE_LIMITS = [
     RateLimit("form submissions", 10, "minute"),
     RateLimit("form submissions", 60, "hour"),
 ]
 DATABASE_RATE_LIMIT = RateLimit("form submissions", 600, "hour")
-
-
-class FormKey(NamedTuple):
-    """Identifies one `<form>` element, as a component can print several."""
-
-    component_id: str
-    form_index: int
-
-    @classmethod
-    def parse(cls, text: str) -> Self | None:
-        match = FORM_KEY_PATTERN.fullmatch(text)
-        return cls(match[1], int(match[2])) if match else None
-
-    def __str__(self) -> str:
-        return f"{self.component_id}.{self.form_index}"
-
-    def build_accepted_state(self, message: str) -> dict[str, Any]:
-        """Return the renderer's FormState."""
-        return {
-            "componentId": self.component_id,
-            "formIndex": self.form_index,
-            "isAccepted": True,
-            "message": message,
-            "values": {},
-            "fieldErrors": {},
-        }
-
-    def build_refused_state(self, error: SubmissionRefusedError, data: QueryDict) -> dict[str, Any]:
-        return {
-            **self.build_accepted_state(error.message),
-            "isAccepted": False,
-            "values": dict(data.lists()),
-            "fieldErrors": error.details.get("fields", {}),
-        }
-
-
-def read_form_key(request: HttpRequest) -> FormKey:
-    if len(request.body) > MAX_BODY_BYTES:
-        raise TooLargeError("The form exceeds the limit of 1 MB.")
-    form_key = FormKey.parse(request.POST.get(FORM_KEY_FIELD, ""))
-    if form_key is None:
-        raise InvalidRequestError(
-            f'Send the form\'s fields URL-encoded, including "{FORM_KEY_FIELD}".'
-        )
-    return form_key
-
-
-def get_released_form(
-    release: Release, component_ids: Collection[str], form_key: FormKey
-) -> FormDeclaration:
-    """Raise Http404 unless `form_key` names one of `component_ids` that declares a form."""
-    content: ReleaseContent = release.content
-    if form_key.component_id in component_ids and (
-        form := content["components"][form_key.component_id]["form"]
-    ):
-        return form
-    raise Http404
 
 
 def submit_form(request: HttpRequest, release: Release, form: FormDeclaration) -> WriteResult:

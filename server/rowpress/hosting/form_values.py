@@ -7,7 +7,6 @@ from zoneinfo import ZoneInfo
 from django.http import QueryDict
 
 from rowpress.core.errors import InvalidRequestError
-from rowpress.publishing.forms import is_value_required
 from rowpress.tables.columns import Column
 from rowpress.tables.text_format import TextFormat, detect_decimal_separator
 from rowpress.tables.values import CellValue, InvalidValueError
@@ -35,7 +34,7 @@ def parse_form_values(
     for field_name, column in columns_by_field_name.items():
         try:
             value = _parse_field(column, data.getlist(field_name), ZoneInfo(time_zone))
-            if value is not None or is_value_required(column):
+            if value is not None or column.requires_value:
                 values[column.name] = column.validate(value)
         except InvalidValueError as error:
             broken_rules[field_name] = str(error)
@@ -48,7 +47,7 @@ def _parse_field(column: Column, texts: list[str], time_zone: ZoneInfo) -> CellV
     # Browsers send nothing for an unchecked checkbox.
     if column.type == "set":
         choices = [text for text in texts if text]
-        return None if not choices and is_value_required(column) else choices
+        return None if not choices and column.requires_value else choices
     if column.type == "bool" and not texts:
         return False
     text = texts[-1].replace("\r\n", "\n").strip() if texts else ""

@@ -7,7 +7,8 @@ from django.views.decorators.http import require_http_methods
 
 from rowpress.core.errors import UnavailableError
 from rowpress.hosting.addresses import build_site_origin, find_subdomain_slug, get_base_path
-from rowpress.hosting.form_submission import FormKey, get_released_form, read_form_key, submit_form
+from rowpress.hosting.form_keys import FormKey, get_released_form, read_form_key
+from rowpress.hosting.form_submission import submit_form
 from rowpress.hosting.form_values import SubmissionRefusedError
 from rowpress.hosting.output_cache import OutputVersion
 from rowpress.hosting.pages import get_page_output, get_site_version

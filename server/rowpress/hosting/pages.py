@@ -1,7 +1,7 @@
 from django.http import Http404
 
 from rowpress.hosting.addresses import get_base_path
-from rowpress.hosting.form_submission import FormKey, get_released_form
+from rowpress.hosting.form_keys import FormKey, get_released_form
 from rowpress.hosting.output_cache import Output, OutputVersion, get_or_render
 from rowpress.hosting.rendering import get_released_page, load_release, render_page
 from rowpress.publishing.models import Site

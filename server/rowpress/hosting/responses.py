@@ -106,10 +106,7 @@ def _build_error_response(request: HttpRequest, error: ApiError) -> HttpResponse
         response = build_message_page(
             request, title, field_messages or [error.message], error.status_code
         )
-    for name, value in {
-        **error.headers,
-        "Access-Control-Allow-Origin": "*",
-        "Cache-Control": "no-store",
-    }.items():
+    for name, value in error.headers.items():
         response[name] = value
+    response["Access-Control-Allow-Origin"] = "*"
     return response

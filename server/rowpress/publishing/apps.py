@@ -1,3 +1,5 @@
+from importlib import import_module
+
 from django.apps import AppConfig
 
 
@@ -5,4 +7,4 @@ class PublishingConfig(AppConfig):
     name = "rowpress.publishing"
 
     def ready(self) -> None:
-        from rowpress.publishing import dependents  # noqa: F401 (the import connects the receivers)
+        import_module("rowpress.publishing.receivers")

@@ -1,64 +1,18 @@
-"""Reports what a schema change or a file's deletion breaks, and protects live releases."""
+"""Finds the drafts and live releases that a schema change breaks."""
 
 from collections.abc import Iterator
 from typing import Any
 
-from django.dispatch import receiver
-
-from rowpress.core.errors import ConflictError
-from rowpress.databases.models import Database
-from rowpress.files.models import FileEntry
-from rowpress.files.signals import FileDependent, file_dependents_requested
 from rowpress.publishing.drafts import ComponentDrafts, build_page_source
 from rowpress.publishing.forms import find_form_problems, find_unfillable_columns
 from rowpress.publishing.models import Release
 from rowpress.publishing.protocol import ReleaseContent
-from rowpress.queries.catalog import build_catalog
+from rowpress.queries.catalog import apply_schema_change, build_catalog
 from rowpress.tables.columns import Column
-from rowpress.tables.signals import Dependent, SchemaChange, dependents_requested, schema_changing
+from rowpress.tables.signals import Dependent, SchemaChange
 
 
-@receiver(file_dependents_requested)
-def list_file_dependents(
-    database: Database, entries: list[FileEntry], **kwargs: Any
-) -> list[FileDependent]:
-    file_ids = {str(entry.id) for entry in entries}
-    releases = database.releases.values_list("content__fileIds", "site__slug", "component__name")
-    return [
-        FileDependent("site", slug) if slug else FileDependent("component", component_name)
-        for ids_by_path, slug, component_name in releases
-        if file_ids.intersection(ids_by_path.values())
-    ]
-
-
-@receiver(dependents_requested)
-def list_dependents(change: SchemaChange, **kwargs: Any) -> list[Dependent]:
-    """Return each affected component and site once, with its most serious reason."""
-    dependents = [
-        *_find_broken_drafts(change),
-        *_find_broken_live_forms(change),
-        *_find_blocking_releases(change),
-    ]
-    return list({dependent.id: dependent for dependent in dependents}.values())
-
-
-@receiver(schema_changing)
-def protect_live_releases(change: SchemaChange, **kwargs: Any) -> None:
-    for dependent in _find_blocking_releases(change):
-        raise ConflictError(dependent.reason, code="used_by_release")
-
-
-@receiver(schema_changing)
-def remove_dropped_form_columns(change: SchemaChange, **kwargs: Any) -> None:
-    remaining_ids = {column["id"] for column in (change.new_schema or {}).get("columns", [])}
-    for component in change.table.database.components.filter(form__tableId=str(change.table.id)):
-        if component.form and not remaining_ids.issuperset(component.form["columnIds"]):
-            column_ids = [item for item in component.form["columnIds"] if item in remaining_ids]
-            component.form = {**component.form, "columnIds": column_ids} if column_ids else None
-            component.save(update_fields=["form", "updated_at"])
-
-
-def _find_blocking_releases(change: SchemaChange) -> Iterator[Dependent]:
+def find_blocking_releases(change: SchemaChange) -> Iterator[Dependent]:
     table = change.table
     releases = table.database.releases.filter(used_column_ids__has_key=str(table.id))
     for release in releases.defer("content").select_related("component", "site"):
@@ -79,7 +33,7 @@ def _find_blocking_releases(change: SchemaChange) -> Iterator[Dependent]:
         yield _build_release_dependent(release, reason, is_blocking=True)
 
 
-def _find_broken_live_forms(change: SchemaChange) -> Iterator[Dependent]:
+def find_broken_live_forms(change: SchemaChange) -> Iterator[Dependent]:
     table_id = str(change.table.id)
     columns = [Column.from_json(column) for column in (change.new_schema or {}).get("columns", [])]
     releases = change.table.database.releases.filter(used_column_ids__has_key=table_id)
@@ -99,15 +53,13 @@ def _build_release_dependent(release: Release, reason: str, *, is_blocking: bool
     return Dependent("component", release.component.id, release.component.name, reason, is_blocking)
 
 
-def _find_broken_drafts(change: SchemaChange) -> Iterator[Dependent]:
+def find_broken_drafts(change: SchemaChange) -> Iterator[Dependent]:
     drafts = ComponentDrafts(change.table.database)
     if not drafts.components_by_id:
         return
     catalog = build_catalog(drafts.database)
-    other_tables = [table for table in catalog["tables"] if table["id"] != str(change.table.id)]
-    changed_tables = [*other_tables, change.new_schema] if change.new_schema else other_tables
     messages_before = _collect_problem_messages(drafts, catalog)
-    messages_after = _collect_problem_messages(drafts, {**catalog, "tables": changed_tables})
+    messages_after = _collect_problem_messages(drafts, apply_schema_change(catalog, change))
 
     broken_ids = set()
     for component_id, component in drafts.components_by_id.items():

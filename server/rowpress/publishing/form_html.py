@@ -6,7 +6,6 @@ from html import escape
 import inflection
 from django.template.loader import render_to_string
 
-from rowpress.publishing.forms import is_value_required
 from rowpress.tables.column_types.text import MAX_VARCHAR_LENGTH
 from rowpress.tables.columns import Column
 from rowpress.tables.text_format import TextFormat
@@ -36,7 +35,7 @@ def get_form_css() -> str:
 
 def _build_field(column: Column) -> list[str]:
     label = _escape_text(inflection.humanize(inflection.underscore(column.name)))
-    attributes = {"name": column.name, "required": is_value_required(column)}
+    attributes = {"name": column.name, "required": column.requires_value}
     choices = column.options.get("values", [])
     default_value = column.default_value
     # An empty field gets the default too, which spares a datetime its conversion to local time.

@@ -14,10 +14,6 @@ from rowpress.tables.models import Table
 DEFAULT_SUCCESS_MESSAGE = "Thank you. Your submission was received."
 
 
-def is_value_required(column: Column) -> bool:
-    return column.required and column.default_value is None and column.default_generator is None
-
-
 def get_form_columns(table: Table, column_ids: Sequence[str], *, field: str) -> list[Column]:
     """Return the columns of `column_ids`, or raise InvalidRequestError on `field`."""
     columns_by_id = table.get_columns_by_id()
@@ -39,7 +35,7 @@ def find_unfillable_columns(form: FormDeclaration, columns: Sequence[Column]) ->
         is_declared = column.id in form["columnIds"]
         if is_declared and column.type in FILE_TYPE_NAMES:
             yield f'Visitors cannot fill the file column "{column.name}".'
-        elif not is_declared and is_value_required(column):
+        elif not is_declared and column.requires_value:
             yield f'The form lacks the required column "{column.name}", which has no default.'
 
 

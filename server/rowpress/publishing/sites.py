@@ -3,7 +3,8 @@ from contextlib import contextmanager
 
 from django.db import IntegrityError, transaction
 
-from rowpress.core.errors import ConflictError, PlanLimitError
+from rowpress.core.errors import ConflictError
+from rowpress.databases.limits import validate_object_limit
 from rowpress.databases.models import Database
 from rowpress.databases.revisions import lock_database, record_object_change
 from rowpress.publishing.models import Page, Site
@@ -33,12 +34,12 @@ def create_site(
 ) -> Site:
     """Create a draft from the data that SiteSerializer has validated."""
     locked_database = lock_database(database.id)
-    if locked_database.sites.count() >= MAX_SITE_COUNT:
-        raise PlanLimitError(
-            f"A database can have at most {MAX_SITE_COUNT} sites.",
-            limit="siteCount",
-            maximum=MAX_SITE_COUNT,
-        )
+    validate_object_limit(
+        locked_database.sites.count() + 1,
+        maximum=MAX_SITE_COUNT,
+        limit="sites",
+        plural_noun="sites",
+    )
     with convert_duplicate_slug_error():
         site = Site.objects.create(database=database, slug=slug, css=css, head_html=head_html)
     replace_pages(site, pages)

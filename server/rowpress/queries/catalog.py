@@ -1,6 +1,7 @@
 from typing import Any
 
 from rowpress.databases.models import Database
+from rowpress.tables.signals import SchemaChange
 
 
 def build_catalog(database: Database) -> dict[str, Any]:
@@ -11,3 +12,11 @@ def build_catalog(database: Database) -> dict[str, Any]:
         "timeZone": database.time_zone,
         "locale": database.locale,
     }
+
+
+def apply_schema_change(catalog: dict[str, Any], change: SchemaChange) -> dict[str, Any]:
+    """Return a copy of `catalog` as it would be after `change`."""
+    tables = [table for table in catalog["tables"] if table["id"] != str(change.table.id)]
+    if change.new_schema is not None:
+        tables.append(change.new_schema)
+    return {**catalog, "tables": tables}

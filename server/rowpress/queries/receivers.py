@@ -2,7 +2,7 @@ from typing import Any
 
 from django.dispatch import receiver
 
-from rowpress.queries.catalog import build_catalog
+from rowpress.queries.catalog import apply_schema_change, build_catalog
 from rowpress.sandbox.jobs import run_sandbox_job
 from rowpress.tables.signals import Dependent, SchemaChange, dependents_requested
 
@@ -16,12 +16,9 @@ def list_broken_queries(change: SchemaChange, **kwargs: Any) -> list[Dependent]:
         return []
 
     catalog = build_catalog(database)
-    changed_tables = [table for table in catalog["tables"] if table["id"] != str(change.table.id)]
-    if change.new_schema is not None:
-        changed_tables.append(change.new_schema)
     request = {
         "catalog": catalog,
-        "changedCatalog": {**catalog, "tables": changed_tables},
+        "changedCatalog": apply_schema_change(catalog, change),
         "scripts": [query.sql for query in queries],
     }
     errors = run_sandbox_job(database.id, "findBrokenScripts", request)

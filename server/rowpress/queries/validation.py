@@ -1,33 +1,32 @@
-from rowpress.core.errors import InvalidRequestError, PlanLimitError
-from rowpress.databases.limits import MEGABYTE
+from rowpress.core.errors import InvalidRequestError
+from rowpress.databases.limits import MAX_SOURCE_BYTES, MEGABYTE, validate_object_limit
 from rowpress.databases.models import Database
 from rowpress.sandbox.errors import JobError
 from rowpress.sandbox.jobs import run_sandbox_job
 
 MAX_SQL_BYTES = MEGABYTE
-MAX_FUNCTION_BODY_BYTES = 256 * 1024
 MAX_QUERY_COUNT = 500
 MAX_FUNCTION_COUNT = 200
 
 
 def validate_query_limit(locked_database: Database) -> None:
     """Raise PlanLimitError if `locked_database` has no room for another saved query."""
-    if locked_database.saved_queries.count() >= MAX_QUERY_COUNT:
-        raise PlanLimitError(
-            f"Limit reached: a database can have {MAX_QUERY_COUNT} saved queries.",
-            limit="queries",
-            maximum=MAX_QUERY_COUNT,
-        )
+    validate_object_limit(
+        locked_database.saved_queries.count() + 1,
+        maximum=MAX_QUERY_COUNT,
+        limit="queries",
+        plural_noun="saved queries",
+    )
 
 
 def validate_function_limit(locked_database: Database) -> None:
     """Raise PlanLimitError if `locked_database` has no room for another custom function."""
-    if locked_database.custom_functions.count() >= MAX_FUNCTION_COUNT:
-        raise PlanLimitError(
-            f"Limit reached: a database can have {MAX_FUNCTION_COUNT} functions.",
-            limit="functions",
-            maximum=MAX_FUNCTION_COUNT,
-        )
+    validate_object_limit(
+        locked_database.custom_functions.count() + 1,
+        maximum=MAX_FUNCTION_COUNT,
+        limit="functions",
+        plural_noun="functions",
+    )
 
 
 def validate_sql_size(sql: str) -> None:
@@ -39,7 +38,7 @@ def validate_sql_size(sql: str) -> None:
 
 def validate_function(database: Database, *, name: str, params: list[str], body: str) -> None:
     """Raise InvalidRequestError, naming the field, unless the engine can compile the function."""
-    if len(body.encode()) > MAX_FUNCTION_BODY_BYTES:
+    if len(body.encode()) > MAX_SOURCE_BYTES:
         raise InvalidRequestError(
             "The function exceeds the limit of 256 KB.", code="limit_exceeded", field="body"
         )

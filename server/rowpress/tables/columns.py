@@ -91,6 +91,11 @@ class Column:
     def column_type(self) -> ColumnType[CellValue]:
         return COLUMN_TYPES[self.type](self.options)
 
+    @property
+    def requires_value(self) -> bool:
+        """Whether an insert must supply a value, as the column is required and has no default."""
+        return self.required and self.default_value is None and self.default_generator is None
+
     def validate(self, value: object) -> CellValue:
         """Return the normalized form of a stored value. Only this method checks `required`."""
         if value is not None:

@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from rowpress.core.errors import ConflictError, InvalidRequestError, NotFoundError, PlanLimitError
+from rowpress.core.errors import ConflictError, InvalidRequestError, NotFoundError
+from rowpress.databases.limits import validate_object_limit
 from rowpress.databases.models import Database
 from rowpress.databases.revisions import record_object_change
 from rowpress.sandbox.errors import JobError
@@ -32,9 +33,12 @@ def create_custom_type(
     _validate_definition(custom_type)
 
     def apply_creation(schema: LockedSchema) -> None:
-        if len(schema.custom_types) >= MAX_CUSTOM_TYPE_COUNT:
-            message = f"Limit reached: a database can have {MAX_CUSTOM_TYPE_COUNT} datatypes."
-            raise PlanLimitError(message, limit="types", maximum=MAX_CUSTOM_TYPE_COUNT)
+        validate_object_limit(
+            len(schema.custom_types) + 1,
+            maximum=MAX_CUSTOM_TYPE_COUNT,
+            limit="types",
+            plural_noun="datatypes",
+        )
         _validate_unique_name(schema, custom_type)
         custom_type.save(force_insert=True)
         record_object_change(schema.database, "type", custom_type.id, "created")
@@ -67,9 +71,9 @@ def update_custom_type(custom_type: CustomType) -> None:
 def delete_custom_type(custom_type: CustomType) -> None:
     def apply_deletion(schema: LockedSchema) -> None:
         for table in schema.tables.values():
-            for column in _get_columns_of_type(table, custom_type.id):
+            if columns := _get_columns_of_type(table, custom_type.id):
                 raise ConflictError(
-                    f'Column "{column.name}" of "{table.name}" uses this datatype. '
+                    f'Column "{columns[0].name}" of "{table.name}" uses this datatype. '
                     "Change that column first.",
                     code="type_in_use",
                 )

@@ -167,8 +167,8 @@ def _normalize_default_value(schema: LockedSchema, column: Column) -> CellValue:
     if column.default_value is None:
         return None
     value = column.validate(column.default_value)
-    for rule in find_file_errors(schema, column, [value]).values():
-        raise InvalidValueError(rule)
+    if file_errors := find_file_errors(schema, column, [value]):
+        raise InvalidValueError(file_errors[value])
     if custom_type_rule := schema.get_custom_type_error(column, value):
         raise InvalidValueError(custom_type_rule)
     return value

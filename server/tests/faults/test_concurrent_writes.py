@@ -1,10 +1,14 @@
 from collections import Counter
 
+import pytest
+
 from rowpress.core.tests.concurrency import run_concurrently
 from rowpress.databases.limits import MAX_ROW_COUNT
 from rowpress.tables.tests.factories import insert_rows, read_column
 from tests.faults.client import assert_row_count, build_insert_batch
 from tests.faults.processes import wait_until
+
+pytestmark = pytest.mark.xdist_group("cluster")
 
 
 def count_status_codes(responses):

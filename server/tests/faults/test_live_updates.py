@@ -7,6 +7,8 @@ from rowpress.databases.tests.factories import MembershipFactory
 from rowpress.live.serializers import RowChangedEventSerializer
 from tests.faults.client import ServerClient, build_insert_batch, receive_event
 
+pytestmark = pytest.mark.xdist_group("cluster")
+
 
 @pytest.mark.parametrize(("writer_index", "reader_index"), [(0, 1), (1, 0)])
 def test_row_change_reaches_the_other_process(clients, table, writer_index, reader_index):

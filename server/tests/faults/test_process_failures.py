@@ -3,6 +3,7 @@ import signal
 from contextlib import contextmanager
 
 import httpx
+import pytest
 from django.db import connection, transaction
 
 from rowpress.core.tests.concurrency import run_concurrently
@@ -11,6 +12,8 @@ from rowpress.tables.tests.factories import create_table
 from tests.faults.client import assert_row_count, build_insert_batch
 from tests.faults.cluster import POOL_SIZE
 from tests.faults.processes import wait_until
+
+pytestmark = pytest.mark.xdist_group("cluster")
 
 BATCH_TABLE_NAME = AppliedBatch._meta.db_table
 

@@ -4,6 +4,8 @@ from websockets.exceptions import ConnectionClosed
 from tests.faults.client import assert_row_count, receive_event
 from tests.faults.processes import wait_until
 
+pytestmark = pytest.mark.xdist_group("cluster")
+
 EMAIL = "learner@example.com"
 
 

@@ -1,11 +1,14 @@
 import re
 
+import pytest
 from celery import Celery
 from django.db import connection
 
 from rowpress.core.models import PendingEmail
 from rowpress.core.tasks import deliver_pending_emails
 from tests.faults.processes import wait_until
+
+pytestmark = pytest.mark.xdist_group("cluster")
 
 EMAIL = "invitee@example.com"
 

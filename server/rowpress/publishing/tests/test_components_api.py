@@ -54,7 +54,7 @@ def test_component_above_the_count_limit_is_refused(post_component, monkeypatch)
     post_component()
 
     assert post_component(name="hours").json()["details"] == {
-        "limit": "componentCount",
+        "limit": "components",
         "maximum": 1,
     }
 

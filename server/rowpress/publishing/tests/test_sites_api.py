@@ -76,7 +76,7 @@ def test_site_above_the_count_limit_is_refused(post_site, monkeypatch):
     monkeypatch.setattr(sites, "MAX_SITE_COUNT", 1)
     post_site()
 
-    assert post_site(slug="second").json()["details"] == {"limit": "siteCount", "maximum": 1}
+    assert post_site(slug="second").json()["details"] == {"limit": "sites", "maximum": 1}
 
 
 def test_update_replaces_the_pages_in_order(api_client, database):

@@ -82,7 +82,9 @@ def list_operations(table: Table, *, offset: int, limit: int) -> list[LoggedOper
         order_by=["change_set__revision", "position"],
     )
     samples = changes.annotate(number=change_number).filter(number__lte=SAMPLE_CHANGE_COUNT)
-    described_samples = _describe_changes(table, list(samples.order_by("number")))
+    samples_by_operation_id: dict[UUID, list[LoggedChange]] = {}
+    for change in _describe_changes(table, list(samples.order_by("number"))):
+        samples_by_operation_id.setdefault(change.operation_id, []).append(change)
 
     return [
         LoggedOperation(
@@ -96,11 +98,7 @@ def list_operations(table: Table, *, offset: int, limit: int) -> list[LoggedOper
             changes=operation_changes,
         )
         for operation_id in operation_ids
-        if (
-            operation_changes := [
-                change for change in described_samples if change.operation_id == operation_id
-            ]
-        )
+        if (operation_changes := samples_by_operation_id.get(operation_id))
     ]
 
 

@@ -11,8 +11,8 @@ def delete_table(table: Table) -> None:
 
     def apply_deletion(schema: LockedSchema) -> None:
         current_table = schema.get_table(table.id)
-        for dependent in find_broken_references(schema, current_table, new_columns=[]):
-            raise TableReferencedError(dependent.reason)
+        if dependents := find_broken_references(schema, current_table, new_columns=[]):
+            raise TableReferencedError(dependents[0].reason)
         schema_changing.send(sender=Table, change=describe_deletion(current_table))
         schema.database.row_count -= current_table.row_count
         record_object_change(schema.database, "table", table.id, "deleted")

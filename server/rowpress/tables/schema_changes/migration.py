@@ -98,8 +98,8 @@ def plan_migration(
 
 def apply_migration(schema: LockedSchema, plan: MigrationPlan) -> None:
     schema.custom_validation.raise_if_pending()
-    for dependent in find_broken_references(schema, plan.table, plan.new_table.get_columns()):
-        raise TableReferencedError(dependent.reason)
+    if dependents := find_broken_references(schema, plan.table, plan.new_table.get_columns()):
+        raise TableReferencedError(dependents[0].reason)
     if plan.failing_row_count:
         raise MigrationFailedError(plan)
     schema_changing.send(sender=Table, change=describe_change(plan))

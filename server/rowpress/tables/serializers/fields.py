@@ -4,9 +4,9 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from rowpress.core.serializers import CamelCaseSerializer
+from rowpress.databases.limits import KILOBYTE, MAX_SOURCE_BYTES
 from rowpress.tables.column_types import COLUMN_TYPES
 
-MAX_SOURCE_BYTES = 256 * 1024
 MAX_REVISION = 2**53 - 1
 MAX_OFFSET = 1_000_000
 MAX_PAGE_SIZE = 200
@@ -55,7 +55,7 @@ class SourceCodeField(serializers.CharField):
     def to_internal_value(self, data: Any) -> str:
         source = super().to_internal_value(data)
         if len(source.encode()) > MAX_SOURCE_BYTES:
-            raise serializers.ValidationError(f"The limit is {MAX_SOURCE_BYTES // 1024} KB.")
+            raise serializers.ValidationError(f"The limit is {MAX_SOURCE_BYTES // KILOBYTE} KB.")
         return source
 
 

@@ -1,0 +1,56 @@
+"""Takes part in schema changes and file deletions, and protects live releases."""
+
+from typing import Any
+
+from django.dispatch import receiver
+
+from rowpress.core.errors import ConflictError
+from rowpress.databases.models import Database
+from rowpress.files.models import FileEntry
+from rowpress.files.signals import FileDependent, file_dependents_requested
+from rowpress.publishing.dependents import (
+    find_blocking_releases,
+    find_broken_drafts,
+    find_broken_live_forms,
+)
+from rowpress.tables.signals import Dependent, SchemaChange, dependents_requested, schema_changing
+
+
+@receiver(file_dependents_requested)
+def list_file_dependents(
+    database: Database, entries: list[FileEntry], **kwargs: Any
+) -> list[FileDependent]:
+    file_ids = {str(entry.id) for entry in entries}
+    releases = database.releases.values_list("content__fileIds", "site__slug", "component__name")
+    return [
+        FileDependent("site", slug) if slug else FileDependent("component", component_name)
+        for ids_by_path, slug, component_name in releases
+        if file_ids.intersection(ids_by_path.values())
+    ]
+
+
+@receiver(dependents_requested)
+def list_dependents(change: SchemaChange, **kwargs: Any) -> list[Dependent]:
+    """Return each affected component and site once, with its most serious reason."""
+    dependents = [
+        *find_broken_drafts(change),
+        *find_broken_live_forms(change),
+        *find_blocking_releases(change),
+    ]
+    return list({dependent.id: dependent for dependent in dependents}.values())
+
+
+@receiver(schema_changing)
+def protect_live_releases(change: SchemaChange, **kwargs: Any) -> None:
+    if dependent := next(find_blocking_releases(change), None):
+        raise ConflictError(dependent.reason, code="used_by_release")
+
+
+@receiver(schema_changing)
+def remove_dropped_form_columns(change: SchemaChange, **kwargs: Any) -> None:
+    remaining_ids = {column["id"] for column in (change.new_schema or {}).get("columns", [])}
+    for component in change.table.database.components.filter(form__tableId=str(change.table.id)):
+        if component.form and not remaining_ids.issuperset(component.form["columnIds"]):
+            column_ids = [item for item in component.form["columnIds"] if item in remaining_ids]
+            component.form = {**component.form, "columnIds": column_ids} if column_ids else None
+            component.save(update_fields=["form", "updated_at"])
