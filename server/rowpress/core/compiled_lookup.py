@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import Any, Generic, TypeVar, cast
 
+import psycopg
 from django.db import connection
 from django.db.models import Model, QuerySet
 from django.db.models.expressions import RawSQL
@@ -15,7 +16,7 @@ class Placeholder:
 
 
 class CompiledLookup(Generic[ModelT]):
-    """`queryset.select_related(relation).filter(**values).first()`, with its SQL cached.
+    """`queryset.select_related(relation).filter(**values).first()`, as a prepared statement.
 
     It is for the queries that authorize every request: the ORM takes several times longer to
     generate a join than PostgreSQL takes to run it. Neither model may have a field that needs
@@ -37,9 +38,10 @@ class CompiledLookup(Generic[ModelT]):
         parameters = [
             values[item.lookup] if isinstance(item, Placeholder) else item for item in template
         ]
-        with connection.cursor() as cursor:
-            cursor.execute(sql, parameters)
-            row = cursor.fetchone()
+        connection.ensure_connection()
+        # Django's own cursors bind parameters on the client, so they cannot prepare a statement.
+        with connection.wrap_database_errors, psycopg.Cursor(connection.connection) as cursor:
+            row = cursor.execute(sql, parameters, prepare=True, binary=True).fetchone()
         if row is None:
             return None
 

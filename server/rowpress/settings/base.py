@@ -87,6 +87,8 @@ if not DATABASES["default"].get("NAME"):
 DATABASES["default"]["ENGINE"] = "rowpress.core.postgresql"
 DATABASES["default"]["OPTIONS"] = {
     "connect_timeout": 5,
+    # Enables the prepared statements of CompiledLookup. The ORM's queries are never prepared.
+    "prepare_threshold": 5,
     "pool": {
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", default=10),

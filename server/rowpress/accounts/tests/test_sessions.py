@@ -15,10 +15,10 @@ def test_invalid_authorization_header_returns_401(anonymous_client, header):
     assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
 
 
-def test_authentication_takes_one_query(owner, django_assert_num_queries):
+def test_authentication_makes_no_orm_query(owner, django_assert_num_queries):
     token = create_session_token(owner)
 
-    with django_assert_num_queries(1):
+    with django_assert_num_queries(0):
         assert authenticate_token(token).user == owner
 
 

@@ -26,7 +26,7 @@ def test_list_shows_the_role_of_the_caller(viewer_client, editor_client, other_d
 def test_list_query_count_does_not_grow(owner, api_client, django_assert_num_queries):
     DatabaseFactory.create_batch(3, owner=owner)
 
-    with django_assert_num_queries(2):
+    with django_assert_num_queries(1):
         api_client.get("/databases")
 
 
