@@ -5,7 +5,7 @@ type Sql = Arbitrary<string>;
 const TABLE_NAMES = ['t1', 't2', 't3'];
 
 /** A template tag that fills each placeholder with a generated fragment. */
-function sql(strings: TemplateStringsArray, ...fragments: Sql[]): Sql {
+function combineSql(strings: TemplateStringsArray, ...fragments: Sql[]): Sql {
   return fc.tuple(...fragments).map(values => String.raw(strings, ...values));
 }
 
@@ -37,14 +37,18 @@ interface Expressions {
 
 function createLeafExpressions(aliases: string[]): Expressions {
   const alias = oneOf(...aliases);
-  const integer = fc.oneof(sql`${alias}.i`, sql`${alias}.j`, integerLiteral);
-  const number = fc.oneof(integer, sql`${alias}.r`, realLiteral);
-  const text = fc.oneof(sql`${alias}.s`, textLiteral);
+  const integer = fc.oneof(
+    combineSql`${alias}.i`,
+    combineSql`${alias}.j`,
+    integerLiteral,
+  );
+  const number = fc.oneof(integer, combineSql`${alias}.r`, realLiteral);
+  const text = fc.oneof(combineSql`${alias}.s`, textLiteral);
   return {
     integer,
     number,
     text,
-    condition: sql`(${integer} ${comparison} ${number})`,
+    condition: combineSql`(${integer} ${comparison} ${number})`,
   };
 }
 
@@ -59,7 +63,7 @@ function createExpressions(aliases: string[], depth: number): Expressions {
   );
   const inner = createExpressions([...aliases, `q${depth}`], depth - 1);
   const innerAlias = fc.constant(`q${depth}`);
-  const innerRows = sql`FROM ${table} ${innerAlias} WHERE ${inner.condition}`;
+  const innerRows = combineSql`FROM ${table} ${innerAlias} WHERE ${inner.condition}`;
   // A computed real number is never compared with text: SQLite prints 2.0 as '2.0', and the engine as '2'.
   const mixValues = (createSql: (value: Sql, column: Sql) => Sql) =>
     fc.oneof(
@@ -69,90 +73,100 @@ function createExpressions(aliases: string[], depth: number): Expressions {
   return {
     integer: fc.oneof(
       integer,
-      sql`(${integer} ${oneOf('+', '-', '*', '/', '%')} ${integer})`,
-      sql`${oneOf('ABS', '- ')}(${integer})`,
-      sql`${oneOf('COALESCE', 'NULLIF', 'MIN', 'MAX')}(${integer}, ${integer})`,
-      sql`LENGTH(${text})`,
-      sql`INSTR(${text}, ${text})`,
-      sql`CAST(${fc.oneof(number, text)} AS INTEGER)`,
-      sql`(SELECT ${oneOf('COUNT', 'SUM', 'MAX')}(${innerAlias}.i) ${innerRows})`,
+      combineSql`(${integer} ${oneOf('+', '-', '*', '/', '%')} ${integer})`,
+      combineSql`${oneOf('ABS', '- ')}(${integer})`,
+      combineSql`${oneOf('COALESCE', 'NULLIF', 'MIN', 'MAX')}(${integer}, ${integer})`,
+      combineSql`LENGTH(${text})`,
+      combineSql`INSTR(${text}, ${text})`,
+      combineSql`CAST(${fc.oneof(number, text)} AS INTEGER)`,
+      combineSql`(SELECT ${oneOf('COUNT', 'SUM', 'MAX')}(${innerAlias}.i) ${innerRows})`,
     ),
     number: fc.oneof(
       number,
-      sql`(${number} ${oneOf('+', '-', '*')} ${number})`,
-      sql`(${number} / ${oneOf('2', '4.0', '0')})`,
-      sql`${oneOf('ABS', 'ROUND', '- ')}(${number})`,
-      sql`${oneOf('COALESCE', 'NULLIF')}(${number}, ${number})`,
-      sql`CASE WHEN ${condition} THEN ${number} ELSE ${number} END`,
-      mixValues(value => sql`CASE ${value} WHEN ${value} THEN ${number} END`),
+      combineSql`(${number} ${oneOf('+', '-', '*')} ${number})`,
+      combineSql`(${number} / ${oneOf('2', '4.0', '0')})`,
+      combineSql`${oneOf('ABS', 'ROUND', '- ')}(${number})`,
+      combineSql`${oneOf('COALESCE', 'NULLIF')}(${number}, ${number})`,
+      combineSql`CASE WHEN ${condition} THEN ${number} ELSE ${number} END`,
+      mixValues(
+        value => combineSql`CASE ${value} WHEN ${value} THEN ${number} END`,
+      ),
     ),
     text: fc.oneof(
       text,
-      sql`(${text} || ${fc.oneof(text, integer)})`,
-      sql`${oneOf('UPPER', 'LOWER', 'TRIM')}(${text})`,
-      sql`SUBSTR(${text}, ${integer}, ${integer})`,
-      sql`REPLACE(${text}, 'a', ${text})`,
+      combineSql`(${text} || ${fc.oneof(text, integer)})`,
+      combineSql`${oneOf('UPPER', 'LOWER', 'TRIM')}(${text})`,
+      combineSql`SUBSTR(${text}, ${integer}, ${integer})`,
+      combineSql`REPLACE(${text}, 'a', ${text})`,
     ),
     condition: fc.oneof(
       condition,
-      mixValues(value => sql`(${value} ${comparison} ${value})`),
-      sql`(${optionalNot} ${condition} ${oneOf('AND', 'OR')} ${condition})`,
+      mixValues(value => combineSql`(${value} ${comparison} ${value})`),
+      combineSql`(${optionalNot} ${condition} ${oneOf('AND', 'OR')} ${condition})`,
       mixValues(
-        value => sql`(${value} ${optionalNot} BETWEEN ${value} AND ${value})`,
+        value =>
+          combineSql`(${value} ${optionalNot} BETWEEN ${value} AND ${value})`,
       ),
       mixValues(
-        value => sql`(${value} ${optionalNot} IN (${value}, ${value}))`,
+        value => combineSql`(${value} ${optionalNot} IN (${value}, ${value}))`,
       ),
       mixValues(
         (value, column) =>
-          sql`(${value} ${optionalNot} IN (SELECT ${innerAlias}.${column} ${innerRows}))`,
+          combineSql`(${value} ${optionalNot} IN (SELECT ${innerAlias}.${column} ${innerRows}))`,
       ),
-      sql`(${optionalNot} EXISTS (SELECT 1 ${innerRows}))`,
-      sql`(${text} ${optionalNot} LIKE ${oneOf("'a%'", "'%A%'", "'_'", "'%b'", "'_%_'")})`,
+      combineSql`(${optionalNot} EXISTS (SELECT 1 ${innerRows}))`,
+      combineSql`(${text} ${optionalNot} LIKE ${oneOf("'a%'", "'%A%'", "'_'", "'%b'", "'_%_'")})`,
     ),
   };
 }
 
 function createJoinCondition(aliases: string[]): Sql {
-  const equality = sql`${oneOf(...aliases)}.i = ${oneOf(...aliases.slice(-1))}.${oneOf('i', 'j', 'r', 's')}`;
+  const equality = combineSql`${oneOf(...aliases)}.i = ${oneOf(...aliases.slice(-1))}.${oneOf('i', 'j', 'r', 's')}`;
   const { condition } = createExpressions(aliases, 1);
-  return fc.oneof(equality, sql`${equality} AND ${condition}`, condition);
+  return fc.oneof(
+    equality,
+    combineSql`${equality} AND ${condition}`,
+    condition,
+  );
 }
 
 function createSelect(aliases: string[], from: Sql): Sql {
   const { integer, number, text, condition } = createExpressions(aliases, 2);
   const leaves = createLeafExpressions(aliases);
   const value = fc.oneof(integer, number, text, condition);
-  const rows = sql`FROM ${from} ${fc.oneof(oneOf(''), sql`WHERE ${condition}`)}`;
-  const aggregate = sql`${oneOf('COUNT', 'SUM', 'AVG', 'MIN', 'MAX', 'TOTAL')}(${optionalDistinct} ${number})`;
+  const rows = combineSql`FROM ${from} ${fc.oneof(oneOf(''), combineSql`WHERE ${condition}`)}`;
+  const aggregate = combineSql`${oneOf('COUNT', 'SUM', 'AVG', 'MIN', 'MAX', 'TOTAL')}(${optionalDistinct} ${number})`;
   return fc.oneof(
-    sql`SELECT ${optionalDistinct} ${value}, ${value}, ${value} ${rows}`,
-    sql`SELECT COUNT(*), ${aggregate}, MIN(${text}) ${rows}`,
-    sql`SELECT ${value}, ${aggregate}, ${aggregate} ${rows} GROUP BY 1`,
-    sql`SELECT ${leaves.integer}, ${leaves.text}, ${aggregate} ${rows} GROUP BY 1, 2 HAVING ${aggregate} ${comparison} 1`,
+    combineSql`SELECT ${optionalDistinct} ${value}, ${value}, ${value} ${rows}`,
+    combineSql`SELECT COUNT(*), ${aggregate}, MIN(${text}) ${rows}`,
+    combineSql`SELECT ${value}, ${aggregate}, ${aggregate} ${rows} GROUP BY 1`,
+    combineSql`SELECT ${leaves.integer}, ${leaves.text}, ${aggregate} ${rows} GROUP BY 1, 2 HAVING ${aggregate} ${comparison} 1`,
   );
 }
 
 const source = fc.oneof(
   table,
   table,
-  sql`(SELECT ${optionalDistinct} i, j, r, s FROM ${table} d WHERE ${createLeafExpressions(['d']).condition})`,
+  combineSql`(SELECT ${optionalDistinct} i, j, r, s FROM ${table} d WHERE ${createLeafExpressions(['d']).condition})`,
 );
 const join = oneOf('JOIN', 'LEFT JOIN', 'RIGHT JOIN');
-const twoTables = sql`${source} a ${join} ${source} b ON ${createJoinCondition(['a', 'b'])}`;
+const twoTables = combineSql`${source} a ${join} ${source} b ON ${createJoinCondition(['a', 'b'])}`;
 const select = fc.oneof(
-  createSelect(['a'], sql`${source} a`),
-  createSelect(['a', 'b'], fc.oneof(twoTables, sql`${source} a, ${source} b`)),
+  createSelect(['a'], combineSql`${source} a`),
+  createSelect(
+    ['a', 'b'],
+    fc.oneof(twoTables, combineSql`${source} a, ${source} b`),
+  ),
   createSelect(
     ['a', 'b', 'c'],
-    sql`${twoTables} ${join} ${source} c ON ${createJoinCondition(['a', 'b', 'c'])}`,
+    combineSql`${twoTables} ${join} ${source} c ON ${createJoinCondition(['a', 'b', 'c'])}`,
   ),
 );
-const compound = sql`${select} ${oneOf('UNION', 'UNION ALL', 'INTERSECT', 'EXCEPT')} ${select}`;
+const compound = combineSql`${select} ${oneOf('UNION', 'UNION ALL', 'INTERSECT', 'EXCEPT')} ${select}`;
 const direction = oneOf('', 'DESC', 'NULLS LAST');
 
 /** A query of three columns that is sorted by all of them, so that it has one correct result. */
-export const queryArbitrary = sql`${fc.oneof(select, select, compound)}
+export const queryArbitrary = combineSql`${fc.oneof(select, select, compound)}
   ORDER BY 2 ${direction}, 1 ${direction}, 3 ${oneOf('', '', 'LIMIT 3', 'LIMIT 2 OFFSET 1')}`;
 
 const target = createExpressions(['t1'], 1);
@@ -160,12 +174,12 @@ const targetLeaves = createLeafExpressions(['t1']);
 
 /** A statement that writes to `t1`. */
 export const writeArbitrary = fc.oneof(
-  sql`UPDATE t1 SET i = ${targetLeaves.integer} + 1, s = ${targetLeaves.text} WHERE ${targetLeaves.condition}`,
-  sql`DELETE FROM t1 WHERE ${target.condition}`,
-  sql`INSERT INTO t1 (s, j, r) SELECT ${target.text}, ${target.integer}, ${target.number} FROM t1 WHERE ${target.condition}`,
+  combineSql`UPDATE t1 SET i = ${targetLeaves.integer} + 1, s = ${targetLeaves.text} WHERE ${targetLeaves.condition}`,
+  combineSql`DELETE FROM t1 WHERE ${target.condition}`,
+  combineSql`INSERT INTO t1 (s, j, r) SELECT ${target.text}, ${target.integer}, ${target.number} FROM t1 WHERE ${target.condition}`,
 );
 
-const row = sql`(${integerLiteral}, ${integerLiteral}, ${realLiteral}, ${textLiteral})`;
+const row = combineSql`(${integerLiteral}, ${integerLiteral}, ${realLiteral}, ${textLiteral})`;
 
 /** A script that creates and fills the tables. */
 export const setupArbitrary = fc

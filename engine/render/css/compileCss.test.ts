@@ -9,7 +9,7 @@ const FILE_URLS = {
 };
 
 /** Abbreviates the root selector to ROOT and the boundary selector to §. */
-function compile(css, scope = 'a1') {
+function compileScopedCss(css, scope = 'a1') {
   return compileCss(css, {
     path: '/',
     scope,
@@ -37,7 +37,7 @@ describe('selectors', () => {
     ['.body, tbody, #html', 'ROOT .body§, ROOT tbody§, ROOT #html§'],
     ['.md\\:flex', 'ROOT .md\\:flex§'],
   ])('scopes %j', (selector, expected) => {
-    expect(compile(`${selector} {}`)).toBe(`${expected} {}`);
+    expect(compileScopedCss(`${selector} {}`)).toBe(`${expected} {}`);
   });
 
   it.each([
@@ -46,7 +46,9 @@ describe('selectors', () => {
     '@container (width > 30em)',
     '@layer base',
   ])('scopes the rules inside %s', atRule => {
-    expect(compile(`${atRule} { p {} }`)).toBe(`${atRule} { ROOT p§ {} }`);
+    expect(compileScopedCss(`${atRule} { p {} }`)).toBe(
+      `${atRule} { ROOT p§ {} }`,
+    );
   });
 
   it.each([
@@ -59,21 +61,23 @@ describe('selectors', () => {
   ])(
     'bounds the nested rules of %s without a second prefix',
     (css, expected) => {
-      expect(compile(css)).toBe(expected);
+      expect(compileScopedCss(css)).toBe(expected);
     },
   );
 
   it('leaves selectors and keyframes alone without a scope', () => {
     const css = 'body { animation: enter 1s } @keyframes enter {}';
 
-    expect(compile(css, '')).toBe(css);
+    expect(compileScopedCss(css, '')).toBe(css);
   });
 });
 
 describe('keyframes', () => {
   it('gives the steps no prefix', () => {
     expect(
-      compile('@keyframes grow { from { width: 0 } 60% { width: 4em } }'),
+      compileScopedCss(
+        '@keyframes grow { from { width: 0 } 60% { width: 4em } }',
+      ),
     ).toBe('@keyframes grow-a1 { from { width: 0 } 60% { width: 4em } }');
   });
 
@@ -86,9 +90,9 @@ describe('keyframes', () => {
     ],
     ['grid-area: enter', 'grid-area: enter }'],
   ])('renames only the animation in "%s"', (declarations, expected) => {
-    expect(compile(`p { ${declarations} } @keyframes enter {}`)).toContain(
-      expected,
-    );
+    expect(
+      compileScopedCss(`p { ${declarations} } @keyframes enter {}`),
+    ).toContain(expected);
   });
 });
 
@@ -99,7 +103,7 @@ describe('URLs', () => {
     ['url(/img/my%20logo.png)', 'url(https://files/spaced)'],
     ['image-set("/img/logo.png" 2x)', 'image-set("https://files/logo" 2x)'],
   ])('rewrites %s', (value, expected) => {
-    expect(compile(`p{background:${value}}`, '')).toBe(
+    expect(compileScopedCss(`p{background:${value}}`, '')).toBe(
       `p{background:${expected}}`,
     );
   });
@@ -112,11 +116,13 @@ describe('URLs', () => {
     'url()',
     '"url(/img/logo.png)"',
   ])('leaves %s', value => {
-    expect(compile(`p{content:${value}}`, '')).toBe(`p{content:${value}}`);
+    expect(compileScopedCss(`p{content:${value}}`, '')).toBe(
+      `p{content:${value}}`,
+    );
   });
 
   it('asks for an imported style sheet in the same scope', () => {
-    expect(compile('@import "/theme.css" screen;')).toBe(
+    expect(compileScopedCss('@import "/theme.css" screen;')).toBe(
       '@import "https://files/theme?scope=a1" screen;',
     );
   });
@@ -128,7 +134,7 @@ it.each([
   ['a {}\n, p {}', 'Invalid selector ", p".'],
   ['a {}\np: {}', 'Invalid selector "p:".'],
 ])('reports the error in %j with its line', (css, message) => {
-  expect(() => compile(css)).toThrow(
+  expect(() => compileScopedCss(css)).toThrow(
     expect.objectContaining({ message, position: { line: 2 } }),
   );
 });
