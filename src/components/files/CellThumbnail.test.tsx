@@ -52,12 +52,10 @@ it('draws a small SVG file as its own thumbnail', async () => {
     ...photo,
     path: '/logo.svg',
     mimeType: 'image/svg+xml',
+    url: `data:image/svg+xml;base64,${btoa('<svg><circle r="4"/></svg>')}`,
     thumbnailUrl: null,
   };
   server.setResponse('GET /files', [logo]);
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(async () => new Response('<svg><circle r="4"/></svg>'));
 
   await renderInSession(
     <CellThumbnail

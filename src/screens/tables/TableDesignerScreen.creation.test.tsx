@@ -23,7 +23,10 @@ beforeEach(async () => {
   server.setResponse('GET /types', [
     { id: 'type-1', name: 'percent', baseType: 'int' },
   ]);
-  server.setResponse('POST /tables', buildTable());
+  server.setResponse('POST /tables', () => {
+    server.setResponse('GET /tables', [categories, buildTable()]);
+    return buildTable();
+  });
   server.setResponse(ROWS_ROUTE, buildRowPage([]));
   await renderScreen('TableDesigner', { databaseId: DATABASE_ID }, { server });
   await fillField('Table name', 'dishes');
