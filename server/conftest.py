@@ -3,12 +3,20 @@ from contextlib import contextmanager
 
 import pytest
 from channels.layers import get_channel_layer
+from django.contrib.contenttypes.management import create_contenttypes
 from django.core.cache import cache
+from django.db.models.signals import post_migrate
 from rest_framework.test import APIClient
 
 from rowpress.accounts.tests.factories import UserFactory, create_api_client
 from rowpress.databases.models import Role
 from rowpress.databases.tests.factories import DatabaseFactory, MembershipFactory
+
+
+def pytest_sessionstart():
+    """Skip the unused permissions and content types, which every database flush would recreate."""
+    post_migrate.disconnect(dispatch_uid="django.contrib.auth.management.create_permissions")
+    post_migrate.disconnect(create_contenttypes)
 
 
 @pytest.fixture(autouse=True)
