@@ -3,19 +3,19 @@
 from collections.abc import Iterator
 from typing import Any
 
+from django.db.models import QuerySet
+
 from rowpress.publishing.drafts import ComponentDrafts, build_page_source
 from rowpress.publishing.forms import find_form_problems, find_unfillable_columns
 from rowpress.publishing.models import Release
 from rowpress.publishing.protocol import ReleaseContent
 from rowpress.queries.catalog import apply_schema_change, build_catalog
-from rowpress.tables.columns import Column
 from rowpress.tables.signals import Dependent, SchemaChange
 
 
 def find_blocking_releases(change: SchemaChange) -> Iterator[Dependent]:
     table = change.table
-    releases = table.database.releases.filter(used_column_ids__has_key=str(table.id))
-    for release in releases.defer("content").select_related("component", "site"):
+    for release in _select_releases(change).defer("content"):
         dropped_ids = change.dropped_column_ids.intersection(release.used_column_ids[str(table.id)])
         dropped_names = [column.name for column in table.get_columns() if column.id in dropped_ids]
         if change.new_schema is None:
@@ -35,16 +35,45 @@ def find_blocking_releases(change: SchemaChange) -> Iterator[Dependent]:
 
 def find_broken_live_forms(change: SchemaChange) -> Iterator[Dependent]:
     table_id = str(change.table.id)
-    columns = [Column.from_json(column) for column in (change.new_schema or {}).get("columns", [])]
-    releases = change.table.database.releases.filter(used_column_ids__has_key=table_id)
-    for release in releases.select_related("component", "site"):
+    for release in _select_releases(change):
         content: ReleaseContent = release.content
         for component in content["components"].values():
             if (form := component["form"]) and form["tableId"] == table_id:
-                for message in find_unfillable_columns(form, columns):
+                for message in find_unfillable_columns(form, change.new_columns):
                     yield _build_release_dependent(
                         release, f"Its live form will stop working. {message}", is_blocking=False
                     )
+
+
+def find_releases_with_removed_values(change: SchemaChange) -> Iterator[Dependent]:
+    """Yield the live releases whose HTML or SQL quotes an enum or set value that is removed."""
+    removed_values = _list_removed_values(change)
+    if not removed_values:
+        return
+    for release in _select_releases(change):
+        content: ReleaseContent = release.content
+        sources = [component["source"] for component in content["components"].values()]
+        text = "\n".join(source["html"] + (source["sql"] or "") for source in sources)
+        for value in removed_values:
+            if f"'{value}'" in text or f'"{value}"' in text:
+                reason = f'Its live version uses the value "{value}", which will no longer exist.'
+                yield _build_release_dependent(release, reason, is_blocking=False)
+
+
+def _select_releases(change: SchemaChange) -> QuerySet[Release]:
+    releases = change.table.database.releases.filter(used_column_ids__has_key=str(change.table.id))
+    return releases.select_related("component", "site")
+
+
+def _list_removed_values(change: SchemaChange) -> list[str]:
+    old_columns = change.table.get_columns_by_id()
+    return [
+        value
+        for column in change.new_columns
+        if column.id in old_columns and "values" in column.options
+        for value in old_columns[column.id].options.get("values", [])
+        if value not in column.options["values"]
+    ]
 
 
 def _build_release_dependent(release: Release, reason: str, *, is_blocking: bool) -> Dependent:

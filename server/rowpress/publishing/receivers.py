@@ -12,6 +12,7 @@ from rowpress.publishing.dependents import (
     find_blocking_releases,
     find_broken_drafts,
     find_broken_live_forms,
+    find_releases_with_removed_values,
 )
 from rowpress.tables.signals import Dependent, SchemaChange, dependents_requested, schema_changing
 
@@ -34,6 +35,7 @@ def list_dependents(change: SchemaChange, **kwargs: Any) -> list[Dependent]:
     """Return each affected component and site once, with its most serious reason."""
     dependents = [
         *find_broken_drafts(change),
+        *find_releases_with_removed_values(change),
         *find_broken_live_forms(change),
         *find_blocking_releases(change),
     ]
@@ -48,7 +50,7 @@ def protect_live_releases(change: SchemaChange, **kwargs: Any) -> None:
 
 @receiver(schema_changing)
 def remove_dropped_form_columns(change: SchemaChange, **kwargs: Any) -> None:
-    remaining_ids = {column["id"] for column in (change.new_schema or {}).get("columns", [])}
+    remaining_ids = {column.id for column in change.new_columns}
     for component in change.table.database.components.filter(form__tableId=str(change.table.id)):
         if component.form and not remaining_ids.issuperset(component.form["columnIds"]):
             column_ids = [item for item in component.form["columnIds"] if item in remaining_ids]

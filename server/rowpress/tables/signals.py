@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.dispatch import Signal
 
+from rowpress.tables.columns import Column
 from rowpress.tables.models import Table
 
 DependentKind: TypeAlias = Literal["query", "component", "site", "table"]
@@ -18,6 +19,12 @@ class SchemaChange:
     # The engine's TableSchema after the change, or None if the table is being deleted.
     new_schema: dict[str, Any] | None
     dropped_column_ids: frozenset[str]
+
+    @property
+    def new_columns(self) -> list[Column]:
+        if self.new_schema is None:
+            return []
+        return [Column.from_json(column) for column in self.new_schema["columns"]]
 
 
 @dataclass(frozen=True)

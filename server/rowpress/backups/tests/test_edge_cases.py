@@ -10,7 +10,14 @@ from rowpress.backups.tests.support import (
     post_backup,
     restore_backup,
 )
-from rowpress.tables.tests.factories import change_column, create_table, insert_rows, read_column
+from rowpress.tables.columns import ColumnReference
+from rowpress.tables.tests.factories import (
+    build_reference,
+    change_column,
+    create_table,
+    insert_rows,
+    read_column,
+)
 
 
 @pytest.fixture
@@ -24,6 +31,19 @@ def test_null_in_an_auto_increment_column_stays_null(database, copy_database):
     change_column(table, "number", default_generator="autoIncrement")
 
     assert read_column(copy_database().tables.get(), "number") == [None, 1]
+
+
+def test_tables_that_reference_each_other_restore(database, copy_database):
+    key = {"type": "int", "unique": True}
+    teams = create_table(database, "teams", id=key)
+    insert_rows(teams, [{"id": 1}])
+    leaders = create_table(
+        database, "leaders", id=key | {"reference": build_reference(teams, "id")}
+    )
+    insert_rows(leaders, [{"id": 1}])
+    change_column(teams, "id", reference=ColumnReference(leaders.id, leaders.find_column("id").id))
+
+    assert [read_column(table, "id") for table in copy_database().tables.all()] == [[1], [1]]
 
 
 def test_longest_page_path_restores(api_client, database, copy_database):

@@ -11,7 +11,7 @@ from rowpress.publishing.tests.factories import (
     deploy_test_component,
     publish_test_site,
 )
-from rowpress.tables.tests.factories import drop_column
+from rowpress.tables.tests.factories import create_table, drop_column
 
 
 @pytest.fixture
@@ -132,3 +132,27 @@ def test_file_usage_lists_the_live_releases_that_name_the_file(api_client, datab
     usage = api_client.get(f"/files/{entry.id}/usage").json()
 
     assert usage["dependents"] == [{"kind": "site", "name": "my-cafe"}]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_count"),
+    [
+        ({"sql": "SELECT * FROM orders WHERE status = 'open'"}, 1),
+        ({"sql": "SELECT status FROM orders", "html": '<option value="open">'}, 1),
+        ({"sql": "SELECT * FROM orders WHERE status = 'closed'", "html": "We are open"}, 0),
+    ],
+)
+def test_removed_enum_value_lists_the_release_that_names_it(
+    api_client, database, fields, expected_count
+):
+    orders = create_table(
+        database, "orders", status={"type": "enum", "options": {"values": ["open", "closed"]}}
+    )
+    deploy_test_component(database, **fields)
+    columns = [orders.columns[0] | {"options": {"values": ["active", "closed"]}}]
+
+    response = api_client.post(
+        f"/tables/{orders.id}/migration-preview", {"version": 1, "columns": columns}
+    )
+
+    assert len(response.json()["dependents"]) == expected_count
