@@ -10,6 +10,8 @@ const SHADOWABLE_PROTOTYPES = [
   TypeError,
 ].map(constructor => constructor.prototype);
 
+const TYPED_ARRAY_PROTOTYPE = Object.getPrototypeOf(Int32Array.prototype);
+
 /** Returns values whose prototypes no global refers to, such as the array iterator prototype. */
 function createHiddenIntrinsicSamples(): unknown[] {
   return [
@@ -69,22 +71,37 @@ function allowShadowing(prototype: object): void {
   }
 }
 
-/**
- * Freezes the two prototypes of an array in steps. After `Object.freeze` alone, V8 assumes that they
- * have read-only elements, and assigning to a new index of any array takes 20 times as long.
- */
-function freezeArrayPrototypeChain(): void {
-  // Resizing turns its elements into an empty dictionary, which `Object.freeze` leaves as it is.
-  // Redefining its properties instead would disable V8's fast paths for `map`, `slice` and spread.
-  Object.preventExtensions(Array.prototype);
-  Reflect.set(Array.prototype, 'length', 1);
-  Reflect.set(Array.prototype, 'length', 0);
-  Object.freeze(Array.prototype);
+function freezeByProperty(object: object): void {
+  Object.preventExtensions(object);
+  for (const key of Reflect.ownKeys(object)) {
+    const { writable } = Object.getOwnPropertyDescriptor(object, key)!;
+    Object.defineProperty(object, key, {
+      configurable: false,
+      ...(writable && { writable: false }),
+    });
+  }
+}
 
-  // After `allowShadowing` it has only accessors, which have no `writable` attribute.
-  Object.preventExtensions(Object.prototype);
-  for (const key of Reflect.ownKeys(Object.prototype)) {
-    Reflect.defineProperty(Object.prototype, key, { configurable: false });
+/**
+ * Has the effect of `Object.freeze`. After that call alone, V8 assumes that a prototype has read-only
+ * elements, and assigning an element of an array or typed array takes up to 20 times as long.
+ */
+function freezeObject(object: object): void {
+  if (object === Array.prototype) {
+    // Resizing turns its elements into an empty dictionary, which `Object.freeze` leaves as it is.
+    // `freezeByProperty` would disable V8's fast paths for `map`, `slice` and spread.
+    Object.preventExtensions(object);
+    Reflect.set(object, 'length', 1);
+    Reflect.set(object, 'length', 0);
+    Object.freeze(object);
+  } else if (
+    object === Object.prototype ||
+    object === TYPED_ARRAY_PROTOTYPE ||
+    Object.getPrototypeOf(object) === TYPED_ARRAY_PROTOTYPE
+  ) {
+    freezeByProperty(object);
+  } else {
+    Object.freeze(object);
   }
 }
 
@@ -95,7 +112,5 @@ export function freezeBuiltIns(): void {
     ...createHiddenIntrinsicSamples(),
   ]);
   SHADOWABLE_PROTOTYPES.forEach(allowShadowing);
-  freezeArrayPrototypeChain();
-  builtIns.delete(Object.prototype);
-  builtIns.forEach(builtIn => Object.freeze(builtIn));
+  builtIns.forEach(freezeObject);
 }
