@@ -26,3 +26,8 @@ export function escapeCss(text: string): string {
     character => `\\${character.charCodeAt(0).toString(16)} `,
   );
 }
+
+/** For a value in a URL's query. `encodeURIComponent` alone throws on a lone surrogate. */
+export function escapeUrlComponent(text: string): string {
+  return encodeURIComponent(text.replace(/\p{Surrogate}/gu, '\ufffd'));
+}

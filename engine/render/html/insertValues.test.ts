@@ -111,6 +111,32 @@ describe('interpolated URLs', () => {
     expect(renderValue('<a href="{{value}}">Go</a>', url)).toBe('<a>Go</a>');
   });
 
+  it.each([
+    [
+      'mailto:?subject={{value}}',
+      'Fish & Chips #2',
+      'mailto:?subject=Fish%20%26%20Chips%20%232',
+    ],
+    [
+      'https://example.com/?a=1&amp;tel={{value}}',
+      '+49',
+      'https://example.com/?a=1&amp;tel=%2B49',
+    ],
+    [
+      '{{value}}?from={{value}}',
+      'https://example.com/',
+      'https://example.com/?from=https%3A%2F%2Fexample.com%2F',
+    ],
+    ['mailto:?subject={{value}}', '\ud83d', 'mailto:?subject=%EF%BF%BD'],
+  ])(
+    'keeps a value in the query of %s one parameter: %j',
+    (url, value, expected) => {
+      expect(renderValue(`<a href="${url}"></a>`, value)).toBe(
+        `<a href="${expected}"></a>`,
+      );
+    },
+  );
+
   it('removes a script URL that two cells form together', () => {
     const resultSet = buildResultSet([{ first: 'java', second: 'script:f()' }]);
 

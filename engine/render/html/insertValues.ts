@@ -3,7 +3,12 @@ import type { Element, ParentNode } from 'domhandler';
 
 import { hasPlaceholder } from '../template/Placeholders';
 import type { Placeholders } from '../template/Placeholders';
-import { escapeCss, escapeHtml, escapeJavaScript } from './escaping';
+import {
+  escapeCss,
+  escapeHtml,
+  escapeJavaScript,
+  escapeUrlComponent,
+} from './escaping';
 
 const URL_ATTRIBUTES = new Set([
   'action',
@@ -35,6 +40,15 @@ function getAttributeEscaper(name: string): (text: string) => string {
   return name === 'style' ? escapeCss : escapeHtml;
 }
 
+/** A value after the template's own `?` is one parameter, whatever `&`, `#` or `+` it contains. */
+function fillUrl(url: string, placeholders: Placeholders): string {
+  const [address] = url.split('?', 1);
+  return (
+    placeholders.fill(address, escapeHtml) +
+    placeholders.fill(url.slice(address.length), escapeUrlComponent)
+  );
+}
+
 function insertAttributeValues(
   element: Element,
   placeholders: Placeholders,
@@ -48,11 +62,13 @@ function insertAttributeValues(
       if (value === '' && /^[a-z][\w-]*$/i.test(filledName)) {
         attribs[filledName] ??= '';
       }
-    } else if (hasPlaceholder(value)) {
-      attribs[name] = placeholders.fill(value, getAttributeEscaper(name));
-      if (URL_ATTRIBUTES.has(name) && isExecutableUrl(element, attribs[name])) {
+    } else if (hasPlaceholder(value) && URL_ATTRIBUTES.has(name)) {
+      attribs[name] = fillUrl(value, placeholders);
+      if (isExecutableUrl(element, attribs[name])) {
         delete attribs[name];
       }
+    } else {
+      attribs[name] = placeholders.fill(value, getAttributeEscaper(name));
     }
   }
 }
