@@ -38,7 +38,10 @@ export type StatementParameters = JsonValue[] | Record<string, JsonValue>;
 
 export interface ResultColumn {
   name: string;
-  /** Null when the planner cannot infer a type, as for a JavaScript call. */
+  /**
+   * Null when the planner cannot infer a type, as for a JavaScript call. A column of any type can
+   * also hold fallback text, as in `COALESCE(price, 'Free')`.
+   */
   type: ColumnType | null;
 }
 

@@ -40,6 +40,8 @@ export type BoundExpression = Operation & {
   args: BoundExpression[];
   /** Set for columns and casts: a comparison converts the other operand to this one's type. */
   hasAffinity?: boolean;
+  /** Set for a mix of currency and text, such as `COALESCE(price, 'Free')`, whose type is `unknown`. */
+  isCurrencyOrText?: boolean;
   /** The result of a JavaScript call before its conversion to a SQL value. */
   javascriptValue?: BoundExpression;
   /** The same number with integers as BigInt: see mixedNumbers.ts. */

@@ -4,8 +4,9 @@ import {
   negateNumber,
   REAL_OPERATIONS,
 } from '../values/arithmetic';
+import { parseNumericText } from '../values/conversions';
 import { DECIMAL_OPERATIONS } from '../values/decimals';
-import { isTemporalType } from '../values/types';
+import { isTemporalType, type Value } from '../values/types';
 import { createUnsupportedError } from '../SqlError';
 import {
   bindCondition,
@@ -14,6 +15,7 @@ import {
 } from './bindExpression';
 import { type BoundExpression, createCall } from './BoundExpression';
 import { coerceToNumber } from './coercions';
+import { canBeText } from './comparisonOperands';
 import { canBeInteger, createMixedCall } from './mixedNumbers';
 import type { Scope } from './Scope';
 
@@ -37,6 +39,13 @@ export function bindUnary(
     : createMixedCall(negateNumber, negateNumber, [number]);
 }
 
+function isNonNumericText(expression: BoundExpression): boolean {
+  return (
+    expression.kind === 'constant' &&
+    typeof parseNumericText(expression.value as Value) === 'string'
+  );
+}
+
 export function bindArithmetic(
   node: ExpressionOf<'arithmetic'>,
   scope: Scope,
@@ -49,6 +58,18 @@ export function bindArithmetic(
       `The operator ${operator} on a date`,
       node.offset,
       "Use DATE(value, '+1 day') or JULIANDAY(a) - JULIANDAY(b).",
+    );
+  }
+  if (
+    operator === '+' &&
+    values.every(canBeText) &&
+    values.some(isNonNumericText)
+  ) {
+    // SQLite would give 0, which an UPDATE would then store in place of the text.
+    throw createUnsupportedError(
+      'The operator + on text',
+      node.offset,
+      'Use || to join text.',
     );
   }
   const operands = values.map(coerceToNumber);

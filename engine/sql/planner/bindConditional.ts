@@ -33,6 +33,16 @@ function getResultType(results: BoundExpression[]): ValueType {
     : type;
 }
 
+/** Returns whether a value that is one of `alternatives` is an amount in some rows and text in others. */
+export function isCurrencyOrText(
+  alternatives: Pick<BoundExpression, 'type' | 'isCurrencyOrText'>[],
+): boolean {
+  const types = alternatives.flatMap<ValueType>(alternative =>
+    alternative.isCurrencyOrText ? ['currency', 'text'] : alternative.type,
+  );
+  return types.includes('currency') && types.some(isTextType);
+}
+
 /** Gives a type to the expression that `createExpression` builds, whose value is one of `results`. */
 export function createChoice(
   results: BoundExpression[],
@@ -48,7 +58,10 @@ export function createChoice(
   const type = getResultType(values);
   return type === 'number' && values.some(canBeInteger)
     ? fromTagged(createExpression(values.map(toTagged), 'unknown'))
-    : createExpression(values, type);
+    : {
+        ...createExpression(values, type),
+        isCurrencyOrText: isCurrencyOrText(values),
+      };
 }
 
 /** `results` has one value for each condition, then the fallback. */

@@ -53,6 +53,9 @@ function bindReceiver(node: MemberNode, scope: Scope): BoundExpression {
     return bindGlobal(node.object);
   }
   const receiver = bindObject(node.object, scope);
+  if (receiver.javascriptValue !== undefined) {
+    return receiver;
+  }
   if (
     isTemporalType(receiver.type) &&
     node.name in Date.prototype &&
@@ -110,12 +113,9 @@ export function bindConstructorCall(
   }, globalThis);
   const construct: UserFunction = (...values) =>
     Reflect.construct(constructor as UserFunction, values);
-  return bindGlobalCall(
-    { name: `new ${path.join('.')}`, offset },
-    construct,
-    args,
-    scope,
-  );
+  const label = `new ${path.join('.')}`;
+  const call = bindGlobalCall({ name: label, offset }, construct, args, scope);
+  return label === 'new Date' ? { ...call, type: 'datetime' } : call;
 }
 
 export function bindMethodCall(

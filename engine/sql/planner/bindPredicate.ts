@@ -3,9 +3,10 @@ import type {
   Expression,
   ExpressionOf,
 } from '../parser/expressionNodes';
+import { createUnsupportedError } from '../SqlError';
 import { isInKeySet, isSameValue, toComparisonKey } from '../values/comparison';
 import { createLikeMatcher } from '../values/like';
-import type { Value } from '../values/types';
+import { getValueType, type Value } from '../values/types';
 import { bindCondition, bindExpression } from './bindExpression';
 import {
   type BoundExpression,
@@ -84,6 +85,23 @@ export function bindBetween(
   );
 }
 
+/** Returns the values that one item of an IN list stands for: all those of an array parameter. */
+function expandListItem(
+  item: BoundExpression,
+  offset: number,
+): BoundExpression[] {
+  if (item.type === 'set') {
+    throw createUnsupportedError(
+      'IN with a set',
+      offset,
+      'Use column.includes(value).',
+    );
+  }
+  return item.kind === 'constant' && Array.isArray(item.value)
+    ? item.value.map(value => createConstant(value, getValueType(value)))
+    : [item];
+}
+
 export function bindInList(
   node: ExpressionOf<'inList'>,
   scope: Scope,
@@ -92,7 +110,11 @@ export function bindInList(
     [node.operand, ...node.items],
     scope,
   );
-  const items = boundItems.map(item => ({ ...item, hasAffinity: false }));
+  const items = boundItems
+    .flatMap(item =>
+      operand.type === 'set' ? item : expandListItem(item, node.offset),
+    )
+    .map(item => ({ ...item, hasAffinity: false }));
   const constants = getConstantValues(
     items.map(item => convertOperand(item, operand)),
   );

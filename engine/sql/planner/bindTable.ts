@@ -73,11 +73,12 @@ export function bindDerivedTable(
   const slot = planner.allocateSlot();
   planner.referencedValues.push(...query.outerValues);
   const columns = query.columns.map(
-    ({ name: columnName, type, origin }, index) => ({
+    ({ name: columnName, type, isCurrencyOrText, origin }, index) => ({
       name: columnName,
       expression: {
         ...createCell(slot, index, type),
         hasAffinity: origin !== null,
+        isCurrencyOrText,
       },
       origin,
     }),

@@ -9,15 +9,21 @@ import {
 } from '../values/conversions';
 import { toDate, toDateTime } from '../values/dates';
 import { formatCurrency, roundCurrency } from '../values/decimals';
-import { isNumericType, isTextType } from '../values/types';
+import { isNumericType, isTextType, type Value } from '../values/types';
 import { type BoundExpression, createCall } from './BoundExpression';
+
+function formatCurrencyOrText(value: Value): string {
+  return typeof value === 'number' ? formatCurrency(value) : toText(value);
+}
 
 export function coerceToText(expression: BoundExpression): BoundExpression {
   if (isTextType(expression.type)) {
     return expression;
   }
   return createCall(
-    expression.type === 'currency' ? formatCurrency : toText,
+    expression.type === 'currency' || expression.isCurrencyOrText
+      ? formatCurrencyOrText
+      : toText,
     [expression],
     'text',
   );

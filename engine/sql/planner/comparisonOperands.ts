@@ -17,16 +17,23 @@ import { coerceToText } from './coercions';
 /** Matches `1/3/2027` and `2027-3-1`, whose text order is not their time order. */
 const NON_ISO_DATE = /^(?!\d{4}-\d\d-\d\d)\d+[-/.]\d+[-/.]\d+/;
 
+/** Matches `2027`, `2027-02`, `2027-02-31` and empty text, whose text order is their time order. */
+const ISO_DATE_PREFIX = /^(?:\d{4}(?:-\d\d){0,2})?$/;
+
+function createDateFormatError(text: string): SqlError {
+  return new SqlError(
+    'invalid_value',
+    `Write the date '${text}' as YYYY-MM-DD or YYYY-MM-DD HH:MM.`,
+  );
+}
+
 function toMidnight(date: string): string {
   return `${date}T00:00:00Z`;
 }
 
 function toDateTimeOrSelf(value: Value): Value {
   if (typeof value === 'string' && NON_ISO_DATE.test(value)) {
-    throw new SqlError(
-      'invalid_value',
-      `Write the date '${value}' as YYYY-MM-DD.`,
-    );
+    throw createDateFormatError(value);
   }
   return toDateTime(value) ?? value;
 }
@@ -39,12 +46,28 @@ function isDate(expression: BoundExpression): boolean {
   );
 }
 
-function canBeText({ type }: BoundExpression): boolean {
+export function canBeText({ type }: BoundExpression): boolean {
   return isTextType(type) || type === 'unknown';
 }
 
 function isNumberOrBoolean({ type }: BoundExpression): boolean {
   return isNumericType(type) || type === 'bool';
+}
+
+/** Refuses a bound such as `added < 'March 1'`, which every date would satisfy as text. */
+function validateDateBound(
+  bound: BoundExpression,
+  other: BoundExpression,
+): void {
+  if (
+    isTemporalType(other.type) &&
+    bound.kind === 'constant' &&
+    typeof bound.value === 'string' &&
+    toDateTime(bound.value) === null &&
+    !ISO_DATE_PREFIX.test(bound.value)
+  ) {
+    throw createDateFormatError(bound.value);
+  }
 }
 
 /** Puts `operand` in the stored format of datetimes, whose text order is their time order. */
@@ -76,6 +99,13 @@ export function convertOperand(
   other: BoundExpression,
 ): BoundExpression {
   if (isTemporalType(operand.type) || isTemporalType(other.type)) {
+    // Without quotes, 2027-03-01 is the number 2023, and all text is greater than any number.
+    if (isNumericType(operand.type)) {
+      throw new SqlError(
+        'invalid_value',
+        "A date cannot be compared with a number. Put a date in quotes, as in '2027-03-01', or use YEAR(value).",
+      );
+    }
     return canBeText(operand)
       ? convertTemporalOperand(operand, other)
       : operand;
@@ -105,6 +135,10 @@ export function createComparison(
   left: BoundExpression,
   right: BoundExpression,
 ): BoundExpression {
+  if (operator !== '===' && operator !== '!==') {
+    validateDateBound(left, right);
+    validateDateBound(right, left);
+  }
   const args = convertOperands(left, right);
   const types = args.map(argument => argument.type);
   const isPrimitive =

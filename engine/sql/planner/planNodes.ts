@@ -108,6 +108,7 @@ export type QueryNode =
 export interface QueryColumn {
   name: string;
   type: ValueType;
+  isCurrencyOrText?: boolean;
   /** The table column that this one passes through, if any. */
   origin: ColumnKey | null;
 }

@@ -11,6 +11,7 @@ import { SqlError } from '../SqlError';
 import { parseNumericText } from '../values/conversions';
 import { unifyTypes, type Value } from '../values/types';
 import { bindCommonTables } from './bindCommonTables';
+import { isCurrencyOrText } from './bindConditional';
 import { bindExpression, bindExpressions } from './bindExpression';
 import { bindDerivedTable } from './bindTable';
 import { createTuple, getSlots } from './BoundExpression';
@@ -186,6 +187,7 @@ export function combineRelations(
   const columns = left.columns.map((column, index) => ({
     ...column,
     type: unifyTypes(column.type, right.columns[index].type),
+    isCurrencyOrText: isCurrencyOrText([column, right.columns[index]]),
   }));
   return {
     root: {

@@ -162,6 +162,7 @@ export function planProjection(
   const columns = outputs.map(({ name, expression, origin }) => ({
     name,
     type: expression.type,
+    isCurrencyOrText: expression.isCurrencyOrText,
     origin,
   }));
   return { root, columns };

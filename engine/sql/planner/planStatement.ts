@@ -49,7 +49,14 @@ function getTargetTableId(
   return findByName(catalog.tables, statement.table.name)?.id ?? null;
 }
 
-function toResultColumn({ name, type }: QueryColumn): ResultColumn {
+function toResultColumn({
+  name,
+  type,
+  isCurrencyOrText,
+}: QueryColumn): ResultColumn {
+  if (isCurrencyOrText) {
+    return { name, type: 'currency' };
+  }
   return { name, type: type === 'null' || type === 'unknown' ? null : type };
 }
 

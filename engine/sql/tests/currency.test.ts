@@ -25,6 +25,7 @@ describe('currency', () => {
     ['19.99', 'price = 19.99', true],
     ['1.10', 'price * 3 = 3.3', true],
     ['3.30', "price || ' EUR'", '3.30 EUR'],
+    ['3.30', "'Price: ' || COALESCE(price, 'ask staff')", 'Price: 3.30'],
     ['2.60', 'Math.round(price)', 3],
     ['1', 'CAST(1.005 AS DECIMAL(10, 2))', 1.01],
   ])('for %s evaluates %s to %p', (price, expression, expected) => {
@@ -58,6 +59,8 @@ describe('currency', () => {
     ['-price', 'currency'],
     ['ROUND(AVG(price), 1)', 'currency'],
     ['CASE WHEN active THEN price ELSE 0 END', 'currency'],
+    ["COALESCE(price, 'Ask staff')", 'currency'],
+    ["IIF(active, COALESCE(price, 'Ask staff'), 'Sold out')", 'currency'],
     ['price / price', 'number'],
     ['COUNT(price)', 'int'],
   ])('infers the type of %s as %s', (expression, expected) => {
@@ -66,5 +69,24 @@ describe('currency', () => {
     );
 
     expect(columns[0].type).toBe(expected);
+  });
+});
+
+describe('currency with fallback text', () => {
+  const sql =
+    "SELECT * FROM (SELECT COALESCE(price, 'Ask staff') AS label FROM t) ORDER BY label";
+
+  it('stays currency through a subquery', () => {
+    expect(createPriceDatabase('2.50').runQuery(sql).columns[0].type).toBe(
+      'currency',
+    );
+  });
+
+  it('sorts by amount', () => {
+    const database = createPriceDatabase('NULL').runScript(
+      'INSERT INTO t VALUES (10), (2.50)',
+    );
+
+    expect(database.runQuery(sql).rows).toEqual([[2.5], [10], ['Ask staff']]);
   });
 });

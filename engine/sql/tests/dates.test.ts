@@ -46,6 +46,8 @@ describe('dates and datetimes', () => {
     "sold IN ('2027-06-10 17:30')",
     "sold BETWEEN '2027-06-10 17:00' AND '2027-06-10 18:00'",
     'added = new Date(added)',
+    "new Date(sold) < '2027-06-10 18:00'",
+    "added > ''",
     "COALESCE(NULLIF(sold, sold), '2027-03-01') = added",
     "COALESCE(NULLIF(added, added), 'none') = 'none'",
   ])('finds %s true', condition => {
@@ -84,9 +86,37 @@ describe('dates and datetimes', () => {
       expect(
         getStatementError(`DELETE FROM products WHERE added < '${text}'`)
           .message,
-      ).toBe(`Write the date '${text}' as YYYY-MM-DD.`);
+      ).toBe(`Write the date '${text}' as YYYY-MM-DD or YYYY-MM-DD HH:MM.`);
     },
   );
+
+  it.each(['March 1, 2027', 'now', '2027-06-10 9:30', '20270301'])(
+    'refuses to order a datetime against %p',
+    text => {
+      expect(
+        getStatementError(`DELETE FROM products WHERE sold < '${text}'`)
+          .message,
+      ).toContain(`Write the date '${text}' as YYYY-MM-DD`);
+    },
+  );
+
+  it.each([
+    'added > 2028-01-01',
+    'added <> 2027',
+    'added NOT IN (2027-03-01)',
+    'sold BETWEEN 2027 AND 2028',
+  ])('refuses the comparison with a number in %s', condition => {
+    expect(
+      getStatementError(`DELETE FROM products WHERE ${condition}`).message,
+    ).toContain('cannot be compared with a number');
+  });
+
+  it('refuses to subtract JavaScript dates, which would use their years alone', () => {
+    expect(
+      getStatementError('SELECT new Date(sold) - new Date(added) FROM products')
+        .message,
+    ).toContain('JULIANDAY(a) - JULIANDAY(b)');
+  });
 
   it('names an unknown modifier', () => {
     expect(

@@ -1,4 +1,5 @@
 import {
+  createMenuDatabase,
   getStatementError,
   selectColumn,
   selectValue,
@@ -124,5 +125,42 @@ describe('CASE, CAST and ||', () => {
     ["'a' || NULL", null],
   ])('evaluates %s to %p', (expression, expected) => {
     expect(selectValue(expression)).toBe(expected);
+  });
+});
+
+describe('+ on text', () => {
+  it.each(["name + ' (new)'", "'#' + name.toUpperCase()"])(
+    'refuses %s, which would be 0',
+    expression => {
+      expect(
+        getStatementError(`UPDATE dishes SET name = ${expression}`).message,
+      ).toContain('Use ||');
+    },
+  );
+
+  it('adds text that is a number', () => {
+    expect(selectValue("'1' + '2'")).toBe(3);
+  });
+});
+
+describe('IN with an array', () => {
+  it.each([
+    ['id IN (?)', [1, 3], [['Tea'], ['Soup']]],
+    ['id NOT IN (?)', ['1', '3'], [['Bun']]],
+    ['id IN (?)', [], []],
+  ])('evaluates %s against the items of %j', (condition, ids, expected) => {
+    const { rows } = createMenuDatabase().runQuery(
+      `SELECT name FROM dishes WHERE ${condition}`,
+      [ids],
+    );
+
+    expect(rows).toEqual(expected);
+  });
+
+  it('refuses a set column as the list and names the alternative', () => {
+    expect(
+      getStatementError("DELETE FROM products WHERE 'hot' NOT IN (tags)")
+        .message,
+    ).toContain('includes(value)');
   });
 });
