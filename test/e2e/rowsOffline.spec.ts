@@ -8,6 +8,7 @@ import {
   saveRowForm,
   signInToDishes,
 } from './support/gridActions';
+import { readStoredText } from './support/readStoredText';
 import { API_URL } from './support/servers';
 
 const TEA = { name: 'Tea', price: 250 };
@@ -65,6 +66,7 @@ test('visited screens draw after a cold start without waiting for a request', as
   await createDishes(api, { rows: [TEA] });
   await signInToDishes(page, api);
   await expect(page.getByRole('row')).toBeVisible();
+  await expect.poll(() => readStoredText(page)).toContain('Tea');
   await page.route(`${API_URL}/**`, () => {});
 
   await page.reload();

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDatabase } from '../../../test/support/appFixtures';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { pressButton } from '../../../test/support/screenActions';
 import { setUpStubServer } from '../../../test/support/StubServer';
 
 const server = setUpStubServer();
@@ -55,6 +56,25 @@ it('adds the database of an accepted invitation to the list', async () => {
 
   expect(await screen.findByRole('button', { name: 'Bookings' })).toBeVisible();
   expect(screen.queryByText('Invitations')).toBeNull();
+});
+
+it('removes a declined invitation', async () => {
+  server.setResponse('GET /invitations', [invitation]);
+  server.setResponse('POST /invitations/invitation-1/decline', () =>
+    server.setResponse('GET /invitations', []),
+  );
+  await renderList();
+
+  await pressButton('Decline invitation to Bookings');
+  await screen.findByText('Decline the invitation to “Bookings”?');
+  fireEvent.press(screen.getByLabelText('Decline'));
+
+  await waitFor(() =>
+    expect(
+      server.getRequests('POST /invitations/invitation-1/decline'),
+    ).toHaveLength(1),
+  );
+  await waitFor(() => expect(screen.queryByText('Invitations')).toBeNull());
 });
 
 it('disables adding a database while offline', async () => {

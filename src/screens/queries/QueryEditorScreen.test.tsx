@@ -85,6 +85,18 @@ describe('running a SELECT', () => {
       'Dish 110Dish 220',
     );
   });
+
+  it('selects the last row of a line chart', async () => {
+    await renderQueriesScreen('QueryEditor', server);
+    await runSql('SELECT name, stock FROM dishes');
+    await pressButton('Show chart');
+
+    fireEvent.press(await screen.findByText('Line'));
+
+    expect(await screen.findByLabelText('Line chart')).toHaveAccessibilityValue(
+      { text: 'Dish 3, stock 3' },
+    );
+  });
 });
 
 describe('offline', () => {

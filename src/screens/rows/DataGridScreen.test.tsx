@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { renderScreen } from '../../../test/support/renderScreen';
 import {
   buildColumn,
@@ -13,6 +14,7 @@ import {
   sendRowChangedEvent,
 } from '../../../test/support/screenActions';
 import { setUpStubServer, StubError } from '../../../test/support/StubServer';
+import { DataTable } from '../../components/ui';
 
 const server = setUpStubServer();
 const tea = buildRow({ name: 'Tea', price: 250 });
@@ -123,6 +125,22 @@ it('loads the rows on Retry after a failure', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByRole('row')).toHaveTextContent('Tea2.50');
+});
+
+it('loads the rows again on pull to refresh', async () => {
+  await renderGrid();
+  await screen.findByRole('row');
+  server.setResponse(
+    ROWS_ROUTE,
+    buildRowPage([buildRow({ name: 'Bun', price: 180 })], { dataRevision: 2 }),
+  );
+
+  fireEvent(
+    screen.UNSAFE_getByType(DataTable).findByType(RefreshControl),
+    'refresh',
+  );
+
+  expect(await screen.findByText('Bun')).toBeVisible();
 });
 
 it('has no add button for a viewer', async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { USER } from '../../../test/support/appFixtures';
+import { SESSION_TOKEN, USER } from '../../../test/support/appFixtures';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { pressButton } from '../../../test/support/screenActions';
 import { setUpStubServer, StubError } from '../../../test/support/StubServer';
@@ -75,6 +75,42 @@ it('signs out another device after confirmation', async () => {
     expect(server.getRequests('DELETE /devices/device-2')).toHaveLength(1),
   );
   await waitFor(() => expect(screen.queryByText('Tablet')).toBeNull());
+});
+
+describe('signing out', () => {
+  beforeEach(() => server.setResponse('GET /devices', [phone]));
+
+  it('revokes the token', async () => {
+    await renderAccount();
+
+    await pressButton('Sign out');
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(server.getRequests('POST /auth/signout')).toMatchObject([
+      { token: SESSION_TOKEN },
+    ]);
+  });
+
+  it('erases the stored data', async () => {
+    const { services } = await renderAccount();
+
+    await pressButton('Sign out');
+
+    await waitFor(() =>
+      expect(JSON.stringify([...services.storage.entries])).not.toContain(
+        USER.id,
+      ),
+    );
+  });
+
+  it('asks first while offline', async () => {
+    const { services } = await renderAccount();
+    services.network.setConnected(false);
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Sign out while offline?')).toBeVisible();
+  });
 });
 
 it('offers a retry when the device list fails to load', async () => {

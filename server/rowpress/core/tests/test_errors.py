@@ -77,6 +77,16 @@ def test_server_failure_hides_its_cause(api_client, monkeypatch, exception, stat
     assert b"secret" not in response.content
 
 
+def test_health_check_names_an_unreachable_postgresql(api_client, monkeypatch):
+    connection = Mock(cursor=Mock(side_effect=OperationalError))
+    monkeypatch.setattr("rowpress.core.views.connection", connection)
+
+    response = api_client.get("/health")
+
+    assert_error(response, 503, "unavailable")
+    assert "cannot reach its PostgreSQL database" in response.json()["message"]
+
+
 def test_nested_field_errors_have_dotted_names():
     error = convert_validation_error(ValidationError({"pages": [{}, {"headHtml": ["Too long."]}]}))
 
