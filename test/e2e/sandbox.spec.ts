@@ -139,7 +139,7 @@ for (const [name, body] of [
   });
 }
 
-test('a slow join outlasts the function timeout until it is cancelled', async ({
+test('a slow join runs past the function timeout until it is cancelled', async ({
   runSql,
 }) => {
   const slowJoin =

@@ -29,7 +29,7 @@ def get_page_output(
     """Return the page at `path`, with the success message of `accepted_form` if that is given."""
     base_path = get_base_path(slug)
 
-    def render() -> str:
+    def render_body() -> str:
         release = load_release(version.release_id)
         if accepted_form is None:
             return render_page(release, path, base_path)
@@ -39,4 +39,4 @@ def get_page_output(
         message = f"{form['successMessage']} {REPLAY_NOTE}" if is_replay else form["successMessage"]
         return render_page(release, path, base_path, accepted_form.build_accepted_state(message))
 
-    return get_or_render(version, repr((base_path, path, accepted_form, is_replay)), render)
+    return get_or_render(version, repr((base_path, path, accepted_form, is_replay)), render_body)

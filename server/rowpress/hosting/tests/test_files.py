@@ -74,9 +74,7 @@ def test_renaming_a_file_keeps_it_in_the_release(
     assert client.get(find_file_urls(HOME_URL)[0]).text == "Tea"
 
 
-def test_new_file_takes_the_place_of_a_deleted_one(
-    client, api_client, database, menu_file, find_file_urls
-):
+def test_new_file_replaces_a_deleted_one(client, api_client, database, menu_file, find_file_urls):
     publish_test_site(database, MENU_LINK)
 
     api_client.delete(f"/files/{menu_file.id}")

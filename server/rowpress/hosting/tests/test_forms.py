@@ -32,7 +32,7 @@ def component(database, bookings):
     return deploy_test_component(database, "booking", form=declare_form(bookings, "name", "guests"))
 
 
-def submit(component, fields, **request_options):
+def post_form(component, fields, **request_options):
     return Client().post(
         f"/embeds/{component.embed_key}",
         urlencode({"rowpress-form": f"{component.id}.0", **fields}, doseq=True),
@@ -48,20 +48,20 @@ def deploy_answer_form(database, column):
 
 
 def test_submission_inserts_a_row_with_defaults(component, bookings):
-    response = submit(component, {"name": "Customer A", "guests": "2"})
+    response = post_form(component, {"name": "Customer A", "guests": "2"})
 
     assert response.json() == {"message": "See you soon."}
     assert read_values(bookings) == [{"name": "Customer A", "guests": 2, "confirmed": False}]
 
 
 def test_undeclared_column_cannot_be_filled(component, bookings):
-    submit(component, {"name": "Customer A", "confirmed": "true"})
+    post_form(component, {"name": "Customer A", "confirmed": "true"})
 
     assert read_column(bookings, "confirmed") == [False]
 
 
 def test_every_invalid_field_is_named_and_nothing_is_stored(component, bookings):
-    response = submit(component, {"name": " ", "guests": "two"})
+    response = post_form(component, {"name": " ", "guests": "two"})
 
     assert response.status_code == 400
     assert response.json()["details"]["fields"] == {
@@ -75,7 +75,7 @@ def test_every_invalid_field_is_named_and_nothing_is_stored(component, bookings)
     "fields", [{"name": "a\0b"}, {"name": "A", "guests": "9" * 5000}, {"rowpress-form": "x"}]
 )
 def test_malformed_input_returns_400(component, fields):
-    assert submit(component, fields).status_code == 400
+    assert post_form(component, fields).status_code == 400
 
 
 @pytest.mark.parametrize(
@@ -97,7 +97,7 @@ def test_browser_text_becomes_a_stored_value(database, column, texts, expected):
     database.save()
     table, component = deploy_answer_form(database, column)
 
-    submit(component, {"answer": texts})
+    post_form(component, {"answer": texts})
 
     assert read_column(table, "answer") == [expected]
 
@@ -106,7 +106,7 @@ def test_required_set_needs_a_choice(database):
     column = {"type": "set", "required": True, "options": {"values": ["a"]}}
     _, component = deploy_answer_form(database, column)
 
-    assert submit(component, {}).json()["details"]["fields"] == {
+    assert post_form(component, {}).json()["details"]["fields"] == {
         "answer": ['"answer" is required.']
     }
 
@@ -114,8 +114,8 @@ def test_required_set_needs_a_choice(database):
 def test_field_keeps_its_released_name_after_a_rename(component, bookings):
     change_column(bookings, "name", name="customer", unique=True)
 
-    submit(component, {"name": "Customer A"})
-    response = submit(component, {"name": "Customer A", "guests": "3"})
+    post_form(component, {"name": "Customer A"})
+    response = post_form(component, {"name": "Customer A", "guests": "3"})
 
     assert read_column(bookings, "customer") == ["Customer A"]
     assert response.json()["details"]["fields"]["name"][0].startswith('"name" must be unique')
@@ -124,7 +124,7 @@ def test_field_keeps_its_released_name_after_a_rename(component, bookings):
 def test_error_does_not_name_an_undeclared_column(component, bookings):
     set_columns(bookings, [*bookings.get_columns(), Column("secret", "int", required=True)])
 
-    response = submit(component, {"name": "Customer A"})
+    response = post_form(component, {"name": "Customer A"})
 
     assert (response.status_code, "secret" in response.text) == (400, False)
 
@@ -135,7 +135,7 @@ def test_error_does_not_name_a_referenced_table(database):
         database, {"type": "varchar", "reference": build_reference(vouchers, "code")}
     )
 
-    response = submit(component, {"answer": "FREE"})
+    response = post_form(component, {"answer": "FREE"})
 
     assert response.json()["details"]["fields"] == {
         "answer": ['"answer" is not an accepted value.']
@@ -145,23 +145,23 @@ def test_error_does_not_name_a_referenced_table(database):
 def test_column_that_became_a_file_column_refuses_submissions(component, bookings):
     change_column(bookings, "name", type="image")
 
-    assert submit(component, {"name": "https://example.com/a.png"}).status_code == 400
+    assert post_form(component, {"name": "https://example.com/a.png"}).status_code == 400
 
 
 def test_form_of_a_component_outside_the_release_returns_404(database, component, bookings):
     draft = create_test_component(database, form=declare_form(bookings, "name"))
 
-    assert submit(component, {"rowpress-form": f"{draft.id}.0", "name": "A"}).status_code == 404
+    assert post_form(component, {"rowpress-form": f"{draft.id}.0", "name": "A"}).status_code == 404
 
 
 def test_undeployed_form_returns_404(component):
     withdraw_release(component)
 
-    assert submit(component, {"name": "Customer A"}).status_code == 404
+    assert post_form(component, {"name": "Customer A"}).status_code == 404
 
 
 def test_body_above_1_mb_is_refused(component):
-    response = submit(component, {"name": "x" * 1024 * 1024})
+    response = post_form(component, {"name": "x" * 1024 * 1024})
 
     assert (response.status_code, response.json()["message"]) == (
         413,
@@ -173,41 +173,41 @@ def test_full_database_names_the_row_limit(database, component):
     database.row_count = MAX_ROW_COUNT
     database.save(update_fields=["row_count"])
 
-    assert "10,000 rows" in submit(component, {"name": "Customer A"}).json()["message"]
+    assert "10,000 rows" in post_form(component, {"name": "Customer A"}).json()["message"]
 
 
 def test_eleventh_submission_in_a_minute_is_throttled_for_that_visitor_only(component):
     for index in range(10):
-        submit(component, {"name": f"Customer {index}"})
+        post_form(component, {"name": f"Customer {index}"})
 
-    assert submit(component, {"name": "Customer A"}).status_code == 429
-    assert submit(component, {"name": "Customer B"}, REMOTE_ADDR="192.0.2.1").status_code == 200
+    assert post_form(component, {"name": "Customer A"}).status_code == 429
+    assert post_form(component, {"name": "Customer B"}, REMOTE_ADDR="192.0.2.1").status_code == 200
 
 
 def test_submissions_of_all_visitors_together_are_throttled(component, monkeypatch):
     monkeypatch.setattr(form_submission, "DATABASE_RATE_LIMIT", RateLimit("forms", 1, "hour"))
-    submit(component, {"name": "Customer A"})
+    post_form(component, {"name": "Customer A"})
 
-    assert submit(component, {"name": "Customer B"}, REMOTE_ADDR="192.0.2.1").status_code == 429
+    assert post_form(component, {"name": "Customer B"}, REMOTE_ADDR="192.0.2.1").status_code == 429
 
 
 def test_each_submission_without_an_id_is_stored(component, bookings):
-    submit(component, {"name": "Customer A"})
-    submit(component, {"name": "Customer A"})
+    post_form(component, {"name": "Customer A"})
+    post_form(component, {"name": "Customer A"})
 
     assert len(read_values(bookings)) == 2
 
 
-def test_submission_id_tells_a_retry_from_a_new_submission(component, bookings):
+def test_submission_id_distinguishes_a_retry_from_a_new_submission(component, bookings):
     for submission_id in ["first", "first", "second"]:
-        submit(component, {"name": "Customer A", "rowpress-submission": submission_id})
+        post_form(component, {"name": "Customer A", "rowpress-submission": submission_id})
 
     assert len(read_values(bookings)) == 2
 
 
 @pytest.mark.django_db(transaction=True)
 def test_simultaneous_submissions_are_stored_once(component, bookings):
-    responses = run_concurrently(lambda index: submit(component, IDENTIFIED_FIELDS), 4)
+    responses = run_concurrently(lambda index: post_form(component, IDENTIFIED_FIELDS), 4)
 
     assert [response.status_code for response in responses] == [200] * 4
     assert len(read_values(bookings)) == 1
@@ -227,8 +227,8 @@ def test_owner_gets_one_email_if_the_form_asks_for_it(
     )
 
     with django_capture_on_commit_callbacks(execute=True):
-        submit(component, IDENTIFIED_FIELDS)
-        submit(component, IDENTIFIED_FIELDS)
+        post_form(component, IDENTIFIED_FIELDS)
+        post_form(component, IDENTIFIED_FIELDS)
 
     messages = [(message.to, message.body.splitlines()[-1]) for message in mailoutbox]
     assert messages == [(["owner@example.com"], "name: Customer A")] * expected_count
@@ -244,6 +244,6 @@ def test_email_gives_a_datetime_in_the_databases_time_zone(
     )
 
     with django_capture_on_commit_callbacks(execute=True):
-        submit(component, {"arrival": "2027-06-10T19:30"})
+        post_form(component, {"arrival": "2027-06-10T19:30"})
 
     assert mailoutbox[0].body.splitlines()[-1] == "arrival: 2027-06-10 19:30 CEST"

@@ -16,7 +16,7 @@ BOOKING_HTML = """
 
 
 @pytest.fixture
-def submit(client, database, bookings):
+def submit_form(client, database, bookings):
     form = declare_form(bookings, "name", "guests")
     component = create_test_component(
         database, "bookings", html=BOOKING_HTML, sql="SELECT name FROM bookings", form=form
@@ -29,39 +29,39 @@ def submit(client, database, bookings):
     return post_form
 
 
-def test_accepted_submission_redirects_to_the_page_with_its_message(submit):
-    response = submit({"name": "Customer A"})
+def test_accepted_submission_redirects_to_the_page_with_its_message(submit_form):
+    response = submit_form({"name": "Customer A"})
 
     assert [status for _, status in response.redirect_chain] == [303]
     assert "See you soon." in response.text
 
 
-def test_success_message_is_not_shown_to_other_visitors(client, submit):
-    submit({"name": "Customer A"})
+def test_success_message_is_not_shown_to_other_visitors(client, submit_form):
+    submit_form({"name": "Customer A"})
 
     assert "See you soon." not in client.get("/s/my-cafe/book").text
 
 
-def test_refused_submission_shows_the_page_with_the_input_and_its_error(submit):
-    response = submit({"name": "Customer A", "guests": "two"})
+def test_refused_submission_shows_the_page_with_the_input_and_its_error(submit_form):
+    response = submit_form({"name": "Customer A", "guests": "two"})
 
     assert response.status_code == 400
     assert '<input name="name" value="Customer A">' in response.text
     assert "&quot;guests&quot; must be an integer." in response.text
 
 
-def test_refused_input_is_not_shown_to_other_visitors(client, submit):
-    submit({"name": "Customer A", "guests": "two"})
+def test_refused_input_is_not_shown_to_other_visitors(client, submit_form):
+    submit_form({"name": "Customer A", "guests": "two"})
 
     assert "Customer A" not in client.get("/s/my-cafe/book").text
 
 
-def test_submitted_template_syntax_is_printed_as_text(submit):
-    assert "<p>{{&gt; bookings}}</p>" in submit({"name": "{{> bookings}}"}).text
+def test_submitted_template_syntax_is_printed_as_text(submit_form):
+    assert "<p>{{&gt; bookings}}</p>" in submit_form({"name": "{{> bookings}}"}).text
 
 
-def test_page_without_the_form_returns_404(submit):
-    assert submit({"name": "Customer A"}, url="/s/my-cafe").status_code == 404
+def test_page_without_the_form_returns_404(submit_form):
+    assert submit_form({"name": "Customer A"}, url="/s/my-cafe").status_code == 404
 
 
 def get_hidden_fields(response):
@@ -69,45 +69,47 @@ def get_hidden_fields(response):
 
 
 @pytest.fixture
-def order(client, submit):
+def form_fields(client, submit_form):
     """The fields of one loaded and completed form."""
     return get_hidden_fields(client.get("/s/my-cafe/book")) | {"name": "Customer A"}
 
 
-def test_one_form_sent_twice_adds_one_row(submit, order, bookings):
-    submit(order)
-    submit(order)
+def test_one_form_sent_twice_adds_one_row(submit_form, form_fields, bookings):
+    submit_form(form_fields)
+    submit_form(form_fields)
 
     assert read_column(bookings, "name") == ["Customer A"]
 
 
-def test_visitor_is_told_that_a_repeated_form_added_nothing(submit, order):
-    assert ["only once" in submit(order).text for _ in range(2)] == [False, True]
+def test_visitor_is_told_that_a_repeated_form_added_nothing(submit_form, form_fields):
+    assert ["only once" in submit_form(form_fields).text for _ in range(2)] == [False, True]
 
 
-def test_same_values_from_the_success_page_add_another_row(submit, order, bookings):
-    response = submit(order)
+def test_same_values_from_the_success_page_add_another_row(submit_form, form_fields, bookings):
+    response = submit_form(form_fields)
 
-    submit(order | get_hidden_fields(response))
-
-    assert read_column(bookings, "name") == ["Customer A"] * 2
-
-
-def test_same_values_from_two_visitors_at_one_address_add_two_rows(client, submit, order, bookings):
-    other_order = order | get_hidden_fields(client.get("/s/my-cafe/book"))
-
-    submit(order)
-    submit(other_order)
+    submit_form(form_fields | get_hidden_fields(response))
 
     assert read_column(bookings, "name") == ["Customer A"] * 2
 
 
-def test_other_values_from_the_same_page_add_another_row(submit, order, bookings):
-    submit(order)
-    submit(order | {"name": "Customer B"})
+def test_same_values_from_two_visitors_at_one_address_add_two_rows(
+    client, submit_form, form_fields, bookings
+):
+    other_form_fields = form_fields | get_hidden_fields(client.get("/s/my-cafe/book"))
+
+    submit_form(form_fields)
+    submit_form(other_form_fields)
+
+    assert read_column(bookings, "name") == ["Customer A"] * 2
+
+
+def test_other_values_from_the_same_page_add_another_row(submit_form, form_fields, bookings):
+    submit_form(form_fields)
+    submit_form(form_fields | {"name": "Customer B"})
 
     assert read_column(bookings, "name") == ["Customer A", "Customer B"]
 
 
-def test_page_with_a_form_cannot_be_revalidated(client, submit):
+def test_page_with_a_form_cannot_be_revalidated(client, submit_form):
     assert "ETag" not in client.get("/s/my-cafe/book")

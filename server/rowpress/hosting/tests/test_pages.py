@@ -85,7 +85,7 @@ def test_saved_drafts_show_only_after_publishing(client, api_client, database, s
     assert "Closed" in client.get(HOME_URL).text
 
 
-def test_release_outlasts_its_component_query_and_function(client, database):
+def test_release_renders_after_its_sources_are_deleted(client, database):
     database.custom_functions.create(name="double", params=["x"], body="return x * 2")
     create_test_component(database, html="Total {{total}}", sql="SELECT double(5) AS total")
     publish_test_site(database, "{{> menu}}")

@@ -116,7 +116,7 @@ def test_deploy_returns_a_script_tag_with_the_embed_key(api_client, database):
     )
 
 
-def test_embed_key_outlasts_undeploying(api_client, database):
+def test_embed_key_is_unchanged_after_undeploying(api_client, database):
     component = deploy_test_component(database)
 
     undeployed = api_client.post(f"/components/{component.id}/undeploy").json()

@@ -33,12 +33,12 @@ def bookings(database):
 
 
 @pytest.fixture
-def reader(database, dishes):
+def read_client(database, dishes):
     """A client with a read key for `dishes` only."""
     return create_recordset_client(database, scope="read", table_ids=[dishes.id])
 
 
 @pytest.fixture
-def writer(database, dishes):
+def write_client(database, dishes):
     """A client with a read-write key for `dishes` only."""
     return create_recordset_client(database, scope="readwrite", table_ids=[dishes.id])

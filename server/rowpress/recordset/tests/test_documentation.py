@@ -11,5 +11,5 @@ EXAMPLES = list(zip(JSON_BLOCKS[::2], JSON_BLOCKS[1::2], strict=True))
 
 @pytest.mark.django_db
 @pytest.mark.parametrize(("body", "expected_response"), EXAMPLES)
-def test_example_returns_the_documented_response(writer, body, expected_response):
-    assert writer.send_request(**body).json() == expected_response
+def test_example_returns_the_documented_response(write_client, body, expected_response):
+    assert write_client.send_request(**body).json() == expected_response

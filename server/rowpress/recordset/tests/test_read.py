@@ -11,8 +11,8 @@ def read_names(client, **fields):
     return [row["name"] for row in response.json()["rows"]]
 
 
-def test_rows_have_currency_in_major_units(reader):
-    response = reader.send_request("read", table="dishes", limit=1)
+def test_rows_have_currency_in_major_units(read_client):
+    response = read_client.send_request("read", table="dishes", limit=1)
 
     assert response.json()["rows"] == [{"id": 1, "name": "Tea", "price": 2.5, "stock": 4}]
 
@@ -29,26 +29,26 @@ def test_rows_have_currency_in_major_units(reader):
         ({"name": {"contains": "%"}}, []),
     ],
 )
-def test_where_selects_rows(reader, where, expected_names):
-    assert read_names(reader, where=where) == expected_names
+def test_where_selects_rows(read_client, where, expected_names):
+    assert read_names(read_client, where=where) == expected_names
 
 
-def test_paging_follows_the_order(reader):
-    assert read_names(reader, orderBy=["-price"], offset=1, limit=2) == ["Tea", "Bun"]
+def test_paging_follows_the_order(read_client):
+    assert read_names(read_client, orderBy=["-price"], offset=1, limit=2) == ["Tea", "Bun"]
 
 
-def test_search_ignores_case(reader):
-    assert read_names(reader, search="sou") == ["Soup"]
+def test_search_ignores_case(read_client):
+    assert read_names(read_client, search="sou") == ["Soup"]
 
 
-def test_total_counts_all_matching_rows(reader):
-    response = reader.send_request("read", table="dishes", where={"price": {"gt": 2}}, limit=1)
+def test_total_counts_all_matching_rows(read_client):
+    response = read_client.send_request("read", table="dishes", where={"price": {"gt": 2}}, limit=1)
 
     assert response.json()["totalRowCount"] == 2
 
 
-def test_columns_limits_the_fields(reader):
-    response = reader.send_request("read", table="dishes", columns=["name"], limit=1)
+def test_columns_limits_the_fields(read_client):
+    response = read_client.send_request("read", table="dishes", columns=["name"], limit=1)
 
     assert response.json()["rows"] == [{"name": "Tea"}]
 
@@ -59,22 +59,22 @@ def test_id_is_the_row_uuid_in_a_table_without_that_column(database, bookings):
     assert response.json()["rows"][0]["id"] == str(bookings.rows.get().id)
 
 
-def test_write_is_visible_in_the_next_read(reader, dishes):
-    read_names(reader)
+def test_write_is_visible_in_the_next_read(read_client, dishes):
+    read_names(read_client)
     insert_rows(dishes, [{"name": "Pie"}])
 
-    assert read_names(reader)[-1] == "Pie"
+    assert read_names(read_client)[-1] == "Pie"
 
 
 @pytest.mark.parametrize("table_name", ["bookings", "missing"])
-def test_limited_key_gets_403_whether_or_not_the_table_exists(reader, bookings, table_name):
-    assert reader.send_request("read", table=table_name).status_code == 403
+def test_limited_key_gets_403_whether_or_not_the_table_exists(read_client, bookings, table_name):
+    assert read_client.send_request("read", table=table_name).status_code == 403
 
 
-def test_read_cached_for_another_key_is_not_shared(database, reader, bookings):
+def test_read_cached_for_another_key_is_not_shared(database, read_client, bookings):
     create_recordset_client(database).send_request("read", table="bookings")
 
-    assert reader.send_request("read", table="bookings").status_code == 403
+    assert read_client.send_request("read", table="bookings").status_code == 403
 
 
 def test_unlimited_key_gets_404_for_a_missing_table(database):
@@ -94,16 +94,16 @@ def test_unlimited_key_gets_404_for_a_missing_table(database):
         ({"limit": 201}, "200"),
     ],
 )
-def test_invalid_request_names_the_cause(reader, fields, expected_text):
-    response = reader.send_request("read", table="dishes", **fields)
+def test_invalid_request_names_the_cause(read_client, fields, expected_text):
+    response = read_client.send_request("read", table="dishes", **fields)
 
     assert response.status_code == 400
     assert expected_text in response.json()["message"]
 
 
 @pytest.mark.parametrize("operation", ["select", None, ["read"]])
-def test_unknown_operation_lists_the_valid_ones(reader, operation):
-    assert "read, insert, update" in reader.send_request(operation).json()["message"]
+def test_unknown_operation_lists_the_valid_ones(read_client, operation):
+    assert "read, insert, update" in read_client.send_request(operation).json()["message"]
 
 
 def test_search_cannot_probe_a_referenced_table(database):

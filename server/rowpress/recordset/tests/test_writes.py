@@ -15,28 +15,30 @@ WRITE_REQUESTS = [
 
 
 @pytest.mark.parametrize(("operation", "fields"), WRITE_REQUESTS)
-def test_write_with_read_scope_key_returns_403(reader, dishes, operation, fields):
+def test_write_with_read_scope_key_returns_403(read_client, dishes, operation, fields):
     expected_rows = read_values(dishes)
 
-    response = reader.send_request(operation, table="dishes", **fields)
+    response = read_client.send_request(operation, table="dishes", **fields)
 
     assert (response.status_code, response.json()["message"]) == (403, "Read-only access")
     assert read_values(dishes) == expected_rows
 
 
 @pytest.mark.parametrize(("operation", "fields"), WRITE_REQUESTS)
-def test_write_to_an_unauthorized_table_returns_403(writer, bookings, operation, fields):
-    assert writer.send_request(operation, table="bookings", **fields).status_code == 403
+def test_write_to_an_unauthorized_table_returns_403(write_client, bookings, operation, fields):
+    assert write_client.send_request(operation, table="bookings", **fields).status_code == 403
 
 
-def test_insert_stores_currency_in_minor_units(writer, dishes):
-    writer.send_request("insert", table="dishes", values={"name": "Pie", "price": 19.99})
+def test_insert_stores_currency_in_minor_units(write_client, dishes):
+    write_client.send_request("insert", table="dishes", values={"name": "Pie", "price": 19.99})
 
     assert read_column(dishes, "price")[-1] == 1999
 
 
-def test_insert_returns_the_row_with_its_generated_values(writer):
-    response = writer.send_request("insert", table="dishes", values={"name": "Pie", "price": 3})
+def test_insert_returns_the_row_with_its_generated_values(write_client):
+    response = write_client.send_request(
+        "insert", table="dishes", values={"name": "Pie", "price": 3}
+    )
 
     assert response.json() == {
         "affectedRowCount": 1,
@@ -52,8 +54,10 @@ def test_insert_returns_the_row_with_its_generated_values(writer):
         ({"name": "A", "x": 1}, "x"),
     ],
 )
-def test_one_invalid_row_refuses_the_whole_insert(writer, dishes, values, expected_column_name):
-    response = writer.send_request("insert", table="dishes", values=[{"name": "Pie"}, values])
+def test_one_invalid_row_refuses_the_whole_insert(
+    write_client, dishes, values, expected_column_name
+):
+    response = write_client.send_request("insert", table="dishes", values=[{"name": "Pie"}, values])
 
     assert f'"{expected_column_name}"' in response.json()["message"]
     assert dishes.rows.count() == 3
@@ -71,14 +75,16 @@ def test_insert_runs_the_custom_validator(database):
     assert list(response.json()["details"]["fields"]) == ["zip"]
 
 
-def test_insert_above_the_row_limit_names_the_limit(writer):
-    response = writer.send_request("insert", table="dishes", values=[{}] * (MAX_ROW_COUNT + 1))
+def test_insert_above_the_row_limit_names_the_limit(write_client):
+    response = write_client.send_request(
+        "insert", table="dishes", values=[{}] * (MAX_ROW_COUNT + 1)
+    )
 
     assert "10,000 rows" in response.json()["message"]
 
 
-def test_update_changes_the_matching_rows(writer, dishes):
-    response = writer.send_request(
+def test_update_changes_the_matching_rows(write_client, dishes):
+    response = write_client.send_request(
         "update", table="dishes", where={"price": {"lt": 3}}, values={"price": 3.1}
     )
 
@@ -86,14 +92,14 @@ def test_update_changes_the_matching_rows(writer, dishes):
     assert read_column(dishes, "price") == [310, 310, 620]
 
 
-def test_delete_removes_the_matching_rows(writer, dishes):
-    writer.send_request("delete", table="dishes", where={"stock": None})
+def test_delete_removes_the_matching_rows(write_client, dishes):
+    write_client.send_request("delete", table="dishes", where={"stock": None})
 
     assert read_column(dishes, "name") == ["Tea", "Soup"]
 
 
-def test_delete_without_a_match_affects_no_row(writer):
-    response = writer.send_request("delete", table="dishes", where={"id": 9})
+def test_delete_without_a_match_affects_no_row(write_client):
+    response = write_client.send_request("delete", table="dishes", where={"id": 9})
 
     assert response.json() == {"affectedRowCount": 0}
 
@@ -101,33 +107,35 @@ def test_delete_without_a_match_affects_no_row(writer):
 @pytest.mark.parametrize(
     "fields", [{}, {"where": {}}, {"where": None}, {"where": {"id": {}}}, {"filter": {"id": 1}}]
 )
-def test_delete_without_a_condition_is_refused(writer, dishes, fields):
-    response = writer.send_request("delete", table="dishes", **fields)
+def test_delete_without_a_condition_is_refused(write_client, dishes, fields):
+    response = write_client.send_request("delete", table="dishes", **fields)
 
     assert response.status_code == 400
     assert dishes.rows.count() == 3
 
 
-def test_update_without_a_condition_is_refused(writer):
-    response = writer.send_request("update", table="dishes", values={"stock": 0})
+def test_update_without_a_condition_is_refused(write_client):
+    response = write_client.send_request("update", table="dishes", values={"stock": 0})
 
     assert list(response.json()["details"]["fields"]) == ["where"]
 
 
-def test_repeated_idempotency_key_inserts_once(writer, dishes):
+def test_repeated_idempotency_key_inserts_once(write_client, dishes):
     request = {"table": "dishes", "values": {"name": "Pie"}, "idempotency_key": "order-17"}
 
-    first_response = writer.send_request("insert", **request)
-    second_response = writer.send_request("insert", **request)
+    first_response = write_client.send_request("insert", **request)
+    second_response = write_client.send_request("insert", **request)
 
     assert second_response.json() == first_response.json()
     assert dishes.rows.count() == 4
 
 
-def test_idempotency_key_reused_for_another_body_returns_409(writer):
-    writer.send_request("insert", "order-17", table="dishes", values={"name": "Pie"})
+def test_idempotency_key_reused_for_another_body_returns_409(write_client):
+    write_client.send_request("insert", "order-17", table="dishes", values={"name": "Pie"})
 
-    response = writer.send_request("insert", "order-17", table="dishes", values={"name": "Tart"})
+    response = write_client.send_request(
+        "insert", "order-17", table="dishes", values={"name": "Tart"}
+    )
 
     assert (response.status_code, response.json()["code"]) == (409, "idempotency_key_reused")
 

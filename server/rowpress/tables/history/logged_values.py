@@ -20,12 +20,16 @@ class LoggedValueReader:
         column_types = change.change_set.column_types
         logged_ids = logged_cells if change.operation == RowOperation.UPDATE else column_types
         return {
-            column.name: self._convert(logged_cells.get(column.id), column_types[column.id], column)
+            column.name: self._convert_logged_value(
+                logged_cells.get(column.id), column_types[column.id], column
+            )
             for column in self._columns
             if column.id in logged_ids
         }
 
-    def _convert(self, value: CellValue, logged_type: str, column: Column) -> CellValue:
+    def _convert_logged_value(
+        self, value: CellValue, logged_type: str, column: Column
+    ) -> CellValue:
         """An invalid or ambiguous value is returned as text, which a write refuses."""
         if logged_type == column.type or _has_two_readings(value, column):
             return value

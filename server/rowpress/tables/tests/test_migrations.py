@@ -171,7 +171,7 @@ def test_default_that_cannot_be_converted_refuses_the_change(create_column):
         change_column(table, "cell", type="int")
 
 
-def test_swapping_two_column_names_keeps_each_column_s_values(dishes, tea):
+def test_swapping_two_column_names_keeps_the_values_of_each(dishes, tea):
     name, price, stock = dishes.get_columns()
 
     set_columns(dishes, [replace(stock, name="price"), replace(price, name="stock"), name])

@@ -11,11 +11,11 @@ from rowpress.tables.tests.factories import insert_rows, read_values, set_column
 def connect_receiver():
     connections = []
 
-    def connect(signal, receiver):
+    def add_receiver(signal, receiver):
         signal.connect(receiver)
         connections.append((signal, receiver))
 
-    yield connect
+    yield add_receiver
     for signal, receiver in connections:
         signal.disconnect(receiver)
 
@@ -81,7 +81,7 @@ def test_preview_lists_a_custom_view_that_uses_a_renamed_column(preview_columns,
     assert dependent["reason"] == 'Its custom view uses the column "name".'
 
 
-def test_receivers_learn_the_dropped_columns_and_the_new_schema(
+def test_signal_carries_the_dropped_columns_and_the_new_schema(
     preview_columns, dishes, connect_receiver
 ):
     changes = []
