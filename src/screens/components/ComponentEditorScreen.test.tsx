@@ -105,6 +105,20 @@ describe('editing', () => {
     expect(await screen.findByText('{{name}} {{stock}}')).toBeOnTheScreen();
   });
 
+  it.each(['stock', 'footer'])('offers %s in the Insert menu', async name => {
+    server.setResponse('GET /components', [
+      buildComponent({ queryId: DISHES_QUERY.id }),
+      buildComponent({ id: 'component-2', name: 'footer' }),
+    ]);
+    await renderPublishingScreen('ComponentEditor', server, {
+      params: { componentId: 'component-1' },
+    });
+
+    await pressButton('Insert');
+
+    expect(await screen.findByRole('button', { name })).toBeVisible();
+  });
+
   it('adds a form with the required columns of the chosen table', async () => {
     const columns = [
       buildColumn('guest', 'varchar', { required: true }),

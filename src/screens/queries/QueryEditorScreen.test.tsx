@@ -75,6 +75,20 @@ describe('running a SELECT', () => {
     expect(await screen.findByText('0.01')).toBeVisible();
   });
 
+  it('can run again after Cancel while a table is loading', async () => {
+    server.setResponse(SNAPSHOT_ROUTE, () => new Promise(() => {}));
+    await renderQueriesScreen('QueryEditor', server);
+    await runSql('SELECT name FROM dishes');
+    await waitFor(() =>
+      expect(server.getRequests(SNAPSHOT_ROUTE)).toHaveLength(1),
+    );
+
+    await pressButton('Cancel');
+    await runSql('SELECT 1');
+
+    expect(await screen.findByText('1 row')).toBeVisible();
+  });
+
   it('draws the result as a chart', async () => {
     await renderQueriesScreen('QueryEditor', server);
     await runSql('SELECT name, stock * 10 FROM dishes LIMIT 2');
