@@ -1,6 +1,7 @@
 import type { ExpressionOf } from '../parser/expressionNodes';
 import {
   isNumericType,
+  isTemporalType,
   isTextType,
   unifyTypes,
   type ValueType,
@@ -17,9 +18,10 @@ import { canBeInteger, fromTagged, toTagged } from './mixedNumbers';
 import type { Scope } from './Scope';
 
 function getCommonType(expressions: BoundExpression[]): ValueType {
-  return expressions
-    .map(expression => expression.type)
-    .reduce(unifyTypes, 'null');
+  const types = expressions.map(expression => expression.type);
+  return types.includes('datetime') && types.every(isTemporalType)
+    ? 'datetime'
+    : types.reduce(unifyTypes, 'null');
 }
 
 /** A text constant adopts the type of the other results, so `COALESCE(photo, '/a.png')` is still a file. */

@@ -90,12 +90,18 @@ function expandListItem(
   item: BoundExpression,
   offset: number,
 ): BoundExpression[] {
-  if (item.type === 'set') {
-    throw createUnsupportedError(
-      'IN with a set',
-      offset,
-      'Use column.includes(value).',
-    );
+  if (item.type === 'set' || item.javascriptValue !== undefined) {
+    const rejectArray = (value: Value): Value => {
+      if (Array.isArray(value)) {
+        throw createUnsupportedError(
+          'IN with a set or a JavaScript array',
+          offset,
+          'Use array.includes(value).',
+        );
+      }
+      return value;
+    };
+    return [createCall(rejectArray, [item], item.type)];
   }
   return item.kind === 'constant' && Array.isArray(item.value)
     ? item.value.map(value => createConstant(value, getValueType(value)))

@@ -54,13 +54,14 @@ export function bindFirstRowSubquery(
   if (node.kind === 'exists') {
     return { kind: 'subquery', mode: 'exists', query, type: 'bool', args };
   }
-  const [{ type, origin }] = query.columns;
+  const [{ type, isCurrencyOrText, origin }] = query.columns;
   return {
     kind: 'subquery',
     mode: 'scalar',
     query,
     type,
     hasAffinity: origin !== null,
+    isCurrencyOrText,
     args,
   };
 }

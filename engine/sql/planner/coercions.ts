@@ -47,10 +47,16 @@ export function coerceToInteger(expression: BoundExpression): BoundExpression {
     : createCall(toInteger, [expression], 'int');
 }
 
+/** SQL reads text as the number that it starts with, but a result such as `name.match(/a/)` follows JavaScript. */
 export function coerceToBoolean(expression: BoundExpression): BoundExpression {
-  return expression.type === 'bool'
-    ? expression
-    : createCall(toBoolean, [expression], 'bool');
+  if (expression.type === 'bool') {
+    return expression;
+  }
+  return createCall(
+    expression.javascriptValue === undefined ? toBoolean : Boolean,
+    [expression],
+    'bool',
+  );
 }
 
 export function castToType(

@@ -27,6 +27,14 @@ function createDateFormatError(text: string): SqlError {
   );
 }
 
+/** Without quotes, 2027-03-01 is the number 2023, and every date would be greater than it. */
+function createNumberComparisonError(): SqlError {
+  return new SqlError(
+    'invalid_value',
+    "A date cannot be compared with a number. Put a date in quotes, as in '2027-03-01', or use NOW() or YEAR(value).",
+  );
+}
+
 function toMidnight(date: string): string {
   return `${date}T00:00:00Z`;
 }
@@ -36,6 +44,13 @@ function toDateTimeOrSelf(value: Value): Value {
     throw createDateFormatError(value);
   }
   return toDateTime(value) ?? value;
+}
+
+function convertJavaScriptTime(value: Value): Value {
+  if (typeof value === 'number') {
+    throw createNumberComparisonError();
+  }
+  return toDateTimeOrSelf(value);
 }
 
 function isDate(expression: BoundExpression): boolean {
@@ -99,12 +114,11 @@ export function convertOperand(
   other: BoundExpression,
 ): BoundExpression {
   if (isTemporalType(operand.type) || isTemporalType(other.type)) {
-    // Without quotes, 2027-03-01 is the number 2023, and all text is greater than any number.
     if (isNumericType(operand.type)) {
-      throw new SqlError(
-        'invalid_value',
-        "A date cannot be compared with a number. Put a date in quotes, as in '2027-03-01', or use YEAR(value).",
-      );
+      throw createNumberComparisonError();
+    }
+    if (operand.javascriptValue !== undefined) {
+      return createCall(convertJavaScriptTime, [operand], operand.type);
     }
     return canBeText(operand)
       ? convertTemporalOperand(operand, other)

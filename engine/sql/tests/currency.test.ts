@@ -61,6 +61,7 @@ describe('currency', () => {
     ['CASE WHEN active THEN price ELSE 0 END', 'currency'],
     ["COALESCE(price, 'Ask staff')", 'currency'],
     ["IIF(active, COALESCE(price, 'Ask staff'), 'Sold out')", 'currency'],
+    ["(SELECT COALESCE(price, 'Ask staff'))", 'currency'],
     ['price / price', 'number'],
     ['COUNT(price)', 'int'],
   ])('infers the type of %s as %s', (expression, expected) => {

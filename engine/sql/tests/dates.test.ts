@@ -48,6 +48,7 @@ describe('dates and datetimes', () => {
     'added = new Date(added)',
     "new Date(sold) < '2027-06-10 18:00'",
     "added > ''",
+    "COALESCE(sold, added) < '2027-06-10 18:00'",
     "COALESCE(NULLIF(sold, sold), '2027-03-01') = added",
     "COALESCE(NULLIF(added, added), 'none') = 'none'",
   ])('finds %s true', condition => {
@@ -103,6 +104,7 @@ describe('dates and datetimes', () => {
   it.each([
     'added > 2028-01-01',
     'added <> 2027',
+    'sold > Date.now()',
     'added NOT IN (2027-03-01)',
     'sold BETWEEN 2027 AND 2028',
   ])('refuses the comparison with a number in %s', condition => {

@@ -112,3 +112,17 @@ describe('JavaScript expressions', () => {
     ).toBe(expected);
   });
 });
+
+describe('a JavaScript result as a condition', () => {
+  it.each([
+    ['name.match(/tea/)', 'yes'],
+    ['name.match(/bun/)', 'no'],
+    ['NOT name.match(/tea/)', 'no'],
+    ["tags.find(tag => tag === 'hot')", 'yes'],
+    ['name.slice(99)', 'no'],
+  ])('follows JavaScript for %s', (condition, expected) => {
+    expect(selectValue(`IIF(${condition}, 'yes', 'no') FROM products`)).toBe(
+      expected,
+    );
+  });
+});

@@ -157,10 +157,13 @@ describe('IN with an array', () => {
     expect(rows).toEqual(expected);
   });
 
-  it('refuses a set column as the list and names the alternative', () => {
-    expect(
-      getStatementError("DELETE FROM products WHERE 'hot' NOT IN (tags)")
-        .message,
-    ).toContain('includes(value)');
-  });
+  it.each(['tags', "name.split(' ')"])(
+    'refuses %s as the list and names the alternative',
+    list => {
+      expect(
+        getStatementError(`DELETE FROM products WHERE 'hot' NOT IN (${list})`)
+          .message,
+      ).toContain('includes(value)');
+    },
+  );
 });
