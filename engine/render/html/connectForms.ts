@@ -1,9 +1,10 @@
 import { Element, Text } from 'domhandler';
 import type { Document } from 'domhandler';
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { DomUtils } from 'htmlparser2';
 
 import type { FormState } from '../../protocol/rendering';
 import { escapeHtml } from './escaping';
+import { decodeHtml } from './fragments';
 
 export interface FormOptions {
   componentId: string;
@@ -29,11 +30,6 @@ const FIXED_INPUT_TYPES = new Set([
   'reset',
   'submit',
 ]);
-
-/** The fragment keeps its character references as the template wrote them. */
-function decodeHtml(html: string): string {
-  return DomUtils.textContent(parseDocument(html.replaceAll('<', '&lt;')));
-}
 
 function toggleAttribute(
   element: Element,

@@ -82,6 +82,22 @@ describe('cell text', () => {
     );
   });
 
+  it.each([
+    [
+      '<a href=/{{value}}></a>',
+      'a onclick=f()',
+      '<a href="/a onclick=f()"></a>',
+    ],
+    ['<a href=&quot;{{value}}&quot;></a>', 'javascript:f()', '<a></a>'],
+    ["<script>f('{{value}}')</script>", "'", "<script>f('\\u0027')</script>"],
+  ])('escapes for its position in the srcdoc %s', (source, value, expected) => {
+    const [frame] = parseDocument(
+      renderValue(`<iframe srcdoc="${source}"></iframe>`, value),
+    ).children;
+
+    expect(frame.attribs.srcdoc).toBe(expected);
+  });
+
   it('keeps a number a number in a script', () => {
     expect(renderValue('<script>f({{value}})</script>', -1.5)).toBe(
       '<script>f(-1.5)</script>',

@@ -9,6 +9,7 @@ import {
   escapeJavaScript,
   escapeUrlComponent,
 } from './escaping';
+import { decodeHtml, parseFragment, serializeFragment } from './fragments';
 
 const URL_ATTRIBUTES = new Set([
   'action',
@@ -34,9 +35,6 @@ function getAttributeEscaper(name: string): (text: string) => string {
   if (name.startsWith('on')) {
     return escapeJavaScript;
   }
-  if (name === 'srcdoc') {
-    return text => escapeHtml(escapeHtml(text));
-  }
   return name === 'style' ? escapeCss : escapeHtml;
 }
 
@@ -47,6 +45,16 @@ function fillUrl(url: string, placeholders: Placeholders): string {
     placeholders.fill(address, escapeHtml) +
     placeholders.fill(url.slice(address.length), escapeUrlComponent)
   );
+}
+
+/** `srcdoc` holds a document of its own, with its own attributes and scripts. */
+function fillSourceDocument(
+  source: string,
+  placeholders: Placeholders,
+): string {
+  const fragment = parseFragment(decodeHtml(source));
+  insertValues(fragment, placeholders);
+  return escapeHtml(serializeFragment(fragment));
 }
 
 function insertAttributeValues(
@@ -67,6 +75,8 @@ function insertAttributeValues(
       if (isExecutableUrl(element, attribs[name])) {
         delete attribs[name];
       }
+    } else if (hasPlaceholder(value) && name === 'srcdoc') {
+      attribs[name] = fillSourceDocument(value, placeholders);
     } else {
       attribs[name] = placeholders.fill(value, getAttributeEscaper(name));
     }

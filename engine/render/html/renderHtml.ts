@@ -1,5 +1,3 @@
-import { DomUtils, parseDocument } from 'htmlparser2';
-
 import { countUtf8Bytes, validateOutputSize } from '../outputLimit';
 import { evaluateTemplate } from '../template/evaluateTemplate';
 import type { TemplateEnvironment } from '../template/evaluateTemplate';
@@ -7,6 +5,7 @@ import type { TemplateNode } from '../template/parseTemplate';
 import { Placeholders } from '../template/Placeholders';
 import { connectForms } from './connectForms';
 import type { FormOptions } from './connectForms';
+import { parseFragment, serializeFragment } from './fragments';
 import { insertValues } from './insertValues';
 import { resolveLinks } from './resolveLinks';
 import type { PageAddress } from './resolveLinks';
@@ -16,9 +15,6 @@ export interface HtmlOptions extends TemplateEnvironment {
   form: FormOptions | null;
   onProgress: () => void;
 }
-
-/** The template's own text passes through unchanged; `insertValues` escapes everything else. */
-const VERBATIM = { decodeEntities: false };
 
 /**
  * Renders `template` to HTML. The output is parsed and serialized, which also balances its tags, so
@@ -31,7 +27,7 @@ export function renderHtml(
   const placeholders = new Placeholders();
   const output = evaluateTemplate(template, options, placeholders);
   options.onProgress();
-  const fragment = parseDocument(output, VERBATIM);
+  const fragment = parseFragment(output);
   options.onProgress();
   insertValues(fragment, placeholders);
   options.onProgress();
@@ -41,7 +37,7 @@ export function renderHtml(
   if (options.form) {
     connectForms(fragment, options.form);
   }
-  const html = DomUtils.getInnerHTML(fragment, VERBATIM);
+  const html = serializeFragment(fragment);
   validateOutputSize(countUtf8Bytes(html));
   return html;
 }
