@@ -55,6 +55,12 @@ describe('cell text', () => {
       `<p onclick="f('\\u0027\\u0029')"></p>`,
     ],
     [
+      'a quote in a framework attribute',
+      `<p @click="f('{{value}}')"></p>`,
+      "'",
+      `<p @click="f('\\u0027')"></p>`,
+    ],
+    [
       'a second CSS declaration',
       '<p style="color:{{value}}"></p>',
       'red;top:0',
@@ -117,6 +123,21 @@ describe('cell text', () => {
 });
 
 describe('interpolated URLs', () => {
+  it.each([
+    ['<a href="&{{value}}"></a>', '#106;avascript:f()', '<a></a>'],
+    ['<set to="{{value}}"></set>', 'javascript:f()', '<set></set>'],
+    [
+      '<animate values="{{value}}"></animate>',
+      '/a;javascript:f()',
+      '<animate></animate>',
+    ],
+  ])(
+    'removes the attribute of %s for the value %s',
+    (template, value, expected) => {
+      expect(renderValue(template, value)).toBe(expected);
+    },
+  );
+
   it.each([
     'javascript:f()',
     ' JavaScript:f()',

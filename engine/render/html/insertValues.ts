@@ -19,20 +19,31 @@ const URL_ATTRIBUTES = new Set([
   'src',
   'xlink:href',
 ]);
+const SVG_ANIMATION_ELEMENTS = new Set(['animate', 'set']);
+/** Event handlers, and the attributes that Alpine.js, Vue and htmx evaluate. */
+const SCRIPT_ATTRIBUTE_PATTERN = /^(on|@|:|x-|v-|hx-on)/;
 const SCRIPT_URL_PATTERN = /^(javascript|vbscript):/i;
 const DOCUMENT_DATA_URL_PATTERN = /^data:[^,]*(html|script|xml)/i;
 
 function isExecutableUrl(element: Element, url: string): boolean {
   // Browsers ignore control characters and spaces around a URL, and line breaks inside it.
-  const visibleText = url.replace(/[^!-\uffff]/g, '');
+  const visibleText = decodeHtml(url).replace(/[^!-\uffff]/g, '');
   return (
     SCRIPT_URL_PATTERN.test(visibleText) ||
     (element.name !== 'img' && DOCUMENT_DATA_URL_PATTERN.test(visibleText))
   );
 }
 
+/** An SVG animation can assign each of its semicolon-separated values to a link's `href`. */
+function isExecutableAnimation(element: Element, values: string): boolean {
+  return (
+    SVG_ANIMATION_ELEMENTS.has(element.name) &&
+    values.split(';').some(value => isExecutableUrl(element, value))
+  );
+}
+
 function getAttributeEscaper(name: string): (text: string) => string {
-  if (name.startsWith('on')) {
+  if (SCRIPT_ATTRIBUTE_PATTERN.test(name)) {
     return escapeJavaScript;
   }
   return name === 'style' ? escapeCss : escapeHtml;
@@ -77,8 +88,11 @@ function insertAttributeValues(
       }
     } else if (hasPlaceholder(value) && name === 'srcdoc') {
       attribs[name] = fillSourceDocument(value, placeholders);
-    } else {
+    } else if (hasPlaceholder(value)) {
       attribs[name] = placeholders.fill(value, getAttributeEscaper(name));
+      if (isExecutableAnimation(element, attribs[name])) {
+        delete attribs[name];
+      }
     }
   }
 }
