@@ -9,7 +9,7 @@ import {
   NULL_CONSTANT,
 } from './BoundExpression';
 import { coerceToBoolean } from './coercions';
-import { createComparison } from './comparisonOperands';
+import { convertOperand, createComparison } from './comparisonOperands';
 import { fromTagged, toTagged } from './mixedNumbers';
 
 interface Intrinsic {
@@ -58,12 +58,15 @@ function defineExtremum(direction: 1 | -1): Intrinsic {
     );
   return {
     argumentCount: [2, Infinity],
-    expand: args =>
-      createCall(
-        findExtremum,
-        args,
-        args.map(argument => argument.type).reduce(unifyTypes),
-      ),
+    expand(args) {
+      const dateTime = args.find(argument => argument.type === 'datetime');
+      if (dateTime) {
+        const times = args.map(argument => convertOperand(argument, dateTime));
+        return createCall(findExtremum, times, 'datetime');
+      }
+      const type = args.map(argument => argument.type).reduce(unifyTypes);
+      return createCall(findExtremum, args, type);
+    },
   };
 }
 

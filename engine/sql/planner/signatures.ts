@@ -1,7 +1,7 @@
 import type { ParameterType, Signature } from '../functions/ScalarFunction';
 import type { ExpressionOf } from '../parser/expressionNodes';
-import { SqlError } from '../SqlError';
-import type { ValueType } from '../values/types';
+import { createUnsupportedError, SqlError } from '../SqlError';
+import { isTemporalType, type ValueType } from '../values/types';
 import { bindExpressions } from './bindExpression';
 import type { BoundExpression } from './BoundExpression';
 import { coerceToInteger, coerceToNumber, coerceToText } from './coercions';
@@ -56,12 +56,18 @@ export function bindArguments(
     node,
     argumentCount ?? [parameters.length, parameters.length],
   );
-  return bindExpressions(node.args, scope).map((argument, index) =>
-    coerceArgument(
-      argument,
-      parameters[Math.min(index, parameters.length - 1)],
-    ),
-  );
+  return bindExpressions(node.args, scope).map((argument, index) => {
+    const type = parameters[Math.min(index, parameters.length - 1)];
+    if (type === 'number' && isTemporalType(argument.type)) {
+      // SQLite would compute with the year alone.
+      throw createUnsupportedError(
+        `${node.name.toUpperCase()}() of a date`,
+        node.offset,
+        'Use JULIANDAY(value) to get a number.',
+      );
+    }
+    return coerceArgument(argument, type);
+  });
 }
 
 export function getResultType(

@@ -71,6 +71,7 @@ describe('dates and datetimes', () => {
     ],
     ["JULIANDAY('2027-03-11') - JULIANDAY(added)", 10],
     ['YEAR(added)', 2027],
+    ["GREATEST(sold, '2027-06-10 18:00')", '2027-06-10T18:00:00Z'],
   ])('evaluates %s to %p', (expression, expected) => {
     expect(selectValue(`${expression} FROM products`)).toBe(expected);
   });
@@ -118,6 +119,12 @@ describe('dates and datetimes', () => {
       getStatementError('SELECT new Date(sold) - new Date(added) FROM products')
         .message,
     ).toContain('JULIANDAY(a) - JULIANDAY(b)');
+  });
+
+  it('refuses the average of dates', () => {
+    expect(
+      getStatementError('SELECT AVG(added) FROM products').message,
+    ).toContain('JULIANDAY');
   });
 
   it('names an unknown modifier', () => {
