@@ -51,5 +51,13 @@ class LowercaseEmailField(serializers.EmailField):
 
 def validate_data(serializer_class: type[serializers.Serializer[Any]], data: Any) -> dict[str, Any]:
     """Return the validated form of `data`, or raise DRF's ValidationError."""
-    validated_data: dict[str, Any] = serializer_class().run_validation(data)
+    validated_data: dict[str, Any] = _get_validator(serializer_class).run_validation(data)
     return validated_data
+
+
+@cache
+def _get_validator(
+    serializer_class: type[serializers.Serializer[Any]],
+) -> serializers.Serializer[Any]:
+    """Building the fields takes longer than validating, and `run_validation` keeps no state."""
+    return serializer_class()
