@@ -3,7 +3,7 @@ import { findChromium } from './test/e2e/support/findChromium';
 import { PREVIEW_URL, WEB_SERVERS } from './test/e2e/support/servers';
 
 export default defineConfig({
-  testDir: process.env.E2E_TEST_DIRECTORY ?? 'test',
+  testDir: 'test',
   testMatch: '*.spec.ts',
   outputDir: 'build/e2e/results',
   fullyParallel: true,
