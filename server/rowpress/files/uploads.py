@@ -17,6 +17,7 @@ from rowpress.files.models import FileEntry
 from rowpress.files.paths import normalize_path
 from rowpress.files.storage import delete_content_on_commit, discard_content_on_error, write_content
 from rowpress.files.tiff import remove_tiff_position
+from rowpress.files.videos import remove_video_position
 
 ConflictPolicy = Literal["fail", "rename", "replace"]
 
@@ -95,7 +96,9 @@ def _update_entry(
 def _save_content(
     locked_database: Database, entry: FileEntry, content: bytes, image: ProcessedImage | None
 ) -> None:
-    stored_content = image.content if image else remove_tiff_position(content)
+    stored_content = (
+        image.content if image else remove_video_position(remove_tiff_position(content))
+    )
     added_bytes = len(stored_content) - entry.size_bytes
     validate_file_size(len(stored_content))
     validate_storage_limit(locked_database, added_bytes)
