@@ -4,6 +4,7 @@ from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.utils.cache import get_conditional_response, set_response_etag
 from django.utils.http import content_disposition_header
 
+from rowpress.files.byte_ranges import apply_byte_range
 from rowpress.files.images import THUMBNAIL_MIME_TYPE
 from rowpress.files.models import FileEntry
 from rowpress.files.storage import Variant, read_content
@@ -33,6 +34,9 @@ def serve_file(
     if disposition := content_disposition_header(False, posixpath.basename(entry.path)):
         response["Content-Disposition"] = disposition
     set_response_etag(response)
+    # Text is compressed afterwards, which would invalidate the offsets of a range.
+    if not entry.is_text:
+        apply_byte_range(request, response)
     return get_conditional_response(request, response.get("ETag"), response=response) or response
 
 
