@@ -5269,6 +5269,18 @@ components:
       - failingRows
       - hasAmbiguousDates
       - rowCount
+    SelfReferenceRequest:
+      type: object
+      properties:
+        columnName:
+          type: string
+          minLength: 1
+        keyColumnName:
+          type: string
+          minLength: 1
+      required:
+      - columnName
+      - keyColumnName
     Session:
       type: object
       properties:
@@ -5450,9 +5462,6 @@ components:
           type: string
         customJs:
           type: string
-        databaseId:
-          type: string
-          format: uuid
         name:
           type: string
           minLength: 1
@@ -5460,6 +5469,15 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ColumnDefinitionRequest'
+        databaseId:
+          type: string
+          format: uuid
+        selfReferences:
+          type: array
+          items:
+            $ref: '#/components/schemas/SelfReferenceRequest'
+          description: References between the columns of this table, which has no
+            id yet.
       required:
       - columns
       - databaseId

@@ -77,9 +77,20 @@ export type RowChange =
       expectedRevision: number;
     };
 
+/** A reference between two columns of a new table, which has no ids yet. */
+export interface SelfReference {
+  columnName: string;
+  keyColumnName: string;
+}
+
 /** `alter` carries the complete new definition. `none` results from IF EXISTS and IF NOT EXISTS. */
 export type SchemaChange =
-  | { operation: 'create'; name: string; columns: ColumnDefinition[] }
+  | {
+      operation: 'create';
+      name: string;
+      columns: ColumnDefinition[];
+      selfReferences: SelfReference[];
+    }
   | {
       operation: 'alter';
       tableId: string;

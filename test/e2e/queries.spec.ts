@@ -137,6 +137,23 @@ test('a script creates, fills, alters and drops a table', async ({
   ]);
 });
 
+test('a table that references itself refuses a dangling reference', async ({
+  page,
+  api,
+}) => {
+  await api.createDatabase();
+  await openQueryEditor(page, api);
+
+  await page.getByRole('switch', { name: 'Script mode' }).click();
+  await runSql(
+    page,
+    `CREATE TABLE staff (id INTEGER PRIMARY KEY, manager INT REFERENCES staff);
+     INSERT INTO staff VALUES (1, 7)`,
+  );
+
+  await expect(page.getByText(/Column "manager"/)).toBeVisible();
+});
+
 test('a custom function written in the app is callable from SQL', async ({
   page,
   api,

@@ -116,13 +116,19 @@ export interface DeclaredType {
   options: ColumnOptions;
 }
 
+export interface ReferenceAttribute {
+  kind: 'references';
+  table: Identifier;
+  column: Identifier | null;
+}
+
 /** One property that CREATE TABLE or ALTER TABLE sets on a column. */
 export type ColumnAttribute =
   | ({ kind: 'type' } & DeclaredType)
   | { kind: 'required'; isRequired: boolean }
   | { kind: 'primaryKey' | 'unique' | 'autoIncrement' }
   | { kind: 'default'; value: Expression | null }
-  | { kind: 'references'; table: Identifier; column: Identifier | null };
+  | ReferenceAttribute;
 
 export interface ColumnAttributes {
   column: Identifier;

@@ -1,9 +1,4 @@
-import type {
-  ColumnDefinition,
-  ColumnReference,
-  ColumnSchema,
-  TableSchema,
-} from '../../protocol/schema';
+import type { ColumnDefinition, ColumnReference } from '../../protocol/schema';
 import { findByName } from '../names';
 import type { Expression } from '../parser/expressionNodes';
 import type {
@@ -11,6 +6,7 @@ import type {
   ColumnAttributes,
   DeclaredType,
   Identifier,
+  ReferenceAttribute,
 } from '../parser/statementNodes';
 import { createUnsupportedError, SqlError } from '../SqlError';
 import { toCellValue, toUserValue } from '../values/cells';
@@ -78,9 +74,7 @@ function getAttributeProperties(
     case 'default':
       return getDefaultProperties(attribute.value, column, scope);
     case 'references':
-      return {
-        reference: resolveReference(attribute.table, attribute.column, scope),
-      };
+      return { reference: resolveReference(attribute, scope) };
   }
 }
 
@@ -142,10 +136,10 @@ function getDefaultProperties(
 }
 
 /** A table has no declared primary key: its equivalent is `id`, or else the first required unique column. */
-function getPrimaryKey(
-  { name, columns }: TableSchema,
-  offset: number,
-): ColumnSchema {
+function getPrimaryKey<Column extends ColumnDefinition>(
+  columns: Column[],
+  { name, offset }: Identifier,
+): Column {
   const uniqueColumns = columns.filter(column => column.unique);
   const primaryKey =
     findByName(uniqueColumns, 'id') ??
@@ -160,17 +154,23 @@ function getPrimaryKey(
   return primaryKey;
 }
 
+/** Returns the column that `reference` names, among the `columns` of the referenced table. */
+export function getKeyColumn<Column extends ColumnDefinition>(
+  columns: Column[],
+  reference: ReferenceAttribute,
+): Column {
+  return reference.column === null
+    ? getPrimaryKey(columns, reference.table)
+    : getByName(columns, reference.column, 'column');
+}
+
 function resolveReference(
-  tableName: Identifier,
-  columnName: Identifier | null,
+  attribute: ReferenceAttribute,
   { planner }: Scope,
 ): ColumnReference {
-  const table = planner.getTable(tableName);
-  const column =
-    columnName === null
-      ? getPrimaryKey(table, tableName.offset)
-      : getByName(table.columns, columnName, 'column');
-  const reference = { tableId: table.id, columnId: column.id };
+  const table = planner.getTable(attribute.table);
+  const keyColumn = getKeyColumn(table.columns, attribute);
+  const reference = { tableId: table.id, columnId: keyColumn.id };
   planner.namedColumns.addKey(reference);
   return reference;
 }

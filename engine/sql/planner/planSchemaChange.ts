@@ -1,16 +1,18 @@
 import type { ColumnDefinition } from '../../protocol/schema';
-import type { SchemaChange } from '../../protocol/statements';
+import type { SchemaChange, SelfReference } from '../../protocol/statements';
 import { findByName, isSameName } from '../names';
 import type {
   AlterAction,
   AlterTableStatement,
+  ColumnAttribute,
   ColumnAttributes,
   CreateTableStatement,
   DropTableStatement,
   Identifier,
+  ReferenceAttribute,
 } from '../parser/statementNodes';
-import { createUnsupportedError, SqlError } from '../SqlError';
-import { applyColumnAttributes } from './applyColumnAttributes';
+import { SqlError } from '../SqlError';
+import { applyColumnAttributes, getKeyColumn } from './applyColumnAttributes';
 import { getByName, validateUniqueNames } from './identifiers';
 import type { Scope } from './Scope';
 
@@ -59,26 +61,40 @@ function alterColumn(
   );
 }
 
-/** A reference is stored by id, and a table has no ids until it is created. */
-function rejectSelfReference({
-  table,
-  columns,
-  constraints,
-}: CreateTableStatement): void {
-  for (const attribute of [...columns, ...constraints].flatMap(
-    ({ attributes }) => attributes,
-  )) {
-    if (
-      attribute.kind === 'references' &&
-      isSameName(attribute.table.name, table.name)
-    ) {
-      throw createUnsupportedError(
-        'A reference to the table being created',
-        attribute.table.offset,
-        'Add that column afterwards with ALTER TABLE.',
-      );
-    }
-  }
+function isReferenceTo(
+  attribute: ColumnAttribute,
+  table: Identifier,
+): attribute is ReferenceAttribute {
+  return (
+    attribute.kind === 'references' &&
+    isSameName(attribute.table.name, table.name)
+  );
+}
+
+function omitReferencesTo(
+  { column, attributes }: ColumnAttributes,
+  table: Identifier,
+): ColumnAttributes {
+  return {
+    column,
+    attributes: attributes.filter(
+      attribute => !isReferenceTo(attribute, table),
+    ),
+  };
+}
+
+function resolveSelfReferences(
+  { table, columns: definitions, constraints }: CreateTableStatement,
+  columns: ColumnDefinition[],
+): SelfReference[] {
+  return [...definitions, ...constraints].flatMap(({ column, attributes }) =>
+    attributes
+      .filter(attribute => isReferenceTo(attribute, table))
+      .map(reference => ({
+        columnName: getByName(columns, column, 'column').name,
+        keyColumnName: getKeyColumn(columns, reference).name,
+      })),
+  );
 }
 
 export function planCreateTable(
@@ -93,14 +109,22 @@ export function planCreateTable(
     statement.columns.map(definition => definition.column),
     'column',
   );
-  rejectSelfReference(statement);
   let columns = statement.columns.map(definition =>
-    createColumn(definition, scope),
+    createColumn(omitReferencesTo(definition, statement.table), scope),
   );
   for (const constraint of statement.constraints) {
-    columns = alterColumn(columns, constraint, scope);
+    columns = alterColumn(
+      columns,
+      omitReferencesTo(constraint, statement.table),
+      scope,
+    );
   }
-  return { operation: 'create', name: statement.table.name, columns };
+  return {
+    operation: 'create',
+    name: statement.table.name,
+    columns,
+    selfReferences: resolveSelfReferences(statement, columns),
+  };
 }
 
 export function planDropTable(

@@ -71,6 +71,16 @@ describe('CREATE TABLE', () => {
       columnId: idColumn.id,
     });
   });
+
+  it.each([
+    'id INT PRIMARY KEY, manager INT REFERENCES staff',
+    'manager INT REFERENCES Staff(ID), id INT UNIQUE',
+    'id INT, manager INT, FOREIGN KEY (MANAGER) REFERENCES staff, PRIMARY KEY (id)',
+  ])('maps %s to a self-reference by name', definitions => {
+    expect(
+      computeChange(`CREATE TABLE staff (${definitions})`).selfReferences,
+    ).toEqual([{ columnName: 'manager', keyColumnName: 'id' }]);
+  });
 });
 
 describe('ALTER TABLE', () => {

@@ -18,7 +18,7 @@ from rowpress.tables.columns import Column
 from rowpress.tables.definitions import build_table
 from rowpress.tables.errors import InvalidRowsError, InvalidTableError, RowExistsError
 from rowpress.tables.models import ChangeSource, CustomType, Table
-from rowpress.tables.serializers.tables import TableCreationSerializer, build_columns
+from rowpress.tables.serializers.tables import TableDefinitionSerializer, build_columns
 from rowpress.tables.values import InvalidValueError
 from rowpress.tables.writes import Change, write_rows
 
@@ -98,9 +98,7 @@ def _build_table(
         }
         columns.append(column | ids)
 
-    request = definition | {"databaseId": database.id, "columns": columns}
-    fields = validate_data(TableCreationSerializer, request)
-    del fields["database_id"]
+    fields = validate_data(TableDefinitionSerializer, definition | {"columns": columns})
     fields["columns"] = build_columns(fields["columns"])
     table = build_table(database, id=table_id, **fields)
     table.auto_increment_values = {

@@ -47,6 +47,20 @@ def build_table(
     )
 
 
+def add_self_reference(table: Table, column_name: str, key_column_name: str) -> None:
+    """Make the column `column_name` of the unsaved `table` reference its `key_column_name`."""
+    columns = table.get_columns()
+    indexes_by_name = {column.name: index for index, column in enumerate(columns)}
+    for name in [column_name, key_column_name]:
+        if name not in indexes_by_name:
+            message = f'The table has no column "{name}".'
+            raise InvalidTableError([DefinitionProblem("selfReferences", message)])
+
+    index, key_column = indexes_by_name[column_name], columns[indexes_by_name[key_column_name]]
+    columns[index] = replace(columns[index], reference=ColumnReference(table.id, key_column.id))
+    table.set_columns(columns)
+
+
 def create_tables(database: Database, tables: Sequence[Table]) -> None:
     """Validate and save all of `tables`, which may reference each other, or none."""
     run_locked(database, lambda schema: add_tables(schema, tables))

@@ -36,10 +36,10 @@ async function sendSchemaChange(
   const tablesResource = getTablesResource(databaseId);
 
   if (change.operation === 'create') {
-    const { name, columns } = change;
+    const { name, columns, selfReferences } = change;
     resources.upsertItem(
       tablesResource,
-      await createTable(api, { databaseId, name, columns }),
+      await createTable(api, { databaseId, name, columns, selfReferences }),
     );
   } else if (change.operation === 'alter') {
     const { tableId, version, name, columns } = change;

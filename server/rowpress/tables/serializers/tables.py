@@ -114,10 +114,24 @@ class CustomViewSerializer(CamelCaseSerializer):
     custom_js = SourceCodeField(required=False, allow_blank=True)
 
 
-class TableCreationSerializer(CustomViewSerializer):
-    database_id = serializers.UUIDField()
+class SelfReferenceSerializer(CamelCaseSerializer):
+    column_name = serializers.CharField()
+    key_column_name = serializers.CharField()
+
+
+class TableDefinitionSerializer(CustomViewSerializer):
     name = serializers.CharField()
     columns = create_column_list_field(required=True)
+
+
+class TableCreationSerializer(TableDefinitionSerializer):
+    database_id = serializers.UUIDField()
+    self_references: serializers.ListSerializer[Any] = serializers.ListSerializer(
+        child=SelfReferenceSerializer(),
+        default=list,
+        max_length=MAX_COLUMN_COUNT,
+        help_text="References between the columns of this table, which has no id yet.",
+    )
 
 
 class TableUpdateSerializer(CustomViewSerializer):

@@ -33,6 +33,36 @@ def test_created_table_has_complete_columns(post_table):
     }
 
 
+def test_new_table_can_reference_itself(post_table):
+    table = post_table(
+        {"name": "id", "type": "int", "unique": True},
+        {"name": "parent", "type": "int"},
+        selfReferences=[{"columnName": "parent", "keyColumnName": "id"}],
+    ).json()
+
+    key_column, parent_column = table["columns"]
+    assert parent_column["reference"] == {
+        "tableId": table["id"],
+        "columnId": key_column["id"],
+        "labelColumnId": None,
+    }
+
+
+@pytest.mark.parametrize(
+    ("key_column_name", "expected_message"),
+    [("code", 'The table has no column "code".'), ("name", '"name" must be unique.')],
+)
+def test_invalid_self_reference_creates_no_table(post_table, key_column_name, expected_message):
+    response = post_table(
+        NAME_COLUMN,
+        {"name": "parent", "type": "varchar"},
+        selfReferences=[{"columnName": "parent", "keyColumnName": key_column_name}],
+    )
+
+    assert expected_message in response.json()["message"]
+    assert not Table.objects.exists()
+
+
 def test_list_contains_only_the_tables_of_the_database(api_client, dishes, other_database):
     create_table(other_database, "notes", body="text")
 

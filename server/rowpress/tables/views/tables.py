@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from rowpress.core.serializers import validate_data
 from rowpress.databases.models import Role
 from rowpress.databases.object_api import DatabaseScopedViewSet
-from rowpress.tables.definitions import build_table, create_tables
+from rowpress.tables.definitions import add_self_reference, build_table, create_tables
 from rowpress.tables.grid import read_reference_choices
 from rowpress.tables.history.listing import list_changes, list_operations
 from rowpress.tables.models import Table
@@ -52,7 +52,10 @@ class TableViewSet(
     def create(self, request: Request) -> Response:
         data = validate_data(TableCreationSerializer, request.data)
         del data["database_id"]
+        self_references = data.pop("self_references")
         table = build_table(self.database, columns=build_columns(data.pop("columns")), **data)
+        for reference in self_references:
+            add_self_reference(table, **reference)
         create_tables(self.database, [table])
         return Response(TableSerializer(table).data, status=status.HTTP_201_CREATED)
 
