@@ -102,6 +102,21 @@ test('search, filter and sort apply to all pages', async ({ page, api }) => {
   ]);
 });
 
+test('the header stays in view while the rows scroll', async ({
+  page,
+  api,
+}) => {
+  await createDishes(api, { rows: Array(50).fill(TEA) });
+  await signInToDishes(page, api);
+
+  await page.getByRole('row').nth(30).scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('row').first()).not.toBeInViewport();
+  await expect(
+    page.getByRole('columnheader', { name: 'name' }),
+  ).toBeInViewport();
+});
+
 test('a reference is picked by searching and shown by its label', async ({
   page,
   api,

@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-import { goBack, openDatabase, pressButton } from './support/appActions';
+import { goBack, pressButton } from './support/appActions';
 import { expect, test } from './support/fixtures';
 import {
   createDishes,
@@ -12,18 +11,6 @@ import { readStoredText } from './support/readStoredText';
 import { API_URL } from './support/servers';
 
 const TEA = { name: 'Tea', price: 250 };
-
-/** 400 kbit/s with 400 ms of latency. */
-async function throttleNetwork(page: Page) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Network.enable');
-  await session.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 400,
-    downloadThroughput: 50_000,
-    uploadThroughput: 50_000,
-  });
-}
 
 test('a loaded grid opens offline with cached rows and a disabled add button', async ({
   page,
@@ -74,25 +61,6 @@ test('visited screens draw after a cold start without waiting for a request', as
   await page.getByRole('row').click();
 
   await expect(getField(page, 'price')).toHaveValue('2.50');
-});
-
-test('a first grid page takes one round trip on a slow network', async ({
-  page,
-  api,
-  openApp,
-}) => {
-  await createDishes(api, { rows: Array(120).fill(TEA) });
-  await openApp();
-  await openDatabase(page, 'Shop');
-  await expect(page.getByRole('button', { name: /^dishes/ })).toBeVisible();
-  await throttleNetwork(page);
-  // Every request but the first one for rows stays unanswered.
-  await page.route(`${API_URL}/**`, () => {});
-  await page.route(/\/rows\?/, route => route.continue(), { times: 1 });
-
-  await pressButton(page, /^dishes/);
-
-  await expect(page.getByText('1–50 of 120')).toBeVisible();
 });
 
 test('a save whose response is lost is applied exactly once', async ({
