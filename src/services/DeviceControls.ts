@@ -19,6 +19,30 @@ export interface WebViewProps {
   testID?: string;
 }
 
+export interface WebBrowserHandle {
+  goBack(): void;
+  reload(): void;
+}
+
+export interface BrowserLocation {
+  url: string;
+  canGoBack: boolean;
+}
+
+/** A web view that follows links, and has no bridge to the app. */
+export interface WebBrowserProps {
+  ref?: Ref<WebBrowserHandle>;
+  initialUrl: string;
+  onNavigate(location: BrowserLocation): void;
+  /** `progress` is the loaded fraction of the current page, from 0 to 1. */
+  onProgress(progress: number): void;
+  /** Receives a mail or telephone link, or a link that opens a new window. */
+  onExternalLinkPress(url: string): void;
+  /** Called when a page gets no response or its process ends. Remount to recover. */
+  onError(): void;
+  accessibilityLabel: string;
+}
+
 /** The theme values that a system control is drawn with. */
 export interface ControlAppearance {
   colorScheme: 'light' | 'dark';
@@ -68,6 +92,7 @@ export interface SliderProps {
 
 export interface DeviceControls {
   WebView: ComponentType<WebViewProps>;
+  WebBrowser: ComponentType<WebBrowserProps>;
   DatePicker: ComponentType<DatePickerProps>;
   Select: ComponentType<SelectProps>;
   Slider: ComponentType<SliderProps>;

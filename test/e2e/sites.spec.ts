@@ -7,6 +7,7 @@ import {
 import {
   addNamedObject,
   createSite,
+  getLiveSite,
   pressRow,
 } from './support/publishingActions';
 import { expect, test } from './support/visitorFixtures';
@@ -47,7 +48,6 @@ test('each component keeps its own colour in the preview of a page', async ({
 
 test('a draft site goes live in two taps, and Open shows its page', async ({
   page,
-  context,
   api,
   publisher,
   openApp,
@@ -59,9 +59,8 @@ test('a draft site goes live in two taps, and Open shows its page', async ({
   await pressRow(page, site.slug);
   await pressButton(page, 'Publish');
 
-  const openedPage = context.waitForEvent('page');
   await pressButton(page, 'Open');
-  await expect((await openedPage).getByRole('heading')).toHaveText('Welcome');
+  await expect(getLiveSite(page).getByRole('heading')).toHaveText('Welcome');
 });
 
 test('a second site with the slug of a published one shows "Address already in use"', async ({

@@ -1,5 +1,6 @@
 import { pressButton } from './support/appActions';
 import { expect, test } from './support/fixtures';
+import { getLiveSite } from './support/publishingActions';
 import { createUniqueName, type TestApi } from './support/TestApi';
 
 async function publishTemplate(api: TestApi, template: string) {
@@ -24,11 +25,10 @@ test('a new user opens a live café site in six taps', async ({
   await pressButton(page, 'Create database');
   await page.getByRole('button', { name }).click();
   await pressButton(page, 'Publish');
-  const sitePage = page.context().waitForEvent('page');
   await pressButton(page, 'Open');
 
   await expect(
-    (await sitePage).getByRole('heading', { name: 'Flat white $4.20' }),
+    getLiveSite(page).getByRole('heading', { name: 'Flat white $4.20' }),
   ).toBeVisible();
 });
 

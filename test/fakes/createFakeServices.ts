@@ -4,7 +4,12 @@ import type {
   PickOptions,
 } from '../../src/services/DeviceServices';
 import { createFakeWebView, type FakePage } from './createFakeWebView';
-import { FakeDatePicker, FakeSelect, FakeSlider } from './fakeControls';
+import {
+  FakeDatePicker,
+  FakeSelect,
+  FakeSlider,
+  FakeWebBrowser,
+} from './fakeControls';
 import { createFakeArchives, FakeFiles } from './FakeFiles';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeStorage } from './FakeStorage';
@@ -19,6 +24,7 @@ export function createFakeServices() {
   const services = {
     controls: {
       WebView: createFakeWebView(webViewPages),
+      WebBrowser: FakeWebBrowser,
       DatePicker: FakeDatePicker,
       Select: FakeSelect,
       Slider: FakeSlider,

@@ -3,6 +3,7 @@ import type {
   DatePickerProps,
   SelectProps,
   SliderProps,
+  WebBrowserProps,
 } from '../../src/services/DeviceControls';
 
 // Drive each control with `fireEvent(screen.getByLabelText(label), 'change', value)`.
@@ -50,6 +51,19 @@ export function FakeSlider({
       accessibilityLabel={accessibilityLabel}
       accessibilityState={{ disabled }}
       accessibilityValue={{ min, max, now: value }}
+    />
+  );
+}
+
+export function FakeWebBrowser({
+  accessibilityLabel,
+  initialUrl,
+}: WebBrowserProps) {
+  return (
+    <View
+      accessible
+      accessibilityLabel={accessibilityLabel}
+      accessibilityValue={{ text: initialUrl }}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
 import { browserArchives, browserFiles } from './browserFiles';
 import { browserPickers } from './browserPickers';
 import { BrowserWebView } from './BrowserWebView';
+import { FrameWebBrowser } from './FrameWebBrowser';
 
 function subscribeToStatus(listener: (isConnected: boolean) => void) {
   const reportStatus = () => listener(navigator.onLine);
@@ -25,6 +26,7 @@ export function createBrowserServices(): DeviceServices {
   return {
     controls: {
       WebView: BrowserWebView,
+      WebBrowser: FrameWebBrowser,
       DatePicker: BrowserDatePicker,
       Select: BrowserSelect,
       Slider: BrowserSlider,

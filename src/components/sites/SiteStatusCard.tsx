@@ -7,7 +7,12 @@ import { useToast } from '../../hooks/useToast';
 import { spacing } from '../../theme/Theme';
 import { Badge, Button, Card, Text } from '../ui';
 
-export function SiteStatusCard({ site }: { site: Site }) {
+interface SiteStatusCardProps {
+  site: Site;
+  onOpen: () => void;
+}
+
+export function SiteStatusCard({ site, onOpen }: SiteStatusCardProps) {
   const { t } = useTranslation();
   const { sharing } = useDeviceServices();
   const { formatRelativeTime } = useFormatters();
@@ -41,11 +46,11 @@ export function SiteStatusCard({ site }: { site: Site }) {
         <View style={styles.row}>
           <Button
             label={t('common.open')}
-            icon="open-in-new"
+            icon="web"
             variant="secondary"
             isCompact
             style={styles.button}
-            onPress={() => sharing.openUrl(site.url).catch(showError)}
+            onPress={onOpen}
           />
           <Button
             label={t('sites.share')}

@@ -15,6 +15,7 @@ export const common = {
   name: 'Name',
   nameRequired: 'Enter a name.',
   open: 'Open',
+  openInBrowser: 'Open in browser',
   optional: 'Optional',
   rename: 'Rename',
   retry: 'Retry',

@@ -11,7 +11,6 @@ export const files = {
   itemCount_other: '{{count, number}} items',
   storageUsed: '{{used}} of {{limit}} used',
   copyPath: 'Copy path',
-  openInBrowser: 'Open in browser',
   openSource: 'Open as text',
   move: 'Move',
   moveTitle: 'Move “{{name}}” to',

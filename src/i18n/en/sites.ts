@@ -27,6 +27,12 @@ export const sites = {
   unpublishedChanges: 'Unpublished changes',
   draftHint: 'This address works once the site is published.',
   share: 'Share',
+  live: {
+    title: 'Live site',
+    previousPage: 'Previous page',
+    reload: 'Reload',
+    loadFailed: 'The page did not load. Check your connection.',
+  },
   unpublish: {
     action: 'Unpublish',
     title: 'Unpublish this site?',

@@ -1,3 +1,4 @@
+import { LiveSiteScreen } from '../../screens/sites/LiveSiteScreen';
 import { PageEditorScreen } from '../../screens/sites/PageEditorScreen';
 import { SiteCodeScreen } from '../../screens/sites/SiteCodeScreen';
 import { SiteEditorScreen } from '../../screens/sites/SiteEditorScreen';
@@ -10,12 +11,14 @@ type SiteParams = { databaseId: string; siteId: string };
 /** `line` is a line to mark. A page editor without `pageId` adds a page. */
 export type SitesParamList = {
   SiteEditor: SiteParams;
+  LiveSite: SiteParams;
   PageEditor: SiteParams & { pageId?: string; line?: number | null };
   SiteCode: SiteParams & { source: 'css' | 'headHtml'; line?: number | null };
 };
 
 export const sitesRoutes: StackRoutes<SitesParamList> = {
   SiteEditor: { component: SiteEditorScreen },
+  LiveSite: { component: LiveSiteScreen, titleKey: 'sites.live.title' },
   PageEditor: { component: PageEditorScreen },
   SiteCode: { component: SiteCodeScreen, titleKey: 'sites.code.title' },
 };

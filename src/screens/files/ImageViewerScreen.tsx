@@ -37,7 +37,7 @@ export function ImageViewerScreen({
                     navigation.navigate('TextFileEditor', route.params),
                 },
                 {
-                  label: t('files.openInBrowser'),
+                  label: t('common.openInBrowser'),
                   icon: 'open-in-new',
                   onPress: () => sharing.openUrl(file.url).catch(showError),
                 },

@@ -93,7 +93,10 @@ function SiteEditor({ navigation, site }: SiteEditorProps) {
           site.status === 'published' ? unpublishAction : undefined
         }
       >
-        <SiteStatusCard site={site} />
+        <SiteStatusCard
+          site={site}
+          onOpen={() => navigation.navigate('LiveSite', siteParams)}
+        />
         <ProblemSection
           title={t('components.liveErrors')}
           problems={site.renderErrors}

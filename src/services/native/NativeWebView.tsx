@@ -4,7 +4,7 @@ import { WebView } from 'react-native-webview';
 import type { WebViewProps } from '../DeviceControls';
 
 /** The library opens any URL outside this list in the system's browser, without asking. */
-const ALL_ORIGINS = ['*'];
+export const ALL_ORIGINS = ['*'];
 
 interface NavigationRequest {
   url: string;

@@ -12,6 +12,7 @@ import { nativeFiles } from './nativeFiles';
 import { createNativeNetwork } from './nativeNetwork';
 import { nativeSharing } from './nativeSharing';
 import { NativeSlider } from './NativeSlider';
+import { NativeWebBrowser } from './NativeWebBrowser';
 import { NativeWebView } from './NativeWebView';
 import { pickPhotos, takePhoto } from './photoPickers';
 import { deleteAllTemporaryFiles } from './temporaryFiles';
@@ -24,6 +25,7 @@ export function createNativeServices(): DeviceServices {
   return {
     controls: {
       WebView: NativeWebView,
+      WebBrowser: NativeWebBrowser,
       DatePicker: isAndroid ? AndroidDatePicker : IosDatePicker,
       Select: isAndroid ? AndroidSelect : IosSelect,
       Slider: NativeSlider,
