@@ -52,6 +52,8 @@ const nodeProject = {
 
 module.exports = {
   projects: [appProject, nodeProject],
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   // The first test of a screen also transforms React Native's lazily loaded modules.
   testTimeout: 60_000,
 };

@@ -1,5 +1,6 @@
 import {
   getPreview,
+  getWebView,
   openDatabase,
   openTab,
   pressButton,
@@ -7,7 +8,6 @@ import {
 import {
   addNamedObject,
   createSite,
-  getLiveSite,
   pressRow,
 } from './support/publishingActions';
 import { expect, test } from './support/visitorFixtures';
@@ -60,7 +60,9 @@ test('a draft site goes live in two taps, and Open shows its page', async ({
   await pressButton(page, 'Publish');
 
   await pressButton(page, 'Open');
-  await expect(getLiveSite(page).getByRole('heading')).toHaveText('Welcome');
+  await expect(getWebView(page, 'Live site').getByRole('heading')).toHaveText(
+    'Welcome',
+  );
 });
 
 test('a second site with the slug of a published one shows "Address already in use"', async ({

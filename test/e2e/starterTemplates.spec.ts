@@ -1,6 +1,5 @@
-import { pressButton } from './support/appActions';
+import { getWebView, pressButton } from './support/appActions';
 import { expect, test } from './support/fixtures';
-import { getLiveSite } from './support/publishingActions';
 import { createUniqueName, type TestApi } from './support/TestApi';
 
 async function publishTemplate(api: TestApi, template: string) {
@@ -28,7 +27,9 @@ test('a new user opens a live café site in six taps', async ({
   await pressButton(page, 'Open');
 
   await expect(
-    getLiveSite(page).getByRole('heading', { name: 'Flat white $4.20' }),
+    getWebView(page, 'Live site').getByRole('heading', {
+      name: 'Flat white $4.20',
+    }),
   ).toBeVisible();
 });
 

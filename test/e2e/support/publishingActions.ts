@@ -69,10 +69,6 @@ export async function publishSite(page: Page): Promise<string> {
   return readClipboard(page);
 }
 
-export function getLiveSite(page: Page) {
-  return page.getByTitle('Live site').contentFrame();
-}
-
 export function readClipboard(page: Page): Promise<string> {
   return page.evaluate(() => navigator.clipboard.readText());
 }
