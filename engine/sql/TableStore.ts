@@ -6,6 +6,7 @@ import type {
   TableSchema,
   TableSnapshot,
 } from '../protocol/schema';
+import type { HashIndex } from './executor/openHashIndex';
 
 /** A snapshot row starts with its id and its revision. */
 const FIRST_CELL_INDEX = 2;
@@ -19,6 +20,8 @@ export interface LoadedTable extends LoadedRevision {
   cellsByColumnId: Map<string, CellValue[]>;
   /** Built by the first delta that needs it. */
   indexesByRowId: Map<string, number> | null;
+  /** Built by the first join on each column, and discarded by the next delta. */
+  hashIndexesByColumnId: Map<string | null, HashIndex>;
 }
 
 function loadTable({
@@ -38,6 +41,7 @@ function loadTable({
       columnIds.map((columnId, index) => [columnId, getCells(index)]),
     ),
     indexesByRowId: null,
+    hashIndexesByColumnId: new Map(),
   };
 }
 
@@ -101,6 +105,7 @@ export class TableStore {
         'The changes do not match the loaded table. Load the whole table again.',
       );
     }
+    table.hashIndexesByColumnId.clear();
     if (deletedRowIds.length > 0) {
       deleteRows(table, deletedRowIds);
     }

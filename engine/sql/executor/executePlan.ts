@@ -20,6 +20,9 @@ import { openSource } from './openSource';
 
 type WriteNode = Extract<StatementNode, { kind: RowChange['operation'] }>;
 
+/** Its objects accept `__proto__` as a key, and are faster than those with a null prototype. */
+const EMPTY_PROTOTYPE = Object.create(null);
+
 function validateResultRowCount(rowCount: number): void {
   if (rowCount > MAX_RESULT_ROWS) {
     throw new SqlError(
@@ -42,12 +45,8 @@ function collectResultRows(query: QueryPlan, context: ExecutionContext): Row[] {
 function createValuesConverter(
   writes: ColumnWrite[],
 ): (row: Row) => Record<string, CellValue> {
-  // Copies of this have every name as an own property, so even `__proto__` can be assigned.
-  const emptyValues: Record<string, CellValue> = Object.fromEntries(
-    writes.map(({ column }) => [column.name, null]),
-  );
   return row => {
-    const values = { ...emptyValues };
+    const values: Record<string, CellValue> = Object.create(EMPTY_PROTOTYPE);
     for (let index = 0; index < writes.length; index++) {
       const { column, valueType } = writes[index];
       values[column.name] = toCellValue(row[index], valueType, column.type);

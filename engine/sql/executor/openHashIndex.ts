@@ -9,7 +9,7 @@ import { createKeyMap, type KeyMap } from './keyMaps';
 import { openSource } from './openSource';
 
 /** The input's rows in one array, in which the rows of each key are adjacent and form a bucket. */
-interface HashIndex {
+export interface HashIndex {
   bucketsByKey: KeyMap<number>;
   /** The index in `rows` at which each bucket starts, then the length of `rows`. */
   bucketStarts: Int32Array;
@@ -75,14 +75,32 @@ function buildHashIndex(
   return { bucketsByKey, ...sortByBucket(rows, buckets, bucketCount) };
 }
 
-/** Returns a function that builds the index of `node` on its first call and reuses it afterwards. */
+/** An index on one column of a whole table does not depend on the statement, so the table keeps it. */
+function getOrBuildHashIndex(
+  node: LookupNode,
+  context: ExecutionContext,
+): HashIndex {
+  const { input, buildKey, keyLength } = node;
+  const [keyValue] = buildKey.args;
+  if (input.kind !== 'scan' || keyLength !== 1 || keyValue?.kind !== 'column') {
+    return buildHashIndex(node, context);
+  }
+  const { hashIndexesByColumnId } = context.store.getTable(input.table);
+  const hashIndex =
+    hashIndexesByColumnId.get(keyValue.columnId) ??
+    buildHashIndex(node, context);
+  hashIndexesByColumnId.set(keyValue.columnId, hashIndex);
+  return hashIndex;
+}
+
+/** Returns a function that gets the index of `node` on its first call and reuses it afterwards. */
 export function openHashIndex(
   node: LookupNode,
   context: ExecutionContext,
 ): () => HashIndex {
   let hashIndex: HashIndex | undefined;
   return () => {
-    hashIndex ??= buildHashIndex(node, context);
+    hashIndex ??= getOrBuildHashIndex(node, context);
     return hashIndex;
   };
 }

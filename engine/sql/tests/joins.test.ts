@@ -1,4 +1,5 @@
 import {
+  createMenuDatabase,
   selectColumn,
   selectRows,
   selectValue,
@@ -104,6 +105,21 @@ describe('joins', () => {
     expect(selectRows(`SELECT * FROM categories ${join}`)).toEqual([
       [10, 'Drinks', 1],
     ]);
+  });
+
+  it.each([
+    ["INSERT INTO categories VALUES (10, 'Hot')", ['Drinks', 'Hot', 'Bakery']],
+    ['UPDATE categories SET id = 30 - id', ['Bakery', 'Drinks']],
+    ['DELETE FROM categories WHERE id = 10', [null, 'Bakery']],
+  ])('repeats a join on the current rows after %s', (write, expected) => {
+    const database = createMenuDatabase();
+    const sql =
+      'SELECT label FROM dishes d LEFT JOIN categories c ON c.id = category_id WHERE d.id < 3';
+    database.runQuery(sql);
+
+    database.runScript(write);
+
+    expect(selectColumn(sql, database)).toEqual(expected);
   });
 
   it('joins 64 tables without a cross product, whatever their order', () => {
