@@ -6,6 +6,7 @@ import type {
   TableSchema,
   TableSnapshot,
 } from '../protocol/schema';
+import type { ColumnDictionary } from './executor/ColumnKeyMap';
 import type { HashIndex } from './executor/openHashIndex';
 
 /** A snapshot row starts with its id and its revision. */
@@ -22,6 +23,8 @@ export interface LoadedTable extends LoadedRevision {
   indexesByRowId: Map<string, number> | null;
   /** Built by the first join on each column, and discarded by the next delta. */
   hashIndexesByColumnId: Map<string | null, HashIndex>;
+  /** Built by each grouping on a column, and discarded by the next delta. */
+  dictionariesByColumnId: Map<string | null, ColumnDictionary>;
 }
 
 function loadTable({
@@ -42,6 +45,7 @@ function loadTable({
     ),
     indexesByRowId: null,
     hashIndexesByColumnId: new Map(),
+    dictionariesByColumnId: new Map(),
   };
 }
 
@@ -106,6 +110,7 @@ export class TableStore {
       );
     }
     table.hashIndexesByColumnId.clear();
+    table.dictionariesByColumnId.clear();
     if (deletedRowIds.length > 0) {
       deleteRows(table, deletedRowIds);
     }

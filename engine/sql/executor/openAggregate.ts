@@ -2,6 +2,7 @@ import { AggregateState } from '../functions/aggregateFunctions';
 import type { AggregateNode } from '../planner/planNodes';
 import { compareValues } from '../values/comparison';
 import type { Row, Value } from '../values/types';
+import { ColumnKeyMap, findKeyColumn } from './ColumnKeyMap';
 import {
   type ExecutionContext,
   NULL_ROW,
@@ -46,6 +47,7 @@ function openGrouping(
 ): () => Group[] {
   const { inputSlots, slot, keyLength } = node;
   const { currentRows } = context;
+  const keyColumn = findKeyColumn(node.groupKey);
   const getInputRows = () =>
     inputSlots.map(inputSlot => currentRows[inputSlot]);
   let groups: Group[];
@@ -65,8 +67,8 @@ function openGrouping(
   }
 
   function selectGroup(key: Value): boolean {
-    // Consecutive rows often have the same key, as after a join or without GROUP BY.
-    if (currentGroup?.key !== key) {
+    // Without GROUP BY, all rows belong to the first row's group.
+    if (keyLength > 0 || currentGroup === undefined) {
       currentGroup = groupsByKey.get(key) ?? addGroup(key, getInputRows());
       currentRows[slot] = currentGroup.states;
     }
@@ -90,7 +92,9 @@ function openGrouping(
   return () => {
     groups = [];
     currentGroup = undefined;
-    groupsByKey = createKeyMap(keyLength);
+    groupsByKey = keyColumn
+      ? new ColumnKeyMap(keyColumn, context)
+      : createKeyMap(keyLength);
     runInput();
     if (keyLength === 0 && groups.length === 0) {
       addGroup(

@@ -1,5 +1,6 @@
 import type { LookupNode } from '../planner/planNodes';
 import type { Value } from '../values/types';
+import { findKeyColumn } from './ColumnKeyMap';
 import {
   type ExecutionContext,
   type SlotRow,
@@ -80,16 +81,14 @@ function getOrBuildHashIndex(
   node: LookupNode,
   context: ExecutionContext,
 ): HashIndex {
-  const { input, buildKey, keyLength } = node;
-  const [keyValue] = buildKey.args;
-  if (input.kind !== 'scan' || keyLength !== 1 || keyValue?.kind !== 'column') {
+  const column = findKeyColumn(node.buildKey);
+  if (node.input.kind !== 'scan' || column === null) {
     return buildHashIndex(node, context);
   }
-  const { hashIndexesByColumnId } = context.store.getTable(input.table);
+  const { hashIndexesByColumnId } = context.store.getTable(column.table);
   const hashIndex =
-    hashIndexesByColumnId.get(keyValue.columnId) ??
-    buildHashIndex(node, context);
-  hashIndexesByColumnId.set(keyValue.columnId, hashIndex);
+    hashIndexesByColumnId.get(column.columnId) ?? buildHashIndex(node, context);
+  hashIndexesByColumnId.set(column.columnId, hashIndex);
   return hashIndex;
 }
 

@@ -1,4 +1,5 @@
 import {
+  createMenuDatabase,
   getStatementError,
   selectColumn,
   selectRows,
@@ -41,6 +42,19 @@ describe('aggregates', () => {
     ["GROUP_CONCAT(stock, ' + ')", '4 + 8'],
   ])('evaluates %s to %p', (expression, expected) => {
     expect(selectValue(`${expression} FROM dishes`)).toBe(expected);
+  });
+
+  it('repeats a grouping on the current rows after a write', () => {
+    const database = createMenuDatabase();
+    const sql = 'SELECT name, COUNT(*) FROM dishes GROUP BY name';
+    database.runQuery(sql);
+
+    database.runScript("UPDATE dishes SET name = 'Tea' WHERE name = 'Soup'");
+
+    expect(selectRows(sql, database)).toEqual([
+      ['Bun', 1],
+      ['Tea', 2],
+    ]);
   });
 
   it('takes other columns from the row that has the maximum', () => {
