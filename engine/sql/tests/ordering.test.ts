@@ -49,7 +49,14 @@ describe('ORDER BY', () => {
   it('sorts many texts as a stable comparison sort does, with or without LIMIT', () => {
     const text = fc.option(
       fc.string({
-        unit: fc.constantFrom('a', 'tea ', 'é', '😀'),
+        unit: fc.constantFrom(
+          'a',
+          'tea ',
+          '\0',
+          '\uffff',
+          '😀',
+          'é'.repeat(130),
+        ),
         maxLength: 5,
       }),
     );
