@@ -37,6 +37,7 @@ def serve_file(
     # Text is compressed afterwards, which would invalidate the offsets of a range.
     if not entry.is_text:
         apply_byte_range(request, response)
+    response["Content-Length"] = len(response.content)
     return get_conditional_response(request, response.get("ETag"), response=response) or response
 
 

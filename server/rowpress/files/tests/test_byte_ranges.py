@@ -17,6 +17,7 @@ def test_range_returns_those_bytes(client, video_url, byte_range, expected_range
 
     assert (response.status_code, response.content) == (206, expected_content)
     assert response["Content-Range"] == f"bytes {expected_range}/10"
+    assert response["Content-Length"] == str(len(expected_content))
 
 
 @pytest.mark.parametrize("byte_range", ["10-", "5-2", "-3", "0-1,4-5", "first"])
