@@ -24,6 +24,7 @@ export function RunReport({
   const [outcome, setOutcome] = useState(
     report.failure ? undefined : report.completedStatements.at(-1)?.outcome,
   );
+  const [undoneOperationIds, setUndoneOperationIds] = useState<string[]>([]);
 
   function showLog() {
     setOutcome(undefined);
@@ -35,6 +36,8 @@ export function RunReport({
       <StatementLog
         databaseId={databaseId}
         report={report}
+        undoneOperationIds={undoneOperationIds}
+        onUndone={id => setUndoneOperationIds(ids => [...ids, id])}
         onOpenResult={setOutcome}
       />
     );

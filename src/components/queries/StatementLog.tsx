@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { usePermissions } from '../../hooks/usePermissions';
@@ -20,6 +19,8 @@ import { StatementRow } from './StatementRow';
 interface StatementLogProps {
   databaseId: string;
   report: ScriptReport;
+  undoneOperationIds: string[];
+  onUndone: (operationId: string) => void;
   onOpenResult: (outcome: StatementOutcome) => void;
 }
 
@@ -27,17 +28,18 @@ interface StatementLogProps {
 export function StatementLog({
   databaseId,
   report,
+  undoneOperationIds,
+  onUndone,
   onOpenResult,
 }: StatementLogProps) {
   const { t } = useTranslation();
   const { canWrite } = usePermissions(databaseId);
   const { undo, isUndoing } = useUndo(databaseId);
-  const [undoneOperationIds, setUndoneOperationIds] = useState<string[]>([]);
   const { completedStatements, failure, statementCount } = report;
 
   async function undoOperation(operationId: string) {
     if (await undo({ operationId })) {
-      setUndoneOperationIds(ids => [...ids, operationId]);
+      onUndone(operationId);
     }
   }
 

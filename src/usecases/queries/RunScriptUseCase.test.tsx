@@ -192,6 +192,24 @@ it('undoes a statement by its operation id', async () => {
   expect(await screen.findByText('Undone')).toBeVisible();
 });
 
+it('keeps a statement marked as undone after a result was opened', async () => {
+  await openEditor(3);
+  await runSql(`${DECREMENT_SQL}; SELECT 1`, { isScript: true });
+  await pressButton('Statements');
+  const [{ operationId }] = getBatches();
+  server.setResponse(
+    `POST /databases/${DATABASE_ID}/operations/${operationId}/undo`,
+    { affectedRowCount: 3 },
+  );
+  await pressButton('Undo');
+  await screen.findByText('Undone');
+
+  await pressButton(/SELECT 1/);
+  await pressButton('Statements');
+
+  expect(await screen.findByText('Undone')).toBeVisible();
+});
+
 it('says that a schema statement without a response may have been applied', async () => {
   server.setResponse('POST /tables', LOST_RESPONSE);
   await openEditor(3);
