@@ -43,6 +43,12 @@ export function ResultPanel({
     onExpandedChange(!isChartVisible);
   }
 
+  // A chart does not fit below the editor on a small screen.
+  function toggleExpansion() {
+    setIsChartVisible(false);
+    onExpandedChange(!isExpanded);
+  }
+
   return (
     <View style={[styles.panel, { backgroundColor: colors.surface }]}>
       <View style={[styles.toolbar, { borderColor: colors.border }]}>
@@ -58,7 +64,9 @@ export function ResultPanel({
             </Text>
           </View>
           {isCached && (
-            <Badge tone="warning" label={t('queries.result.cached')} />
+            <View>
+              <Badge tone="warning" label={t('queries.result.cached')} />
+            </View>
           )}
         </View>
         {onShowLog && (
@@ -90,7 +98,7 @@ export function ResultPanel({
           label={t(
             isExpanded ? 'queries.result.collapse' : 'queries.result.expand',
           )}
-          onPress={() => onExpandedChange(!isExpanded)}
+          onPress={toggleExpansion}
         />
       </View>
       {chartData && isChartVisible ? (

@@ -30,7 +30,8 @@ export function locateFailure(failure: ScriptFailure): ErrorPosition {
   if (error instanceof EngineError) {
     return { line: statement?.line, ...error.position };
   }
-  return error instanceof ApiError ? { line: statement?.line } : {};
+  const isClientError = error instanceof ApiError && error.status < 500;
+  return isClientError ? { line: statement?.line } : {};
 }
 
 export function getFailureTitle(failure: ScriptFailure, t: TFunction): string {

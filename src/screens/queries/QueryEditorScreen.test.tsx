@@ -51,6 +51,15 @@ describe('running a SELECT', () => {
     await waitFor(() => expect(getEditorProps().errorLine).toBe(2));
   });
 
+  it('does not attribute a server error to a line', async () => {
+    server.setResponse(SNAPSHOT_ROUTE, new StubError(500, 'server_error'));
+    await renderQueriesScreen('QueryEditor', server);
+
+    await runSql('SELECT name FROM dishes');
+
+    expect(await screen.findByText('Could not run this')).toBeVisible();
+  });
+
   it('asks for Script mode when there are several statements', async () => {
     await renderQueriesScreen('QueryEditor', server);
 
@@ -98,6 +107,18 @@ describe('running a SELECT', () => {
     expect(await screen.findByLabelText('Bar chart')).toHaveTextContent(
       'Dish 110Dish 220',
     );
+  });
+
+  it('returns from the chart to the grid when the editor is shown', async () => {
+    await renderQueriesScreen('QueryEditor', server);
+    await runSql('SELECT name, stock FROM dishes');
+    await pressButton('Show chart');
+
+    await pressButton('Show editor');
+
+    expect(
+      await screen.findByRole('button', { name: 'Show chart' }),
+    ).toBeVisible();
   });
 
   it('selects the last row of a line chart', async () => {

@@ -34,7 +34,11 @@ export function ChartLegend({
                   : hiddenColors.filter(other => other !== color),
               )
             }
-            style={({ pressed }) => [styles.item, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.item,
+              series.length > 2 && styles.halfWidth,
+              pressed && styles.pressed,
+            ]}
           >
             <Icon
               name={isVisible ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -57,7 +61,7 @@ export function ChartLegend({
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  legend: { flexDirection: 'row', flexWrap: 'wrap' },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -65,7 +69,10 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    paddingRight: spacing.lg,
   },
+  // Limits the legend to two rows, which leaves height for the plot.
+  halfWidth: { maxWidth: '50%' },
   name: { flexShrink: 1 },
   pressed: { opacity: 0.6 },
 });

@@ -25,6 +25,11 @@ export function RowCaption({
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
   label: { flexGrow: 1, flexBasis: '35%' },
 });
