@@ -96,6 +96,7 @@ export const queries = {
     emptyTitle: 'No functions yet',
     emptyMessage:
       'Write a function once in JavaScript, then call it by name in any query.',
+    emptyViewerMessage: 'Functions appear here when an editor creates them.',
     write: 'Write a function',
     namePlaceholder: 'withTax',
     parameters: 'Parameters',

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   renderQueriesScreen,
   typeCode,
@@ -28,6 +28,26 @@ it('tests an unsaved function that calls a saved one', async () => {
   await pressButton('Run test');
 
   expect(await screen.findByText('20')).toBeVisible();
+});
+
+it('removes the test result when an argument gets the focus', async () => {
+  await writeFunction('return 20');
+  await pressButton('Test');
+  await pressButton('Run test');
+  await screen.findByText('20');
+
+  fireEvent(screen.getByLabelText('x'), 'focus');
+
+  await waitFor(() => expect(screen.queryByText('20')).toBeNull());
+});
+
+it('asks for a missing name', async () => {
+  await renderQueriesScreen('FunctionEditor', server);
+  await typeCode('Function body', 'return 1');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a name.')).toBeVisible();
 });
 
 it('shows a syntax error with its line instead of saving', async () => {

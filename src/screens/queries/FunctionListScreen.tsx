@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getFunctionsResource } from '../../api/functionsApi';
 import { summarizeCode } from '../../components/queries/summarizeCode';
 import { IconTile, ListRow, ResourceList } from '../../components/ui';
+import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import type { ScreenProps } from '../../navigation/types';
@@ -12,6 +13,7 @@ export function FunctionListScreen({
 }: ScreenProps<'Functions'>) {
   const { databaseId } = route.params;
   const { t } = useTranslation();
+  const { canEdit } = usePermissions(databaseId);
   const functions = useResource(getFunctionsResource(databaseId));
 
   const openEditor = (functionId?: string) =>
@@ -26,7 +28,11 @@ export function FunctionListScreen({
       emptyState={{
         icon: 'function-variant',
         title: t('queries.functions.emptyTitle'),
-        message: t('queries.functions.emptyMessage'),
+        message: t(
+          canEdit
+            ? 'queries.functions.emptyMessage'
+            : 'queries.functions.emptyViewerMessage',
+        ),
         action: createAddAction(t('queries.functions.write')),
       }}
       renderItem={({ id, name, params, body }) => (

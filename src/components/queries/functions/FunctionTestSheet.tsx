@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import type { FunctionDefinition } from '../../../../engine/protocol/schema';
 import { useMutation } from '../../../hooks/useMutation';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
@@ -65,11 +66,32 @@ export function FunctionTestSheet({
       onClose={onClose}
       onClosed={() => setOutcome(undefined)}
       footer={
-        <Button
-          label={t('queries.functions.runTest')}
-          isLoading={test.isPending}
-          onPress={() => test.mutate()}
-        />
+        <>
+          {outcome && (
+            <ScrollView alwaysBounceVertical={false} style={styles.outcome}>
+              {'error' in outcome ? (
+                <Notice
+                  tone="danger"
+                  message={getErrorMessage(outcome.error, t)}
+                />
+              ) : (
+                <Notice tone="success" title={t('queries.functions.result')}>
+                  <Text variant="code" selectable>
+                    {outcome.resultJson.slice(0, MAX_RESULT_LENGTH)}
+                  </Text>
+                </Notice>
+              )}
+            </ScrollView>
+          )}
+          <Button
+            label={t('queries.functions.runTest')}
+            isLoading={test.isPending}
+            onPress={() => {
+              Keyboard.dismiss();
+              test.mutate();
+            }}
+          />
+        </>
       }
     >
       {definition.params.length > 0 && (
@@ -86,20 +108,13 @@ export function FunctionTestSheet({
           onChangeText={source =>
             setArgumentSources({ ...argumentSources, [index]: source })
           }
+          onFocus={() => setOutcome(undefined)}
           isLabelMonospace
           isMonospace
         />
       ))}
-      {outcome &&
-        ('error' in outcome ? (
-          <Notice tone="danger" message={getErrorMessage(outcome.error, t)} />
-        ) : (
-          <Notice tone="success" title={t('queries.functions.result')}>
-            <Text variant="code" selectable>
-              {outcome.resultJson.slice(0, MAX_RESULT_LENGTH)}
-            </Text>
-          </Notice>
-        ))}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ outcome: { maxHeight: 200 } });

@@ -75,11 +75,14 @@ export function useFunctionEditor({
       body: (await editorRef.current?.getValue()) ?? draft.values.body,
     };
     draft.setFields(toFields(definition));
-    const newProblem = await engine.runJob({
-      type: 'checkFunction',
-      request: definition,
-    });
+    const newProblem: FunctionProblem | null = definition.name
+      ? await engine.runJob({ type: 'checkFunction', request: definition })
+      : { field: 'name', message: t('common.nameRequired') };
     setProblem(newProblem);
+    if (newProblem) {
+      // The name and parameter fields, with their errors, are hidden while the body has focus.
+      editorRef.current?.blur();
+    }
     return newProblem ? null : definition;
   }
 
