@@ -51,6 +51,15 @@ it('sends the initial text outside the undo history', () => {
   });
 });
 
+it('shows no example as the placeholder of a read-only editor', () => {
+  const { getLastMessage } = renderEditor({
+    readOnly: true,
+    placeholder: 'SELECT 1',
+  });
+
+  expect(getLastMessage('configure').options.placeholder).toBe('Empty');
+});
+
 it('reports an edit', () => {
   const { onChange, sendFromPage } = renderEditor();
 

@@ -4,6 +4,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -67,6 +68,7 @@ export function CodeEditor({
   accessory,
   style,
 }: CodeEditorProps) {
+  const { t } = useTranslation();
   const { WebView } = useDeviceServices().controls;
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -82,7 +84,7 @@ export function CodeEditor({
       language,
       schema,
       label: accessibilityLabel,
-      placeholder,
+      placeholder: readOnly ? t('editor.empty') : placeholder,
       readOnly,
       appearance: { colors, isDark, fontSize },
     },

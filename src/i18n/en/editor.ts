@@ -1,4 +1,5 @@
 export const editor = {
+  empty: 'Empty',
   typeSymbol: 'Type {{symbol}}',
   indent: 'Indent',
   undo: 'Undo typing',
