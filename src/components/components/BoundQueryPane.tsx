@@ -38,7 +38,7 @@ export function BoundQueryPane({
   const { databaseId, form } = component;
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const { canEdit } = usePermissions(databaseId);
+  const { canEdit, canWrite } = usePermissions(databaseId);
   const queries = useResource(getQueriesResource(databaseId));
   const tables = useResource(getTablesResource(databaseId));
   const openNewQuery = useQueryCreation(databaseId, onQueryChange);
@@ -103,6 +103,7 @@ export function BoundQueryPane({
                 <ListRow
                   icon="plus"
                   title={t('components.query.create')}
+                  disabled={!canWrite}
                   onPress={openNewQuery}
                 />
               )}

@@ -19,6 +19,9 @@ import { buildRowListHtml, ROW_LIST_CSS } from './rowListTemplate';
 import { StarterBar } from './StarterBar';
 import type { ComponentFields } from './useComponentEditor';
 
+/** Leaves room for a numeric suffix within the 64 characters of a query's name. */
+const MAX_BASE_NAME_LENGTH = 60;
+
 interface ComponentStarterBarProps {
   component: Component;
   boundQuery: BoundQuery;
@@ -52,10 +55,10 @@ export function ComponentStarterBar({
   async function listTable(api: ApiClient, table: Table): Promise<void> {
     const sql = buildSelectAllSql(table.name);
     const { data: queries } = await resources.loadData(queriesResource);
-    const name = findUnusedName(
-      t('components.starter.queryName', { tableName: table.name }),
-      queries,
-    );
+    const baseName = t('components.starter.queryName', {
+      tableName: table.name,
+    }).slice(0, MAX_BASE_NAME_LENGTH);
+    const name = findUnusedName(baseName, queries);
     const query =
       queries.find(savedQuery => savedQuery.sql === sql) ??
       (await createQuery(api, { databaseId, name, sql }));

@@ -6,6 +6,7 @@ import {
   type FormDeclaration,
 } from '../../api/componentsApi';
 import { getTablesResource } from '../../api/tablesApi';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutation } from '../../hooks/useMutation';
 import { useResource } from '../../hooks/useResource';
 import { Button, Card, ListRow, ResourceView, Sheet, SwitchRow } from '../ui';
@@ -28,10 +29,12 @@ export function PublicFormSheet({
   onClose,
 }: PublicFormSheetProps) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const tables = useResource(getTablesResource(component.databaseId));
   const [edits, setEdits] = useState<Partial<FormDeclaration>>({});
   const [replacesHtml, setReplacesHtml] = useState(false);
   const hasHtml = hasFormElement(component.html);
+  const generatesHtml = !hasHtml || replacesHtml;
   const form: FormDeclaration = {
     tableId: '',
     columnIds: [],
@@ -61,12 +64,10 @@ export function PublicFormSheet({
       footer={
         <Button
           label={t(hasHtml ? 'components.form.update' : 'components.form.add')}
-          disabled={form.columnIds.length === 0}
+          disabled={form.columnIds.length === 0 || (generatesHtml && isOffline)}
           isLoading={generation.isPending}
           onPress={() =>
-            hasHtml && !replacesHtml
-              ? applyAndClose({ form })
-              : generation.mutate()
+            generatesHtml ? generation.mutate() : applyAndClose({ form })
           }
         />
       }

@@ -35,6 +35,10 @@ export const components = {
     css: 'Styles this component only',
     js: 'root is this component’s element',
   },
+  emptyPreview: {
+    title: 'Nothing to preview yet',
+    message: 'Start in the HTML tab.',
+  },
   starter: {
     message: 'Write your own HTML, or start with:',
     list: 'List of rows',

@@ -4,6 +4,7 @@ import {
   DISHES_QUERY,
   renderPublishingScreen,
 } from '../../../test/support/publishingFixtures';
+import { DISHES } from '../../../test/support/queryEditor';
 import { pressButton } from '../../../test/support/screenActions';
 import { setUpStubServer } from '../../../test/support/StubServer';
 
@@ -13,7 +14,7 @@ const SELECT_ALL_SQL = 'SELECT * FROM "dishes"';
 const server = setUpStubServer();
 
 /** Returns the changes that Save sends. */
-async function listDishes(queries) {
+async function listDishes(queries, tableName = 'dishes') {
   const component = buildComponent({ html: '', queryId: null });
   server.setResponse('GET /components', [component]);
   server.setResponse(UPDATE_ROUTE, component);
@@ -24,7 +25,7 @@ async function listDishes(queries) {
   });
 
   await pressButton('List of rows');
-  fireEvent.press(await screen.findByText('dishes'));
+  fireEvent.press(await screen.findByText(tableName));
   fireEvent.press(
     await screen.findByRole('button', { name: 'Save', disabled: false }),
   );
@@ -49,4 +50,13 @@ it('gives the new query an unused name', async () => {
   await listDishes([{ ...DISHES_QUERY, name: 'all dishes', sql: 'SELECT 1' }]);
 
   expect(server.getRequests('POST /queries')[0].body.name).toBe('All dishes 2');
+});
+
+it('shortens the query name for a table name of the maximum length', async () => {
+  const tableName = 'd'.repeat(64);
+  server.setResponse('GET /tables', [{ ...DISHES, name: tableName }]);
+
+  await listDishes([], tableName);
+
+  expect(server.getRequests('POST /queries')[0].body.name).toHaveLength(60);
 });

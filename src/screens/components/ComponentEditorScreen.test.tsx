@@ -160,9 +160,41 @@ describe('editing', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Deploy' })).toBeDisabled();
   });
+
+  it('disables writing a new query while offline', async () => {
+    const { services } = await renderEditor();
+    await openTab('Query');
+    const button = await screen.findByRole('button', { name: /new query/ });
+
+    act(() => services.network.setConnected(false));
+
+    expect(button).toBeDisabled();
+  });
+
+  it('disables adding a form while offline', async () => {
+    const form = { tableId: 'dishes', columnIds: ['name'] };
+    const { services } = await renderEditor({ form });
+    await pressButton('Form');
+    const button = await screen.findByRole('button', {
+      name: 'Add form',
+      disabled: false,
+    });
+
+    act(() => services.network.setConnected(false));
+
+    expect(button).toBeDisabled();
+  });
 });
 
 describe('Preview', () => {
+  it('says that an empty component has nothing to show', async () => {
+    await renderEditor({ html: '', js: '' });
+
+    await openTab('Preview');
+
+    expect(await screen.findByText('Nothing to preview yet')).toBeVisible();
+  });
+
   it('renders unsaved edits with current rows', async () => {
     await renderEditor({ queryId: DISHES_QUERY.id });
     await typeCode('HTML', '{{#rows}}[{{name}}]{{/rows}}');
@@ -189,7 +221,7 @@ describe('Preview', () => {
     server.setResponse('GET /queries', [
       { ...DISHES_QUERY, sql: 'SELECT name.shout() FROM dishes' },
     ]);
-    await renderEditor({ queryId: DISHES_QUERY.id });
+    await renderEditor({ queryId: DISHES_QUERY.id, html: '<hr>' });
 
     await openTab('Preview');
 
@@ -202,7 +234,7 @@ describe('Preview', () => {
     server.setResponse('GET /queries', [
       { ...DISHES_QUERY, sql: 'DELETE FROM dishes' },
     ]);
-    await renderEditor({ queryId: DISHES_QUERY.id });
+    await renderEditor({ queryId: DISHES_QUERY.id, html: '<hr>' });
 
     await openTab('Preview');
 

@@ -24,7 +24,12 @@ import {
 } from '../../components/editor/useEditorTabs';
 import { PreviewPane } from '../../components/preview/PreviewPane';
 import type { Problem } from '../../components/preview/ProblemRow';
-import { ResourceView, ScreenHeader, Skeleton } from '../../components/ui';
+import {
+  EmptyState,
+  ResourceView,
+  ScreenHeader,
+  Skeleton,
+} from '../../components/ui';
 import { useBoundQuery } from '../../hooks/useBoundQuery';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useResourceItem } from '../../hooks/useResourceItem';
@@ -34,7 +39,7 @@ import type { ScreenProps } from '../../navigation/types';
 const EXAMPLES = {
   html: '{{#rows}}\n  <p>{{name}}</p>\n{{/rows}}',
   css: 'p {\n  color: teal;\n}',
-  js: "console.log(root.querySelector('p'));",
+  js: 'console.log(root.innerText);',
 };
 
 export function ComponentEditorScreen(props: ScreenProps<'ComponentEditor'>) {
@@ -76,6 +81,7 @@ function ComponentEditor({
     tabs,
   );
   const component = { ...savedComponent, ...draft.values };
+  const isEmpty = component.html === '' && component.js === '';
   const boundQuery = useBoundQuery(databaseId, component.queryId);
   const [openSheet, setOpenSheet] = useState<'embed' | 'form' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -187,7 +193,13 @@ function ComponentEditor({
           {
             name: 'preview',
             label: t('editor.preview.title'),
-            content: (
+            content: isEmpty ? (
+              <EmptyState
+                icon="code-tags"
+                title={t('components.emptyPreview.title')}
+                message={t('components.emptyPreview.message')}
+              />
+            ) : (
               <PreviewPane
                 databaseId={databaseId}
                 target={{ type: 'component', componentId }}
