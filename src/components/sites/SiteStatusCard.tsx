@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Site } from '../../api/sitesApi';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useToast } from '../../hooks/useToast';
 import { spacing } from '../../theme/Theme';
 import { Badge, Button, Card, Text } from '../ui';
@@ -17,6 +18,7 @@ export function SiteStatusCard({ site, onOpen }: SiteStatusCardProps) {
   const { sharing } = useDeviceServices();
   const { formatRelativeTime } = useFormatters();
   const { showError } = useToast();
+  const isOffline = useIsOffline();
   const isPublished = site.status === 'published';
 
   return (
@@ -49,6 +51,7 @@ export function SiteStatusCard({ site, onOpen }: SiteStatusCardProps) {
             icon="web"
             variant="secondary"
             isCompact
+            disabled={isOffline}
             style={styles.button}
             onPress={onOpen}
           />

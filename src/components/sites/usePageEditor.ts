@@ -22,10 +22,19 @@ const draftSchema = z
   .object({ path: z.string(), title: z.string(), html: z.string() })
   .partial();
 
+function findUnusedPath(pages: PageFields[]): string {
+  const usedPaths = new Set(pages.map(({ path }) => path));
+  let pageNumber = pages.length + 1;
+  while (usedPaths.has(`/page-${pageNumber}`)) {
+    pageNumber++;
+  }
+  return `/page-${pageNumber}`;
+}
+
 function createBlankPage({ pages }: Site): PageFields {
   const hasHomePage = pages.some(({ path }) => path === HOME_PAGE_PATH);
   return {
-    path: hasHomePage ? `/page-${pages.length + 1}` : HOME_PAGE_PATH,
+    path: hasHomePage ? findUnusedPath(pages) : HOME_PAGE_PATH,
     title: '',
     html: '',
   };

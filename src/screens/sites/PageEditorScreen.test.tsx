@@ -21,8 +21,8 @@ function storePages(pages) {
   return site;
 }
 
-async function renderEditor(pageId) {
-  storePages([{ path: '/' }, { path: '/menu' }]);
+async function renderEditor(pageId, paths = ['/', '/menu']) {
+  storePages(paths.map(path => ({ path })));
   server.setResponse('GET /sites', () => [site]);
   server.setResponse('GET /sites/site-1', () => site);
   server.setDefaultResponse(UPDATE_ROUTE, ({ body }) => storePages(body.pages));
@@ -48,6 +48,12 @@ it('appends a new page', async () => {
   await savePage();
 
   expect(site.pages.map(page => page.path)).toEqual(['/', '/menu', '/hours']);
+});
+
+it('suggests an unused path for a new page', async () => {
+  await renderEditor(undefined, ['/', '/page-3']);
+
+  expect(screen.getByLabelText('Path')).toHaveDisplayValue('/page-4');
 });
 
 it('keeps a page that another device changed meanwhile', async () => {

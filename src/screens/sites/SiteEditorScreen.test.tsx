@@ -50,13 +50,13 @@ it('offers a viewer no changes', async () => {
   ).toBeNull();
 });
 
-it('disables Publish while offline', async () => {
-  const { services } = await renderEditor();
-  const publishButton = await screen.findByRole('button', { name: 'Publish' });
+it.each(['Publish', 'Open'])('disables %s while offline', async name => {
+  const { services } = await renderEditor({ status: 'published' });
+  const button = await screen.findByRole('button', { name });
 
   act(() => services.network.setConnected(false));
 
-  expect(publishButton).toBeDisabled();
+  expect(button).toBeDisabled();
 });
 
 it.each([
