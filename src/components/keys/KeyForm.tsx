@@ -1,5 +1,6 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import {
   createKey,
   getKeysResource,
@@ -60,7 +61,11 @@ export function KeyForm({ databaseId, tables, onCreated }: KeyFormProps) {
         label: t('keys.create'),
         disabled: isOffline,
         isLoading: creation.isPending,
-        onPress: form.handleSubmit(values => creation.mutate(values)),
+        onPress: form.handleSubmit(
+          values => creation.mutate(values),
+          // The keyboard would cover the error of the tables field.
+          () => Keyboard.dismiss(),
+        ),
       }}
     >
       <FormField

@@ -64,6 +64,15 @@ export function KeyRow({ apiKey }: KeyRowProps) {
         visible={isSheetVisible}
         title={label}
         onClose={() => setSheetVisible(false)}
+        footer={
+          <Button
+            label={t('keys.revokeKey')}
+            variant="plainDanger"
+            disabled={isOffline}
+            isLoading={revocation.isPending}
+            onPress={confirmRevocation}
+          />
+        }
       >
         <Field label={t('keys.prefix')}>
           <Text isMonospace>{apiKey.prefix}…</Text>
@@ -82,13 +91,6 @@ export function KeyRow({ apiKey }: KeyRowProps) {
         <RequestExample
           secret={t('keys.secretPlaceholder')}
           tableName={tableNames?.[0]}
-        />
-        <Button
-          label={t('keys.revokeKey')}
-          variant="plainDanger"
-          disabled={isOffline}
-          isLoading={revocation.isPending}
-          onPress={confirmRevocation}
         />
       </Sheet>
     </>

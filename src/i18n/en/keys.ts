@@ -19,7 +19,7 @@ export const keys = {
   tables: 'Tables',
   allTables: 'All tables',
   allTablesDescription: 'Including those you add later',
-  tablesRequired: 'Choose at least one table.',
+  tablesRequired: 'Choose a table, or turn on All tables.',
   noTablesLeft: 'Its tables were deleted',
   neverUsed: 'Never used',
   lastUsed: 'Used {{time}}',

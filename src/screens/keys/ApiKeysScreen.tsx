@@ -11,6 +11,11 @@ export function ApiKeysScreen({ navigation, route }: ScreenProps<'ApiKeys'>) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const apiKeys = useResource(getKeysResource(databaseId));
+  const addButton = {
+    label: t('keys.add'),
+    disabled: isOffline,
+    onPress: () => navigation.navigate('CreateApiKey', { databaseId }),
+  };
 
   return (
     <ResourceList
@@ -21,12 +26,9 @@ export function ApiKeysScreen({ navigation, route }: ScreenProps<'ApiKeys'>) {
         icon: 'key-outline',
         title: t('keys.emptyTitle'),
         message: t('keys.emptyMessage'),
+        action: { ...addButton, label: t('keys.create') },
       }}
-      addButton={{
-        label: t('keys.add'),
-        disabled: isOffline,
-        onPress: () => navigation.navigate('CreateApiKey', { databaseId }),
-      }}
+      addButton={addButton}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { DATABASE_ID } from '../../../test/support/appFixtures';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { setUpStubServer } from '../../../test/support/StubServer';
@@ -33,7 +34,18 @@ it('requires a choice of tables', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Create key' }));
 
-  expect(await screen.findByText('Choose at least one table.')).toBeVisible();
+  expect(await screen.findByText(/Choose a table/)).toBeVisible();
+});
+
+it('dismisses the keyboard to reveal a validation error', async () => {
+  await renderForm();
+  const button = await screen.findByRole('button', { name: 'Create key' });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  fireEvent.press(button);
+
+  await screen.findByText(/Choose a table/);
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('creates a read key for the chosen tables', async () => {
