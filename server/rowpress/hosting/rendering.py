@@ -9,6 +9,7 @@ from django.db import IntegrityError
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 
+from rowpress.databases.events import publish_object_change
 from rowpress.hosting.file_urls import sign_file_urls
 from rowpress.publishing.bound_queries import run_bound_queries
 from rowpress.publishing.models import Release, RenderFailure
@@ -97,20 +98,28 @@ def _render_target(
             "line": None,
         }
         result = {"html": "", "errors": [problem]}
-    _record_errors(release, page_path, result["errors"])
+    if _record_errors(release, page_path, result["errors"]):
+        # The revision is not incremented, because that would discard the cached output.
+        publish_object_change(
+            release.database, "site" if page_path else "component", None, "updated"
+        )
     html: str = result["html"]
     return html
 
 
-def _record_errors(release: Release, page_path: str, errors: list[RenderProblem]) -> None:
+def _record_errors(release: Release, page_path: str, errors: list[RenderProblem]) -> bool:
+    """Return whether `errors` differ from those that were recorded for `page_path`."""
+    failures = release.render_failures.filter(page_path=page_path)
     if not errors:
         # A rendering of older data that finishes late must not clear a newer failure.
-        release.render_failures.filter(
-            page_path=page_path, release__database__revision=release.database.revision
-        ).delete()
-        return
+        current_failures = failures.filter(release__database__revision=release.database.revision)
+        deleted_count, _ = current_failures.delete()
+        return deleted_count > 0
+    if failures.filter(errors=errors).exists():
+        return False
     # The release may have been withdrawn while it was rendering.
     with suppress(IntegrityError):
         RenderFailure.objects.update_or_create(
             release=release, page_path=page_path, defaults={"errors": errors}
         )
+    return True

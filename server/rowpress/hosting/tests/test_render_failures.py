@@ -66,6 +66,26 @@ def test_error_clears_when_the_page_renders_again(client, api_client, dishes, fa
     assert api_client.get(f"/sites/{failing_site.id}").json()["renderErrors"] == []
 
 
+def test_repeated_error_is_published_once(failing_site, capture_events):
+    release = rendering.load_release(failing_site.release_id)
+
+    with capture_events() as events:
+        rendering.render_page(release, "/", base_path="")
+        rendering.render_page(release, "/", base_path="")
+
+    assert [event["objectType"] for event in events] == ["site"]
+
+
+def test_cleared_error_is_published(client, dishes, failing_site, capture_events):
+    client.get(HOME_URL)
+    insert_rows(dishes, [{"name": "Bun"}])
+
+    with capture_events() as events:
+        client.get(HOME_URL)
+
+    assert [event["objectType"] for event in events] == ["site"]
+
+
 def test_late_rendering_of_older_data_keeps_a_newer_error(database, dishes):
     release = rendering.load_release(publish_test_site(database).release_id)
     insert_rows(dishes, [{"name": "Bun"}])
