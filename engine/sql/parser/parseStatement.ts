@@ -63,7 +63,7 @@ export function parseSingleStatement(
   if (skipToStatement(tokens)) {
     throw new SqlError(
       'invalid_statement',
-      'Only one statement is allowed here. Run several statements as a script.',
+      'Only one statement is allowed here.',
       tokens.current.start,
     );
   }

@@ -54,11 +54,7 @@ describe('errors', () => {
       'There is no result column 2. Use a number from 1 to 1.',
       19,
     ],
-    [
-      'SELECT 1; SELECT 2',
-      'Only one statement is allowed here. Run several statements as a script.',
-      11,
-    ],
+    ['SELECT 1; SELECT 2', 'Only one statement is allowed here.', 11],
     ['', 'There is no statement to run.', 1],
   ])('explains and locates the error in %j', (sql, message, column) => {
     expect(getStatementError(sql)).toMatchObject({
