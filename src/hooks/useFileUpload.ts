@@ -46,7 +46,7 @@ export function useFileUpload(
   const { t } = useTranslation();
   const { api, resources } = useSessionServices();
   const { files, pickers } = useDeviceServices();
-  const { confirm } = useDialogs();
+  const { confirm, showActions } = useDialogs();
   const { showError } = useToast();
   const { formatByteSize } = useFormatters();
   const { activeUpload, getSizeError, transferFile } =
@@ -67,25 +67,46 @@ export function useFileUpload(
     );
   }
 
-  async function chooseConflictPolicy(path: string): Promise<ConflictPolicy> {
+  /** Resolves to null when the user cancels. */
+  async function chooseConflictPolicy(
+    path: string,
+  ): Promise<ConflictPolicy | null> {
     const entries = offersReplacement
       ? await resources.readCachedData(filesResource)
       : [];
-    const shouldReplace =
-      entries?.some(entry => entry.path === path.normalize()) &&
-      (await confirm({
+    if (!entries?.some(entry => entry.path === path.normalize())) {
+      return 'rename';
+    }
+    return new Promise(resolve =>
+      showActions({
         title: t('files.upload.conflictTitle', { path }),
-        message: t('files.upload.conflictMessage'),
-        confirmLabel: t('files.upload.replace'),
-        cancelLabel: t('files.upload.keepBoth'),
-        isDestructive: true,
-      }));
-    return shouldReplace ? 'replace' : 'rename';
+        actions: [
+          {
+            label: t('files.upload.keepBoth'),
+            description: t('files.upload.keepBothHint'),
+            icon: 'file-multiple-outline',
+            onPress: () => resolve('rename'),
+          },
+          {
+            label: t('files.upload.replace'),
+            description: t('files.upload.replaceHint'),
+            icon: 'file-replace-outline',
+            isDestructive: true,
+            onPress: () => resolve('replace'),
+          },
+        ],
+        onCancel: () => resolve(null),
+      }),
+    );
   }
 
-  async function storeFile(file: LocalFile): Promise<FileEntry> {
+  /** Resolves to the stored file, or to no file when the user skips it. */
+  async function storeFile(file: LocalFile): Promise<FileEntry[]> {
     const path = joinPath(directoryPath, file.name);
     const onConflict = await chooseConflictPolicy(path);
+    if (!onConflict) {
+      return [];
+    }
     const upload = {
       databaseId,
       path,
@@ -96,7 +117,7 @@ export function useFileUpload(
       uploadFile(api, upload, options),
     );
     resources.upsertItem(filesResource, entry);
-    return entry;
+    return [entry];
   }
 
   async function offerSmallerCopy(
@@ -115,9 +136,7 @@ export function useFileUpload(
       return [];
     }
     const smallerCopy = await files.resizeImage(photo, SMALLER_COPY_DIMENSION);
-    return [
-      await storeFile(smallerCopy).finally(() => files.deleteFile(smallerCopy)),
-    ];
+    return storeFile(smallerCopy).finally(() => files.deleteFile(smallerCopy));
   }
 
   /** A refused file does not stop the others, but a cancellation or a lost connection does. */
@@ -128,7 +147,7 @@ export function useFileUpload(
       const sizeError = getSizeError(file);
       try {
         if (!sizeError) {
-          entries.push(await storeFile(file));
+          entries.push(...(await storeFile(file)));
         } else if (PHOTO_MIME_TYPE.test(file.mimeType)) {
           entries.push(...(await offerSmallerCopy(file, sizeError)));
         } else {

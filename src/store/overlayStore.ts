@@ -34,6 +34,8 @@ export interface ActionSheetOptions {
   title: string;
   /** `false` entries are skipped, so that an action can be conditional. */
   actions: (SheetAction | false)[];
+  /** Called when the sheet closes without a selection. */
+  onCancel?: () => void;
 }
 
 export type DialogRequest =

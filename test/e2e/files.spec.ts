@@ -77,7 +77,7 @@ test('an upload with a used name replaces the file on request', async ({
     buffer: Buffer.from('new menu'),
   });
 
-  await pressButton(page, 'Replace');
+  await pressButton(page, /^Replace/);
 
   await expect(page.getByText('TXT · 8 B')).toBeVisible();
   expect(await api.get(`/files/${id}/text`)).toMatchObject({

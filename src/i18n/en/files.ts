@@ -43,10 +43,10 @@ export const files = {
     smallerCopyMessage:
       '“{{name}}” is {{size}}. A smaller copy still looks sharp on a website and loads faster.',
     conflictTitle: '“{{path}}” already exists',
-    conflictMessage:
-      'If you replace it, the rows and pages that use it show the new file.',
     replace: 'Replace',
+    replaceHint: 'Rows and pages that use it show the new file',
     keepBoth: 'Keep both',
+    keepBothHint: 'The new file gets a numbered name',
   },
   deletion: {
     fileMessage: 'This cannot be undone.',

@@ -152,3 +152,26 @@ it('refuses to delete a file in a required column without asking first', async (
 
   expect(await screen.findByText(/required column “photo”/)).toBeVisible();
 });
+
+it.each([
+  { button: /^Keep both/, expectedCount: 1 },
+  { button: 'Close', expectedCount: 0 },
+])(
+  'sends $expectedCount uploads when $button answers a name conflict',
+  async ({ button, expectedCount }) => {
+    server.setResponse('POST /files', buildPhoto());
+    const { services } = await renderFiles();
+    services.pickers.pickDocuments.mockResolvedValue([
+      services.files.addFile('tea.jpg', '', 'image/jpeg'),
+    ]);
+    await screen.findByText('tea.jpg');
+    await pressButton('Add file');
+    await pressButton('Browse files');
+    await screen.findByText('“/tea.jpg” already exists');
+
+    await pressButton(button);
+
+    await waitFor(() => expect(services.files.contentByUri.size).toBe(0));
+    expect(server.getRequests('POST /files')).toHaveLength(expectedCount);
+  },
+);

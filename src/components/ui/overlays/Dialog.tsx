@@ -68,5 +68,7 @@ function resolveAsCancelled(request: DialogRequest): void {
     request.resolve(false);
   } else if (request.type === 'prompt') {
     request.resolve(null);
+  } else {
+    request.options.onCancel?.();
   }
 }
