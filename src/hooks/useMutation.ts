@@ -31,9 +31,10 @@ export function useMutation<Arguments extends unknown[], Result>(
   }: MutationOptions<Result> = {},
 ): Mutation<Arguments> {
   const { api, resources } = useSessionServices();
-  const { showToast, showError } = useToast();
+  const { showToast, showError, hideToast } = useToast();
   const [isPending, setIsPending] = useState(false);
   const isPendingRef = useRef(false);
+  const hasErrorToastRef = useRef(false);
 
   async function mutate(...args: Arguments): Promise<boolean> {
     if (isPendingRef.current) {
@@ -41,6 +42,11 @@ export function useMutation<Arguments extends unknown[], Result>(
     }
     isPendingRef.current = true;
     setIsPending(true);
+    // The previous attempt's error would otherwise stay on screen after a success.
+    if (hasErrorToastRef.current) {
+      hasErrorToastRef.current = false;
+      hideToast();
+    }
     try {
       const result = await sendRequest(api, ...args);
       if (successMessage) {
@@ -54,6 +60,7 @@ export function useMutation<Arguments extends unknown[], Result>(
         !hasErrorCode(error, 'cancelled', 'unauthenticated') &&
         !onError?.(error)
       ) {
+        hasErrorToastRef.current = true;
         showError(error);
       }
       return false;

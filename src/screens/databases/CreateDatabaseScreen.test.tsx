@@ -49,3 +49,18 @@ it('names the plan limit that was reached', async () => {
     'Limit reached: 3 databases.',
   );
 });
+
+it('removes the error of a failed attempt when the next one succeeds', async () => {
+  server.setResponse(
+    'POST /databases',
+    new StubError(503, 'unavailable', 'Try again later.'),
+  );
+  await submitName('Shop');
+  await screen.findByText('Try again later.');
+  server.setResponse('POST /databases', buildDatabase());
+
+  await pressButton('Create database');
+
+  await screen.findAllByRole('tab');
+  expect(screen.queryByText('Try again later.')).toBeNull();
+});
