@@ -4,7 +4,7 @@ import type { StackRoutes } from '../types';
 
 export type BackupsParamList = {
   Backup: { databaseId: string };
-  RestoreBackup: undefined;
+  RestoreBackup: { initialName: string } | undefined;
 };
 
 export const backupsRoutes: StackRoutes<BackupsParamList> = {

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { buildDatabase } from '../../../test/support/appFixtures';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { pressButton } from '../../../test/support/screenActions';
 import { setUpStubServer } from '../../../test/support/StubServer';
 import { MAX_BACKUP_BYTES } from '../../api/backupsApi';
 
@@ -30,4 +32,50 @@ it('refuses an oversized file before uploading it', async () => {
 
   expect(await screen.findByText('The backup exceeds 128 MB.')).toBeVisible();
   expect(server.getRequests('POST /databases/from-backup')).toEqual([]);
+});
+
+it('warns of the database limit before a file is chosen', async () => {
+  server.setResponse(
+    'GET /databases',
+    ['a', 'b', 'c'].map(id => buildDatabase({ id })),
+  );
+
+  await renderScreen('RestoreBackup', undefined, { server });
+
+  expect(await screen.findByText(/You own 3 databases/)).toBeVisible();
+});
+
+describe('after a name was typed in Create database', () => {
+  async function openFromCreateDatabase() {
+    const result = await renderScreen('CreateDatabase', undefined, { server });
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Shop copy');
+    await pressButton('Restore from a backup');
+    await screen.findByText('Choose a zip file');
+    return result;
+  }
+
+  it('starts with that name', async () => {
+    await openFromCreateDatabase();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Shop copy');
+  });
+
+  it('returns to the Database list without asking to discard changes', async () => {
+    const database = buildDatabase({ id: 'database-2', name: 'Shop copy' });
+    server.setResponse('POST /databases/from-backup', () =>
+      server.store.databases.saveItem(database),
+    );
+    const { services } = await openFromCreateDatabase();
+    services.pickers.pickDocuments.mockResolvedValueOnce([
+      services.files.addFile('Shop.zip', '', 'application/zip'),
+    ]);
+    await pressButton('Backup file');
+    await screen.findByText('Shop.zip');
+
+    await pressButton('Restore');
+
+    expect(
+      await screen.findByRole('button', { name: /Shop copy/ }),
+    ).toBeVisible();
+  });
 });

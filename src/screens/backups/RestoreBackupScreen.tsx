@@ -7,6 +7,7 @@ import {
 } from '../../api/backupsApi';
 import { hasErrorCode } from '../../api/ApiError';
 import { databasesResource } from '../../api/databasesApi';
+import { DatabaseLimitNotice } from '../../components/databases/DatabaseLimitNotice';
 import {
   Field,
   FormField,
@@ -32,13 +33,16 @@ interface RestoreFormValues {
 
 export function RestoreBackupScreen({
   navigation,
+  route,
 }: ScreenProps<'RestoreBackup'>) {
   const { t } = useTranslation();
   const { files, pickers } = useDeviceServices();
   const { showError } = useToast();
   const isOffline = useIsOffline();
   const [uploadProgress, setUploadProgress] = useState(0);
-  const form = useForm<RestoreFormValues>({ defaultValues: { name: '' } });
+  const form = useForm<RestoreFormValues>({
+    defaultValues: { name: route.params?.initialName ?? '' },
+  });
   const { field, fieldState } = useController({
     control: form.control,
     name: 'file',
@@ -75,12 +79,14 @@ export function RestoreBackupScreen({
   }
 
   const restoration = useMutation(
-    (api, { file, name }: RestoreFormValues) =>
-      createDatabaseFromBackup(
+    (api, { file, name }: RestoreFormValues) => {
+      setUploadProgress(0);
+      return createDatabaseFromBackup(
         api,
         { part: files.createUploadPart(file), name: name.trim() },
         { onUploadProgress: setUploadProgress },
-      ),
+      );
+    },
     {
       successMessage: t('backups.restore.done'),
       onError: showFieldError,
@@ -103,6 +109,7 @@ export function RestoreBackupScreen({
         onPress: form.handleSubmit(values => restoration.mutate(values)),
       }}
     >
+      {!restoration.isPending && <DatabaseLimitNotice />}
       <Field
         label={t('backups.restore.file')}
         error={fieldState.error?.message}

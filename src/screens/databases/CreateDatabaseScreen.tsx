@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import {
 } from '../../api/backupsApi';
 import { createDatabase, databasesResource } from '../../api/databasesApi';
 import { TemplateField } from '../../components/backups/TemplateField';
+import { DatabaseLimitNotice } from '../../components/databases/DatabaseLimitNotice';
 import {
   Card,
   FormField,
@@ -17,13 +19,10 @@ import {
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMutation } from '../../hooks/useMutation';
-import { useResource } from '../../hooks/useResource';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { applyFieldErrors } from '../../utils/applyFieldErrors';
 import { isValidDatabaseName } from '../../utils/databaseName';
-
-const MAX_DATABASE_COUNT = 3;
 
 const INITIAL_TABS = {
   cafe: 'Sites',
@@ -42,13 +41,15 @@ export function CreateDatabaseScreen({
   const { t } = useTranslation();
   const { device } = useDeviceServices();
   const isOffline = useIsOffline();
-  const { data: databases = [] } = useResource(databasesResource);
-  const ownedCount = databases.filter(({ role }) => role === 'owner').length;
+  const isFocused = useIsFocused();
   const form = useForm<DatabaseFormValues>({
     defaultValues: { name: '', description: '' },
   });
   const [template, setTemplate] = useState<StarterTemplate | null>(null);
-  const { allowRemoval } = useUnsavedChangesGuard(form.formState.isDirty);
+  // RestoreBackupScreen pops this screen after a success, which needs no confirmation.
+  const { allowRemoval } = useUnsavedChangesGuard(
+    form.formState.isDirty && isFocused,
+  );
 
   const creation = useMutation(
     (api, values: DatabaseFormValues) => {
@@ -86,9 +87,7 @@ export function CreateDatabaseScreen({
         onPress: form.handleSubmit(values => creation.mutate(values)),
       }}
     >
-      {ownedCount >= MAX_DATABASE_COUNT && !creation.isPending && (
-        <Notice tone="warning" message={t('databases.create.limitReached')} />
-      )}
+      {!creation.isPending && <DatabaseLimitNotice />}
       <FormField
         control={form.control}
         name="name"
@@ -115,7 +114,11 @@ export function CreateDatabaseScreen({
         <ListRow
           icon="backup-restore"
           title={t('backups.restore.title')}
-          onPress={() => navigation.navigate('RestoreBackup')}
+          onPress={() =>
+            navigation.navigate('RestoreBackup', {
+              initialName: form.getValues('name'),
+            })
+          }
         />
       </Card>
       <Notice
