@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type ScrollView } from 'react-native';
 import type { ApiClient } from '../../api/apiClient';
-import { hasErrorCode, isConnectionError } from '../../api/ApiError';
+import { hasErrorCode } from '../../api/ApiError';
 import {
   commitCsvImport,
   getLineErrors,
@@ -19,7 +19,6 @@ import type { UploadedCsv } from '../../hooks/useCsvUpload';
 import { useMutation } from '../../hooks/useMutation';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { getRowDependentKeys } from '../../sync/invalidateRows';
 import { applyFieldErrors } from '../../utils/applyFieldErrors';
 import {
@@ -29,10 +28,10 @@ import {
   FormScreen,
   IconTile,
   ListRow,
-  Notice,
   SelectField,
 } from '../ui';
 import { ColumnMapping } from './ColumnMapping';
+import { PreviewError } from './PreviewError';
 import { PreviewFindings } from './PreviewFindings';
 import { ReadingSettings } from './ReadingSettings';
 
@@ -69,6 +68,7 @@ export function CsvImportForm({
     data: preview,
     error: previewError,
     isCurrent,
+    isRefreshing,
     refresh,
   } = useCsvPreview(databaseId, uploadedCsv.id, options);
   const scrollRef = useRef<ScrollView>(null);
@@ -148,15 +148,10 @@ export function CsvImportForm({
         />
       </Card>
       {previewError ? (
-        <Notice
-          tone="danger"
-          title={t('csv.previewFailed')}
-          message={getErrorMessage(previewError, t)}
-          action={
-            isConnectionError(previewError)
-              ? { label: t('common.retry'), onPress: refresh }
-              : undefined
-          }
+        <PreviewError
+          error={previewError}
+          isRetrying={isRefreshing}
+          onRetry={refresh}
         />
       ) : null}
       {preview && (

@@ -10,6 +10,7 @@ export const csv = {
   changeFile: 'Change',
   changeFileLabel: 'Change file',
   previewFailed: 'This file cannot be imported',
+  previewUnavailable: 'Could not check this file',
   start: {
     title: 'Import from a spreadsheet',
     message:

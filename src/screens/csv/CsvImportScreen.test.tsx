@@ -135,3 +135,16 @@ it('offers other code pages for a file that is not Unicode', async () => {
 
   await expectPreviewOptions({ codePage: 'cp1251' });
 });
+
+it('repeats the preview on Retry after a server error', async () => {
+  server.setResponse(PREVIEW_ROUTE, new StubError(500, 'server_error'));
+  await chooseCsvFile();
+  await screen.findByText('Could not check this file');
+  server.setResponse(PREVIEW_ROUTE, preview);
+
+  await pressButton('Retry');
+
+  expect(
+    await screen.findByRole('button', { name: 'Import 2 rows' }),
+  ).toBeEnabled();
+});
