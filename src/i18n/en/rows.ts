@@ -56,9 +56,9 @@ export const rows = {
     deleteTitle: 'Delete this row?',
     deleteMessage: 'You can restore it from Recent changes for 30 days.',
     changedTitle: 'Row changed by someone else',
-    changedMessage: 'Reload to see their changes to {{columnNames}}.',
+    changedMessage: 'Reload to see their changes to {{columns}}.',
     changedWithEditsMessage:
-      'Reload to take their changes to {{columnNames}}. Your other edits are kept.',
+      'Reload to take their changes to {{columns}}. Your other edits are kept.',
     redesignedTitle: 'The table’s design changed',
     redesignedMessage:
       'Reload to see the new columns. Your edits to unchanged columns are kept.',

@@ -141,6 +141,36 @@ it('takes another device’s change on Reload and keeps the edit of another colu
   expect(screen.queryByText('Row changed by someone else')).toBeNull();
 });
 
+it.each([
+  [2, 'size_0, size_1'],
+  [12, '12 columns'],
+])(
+  'describes another device’s change to %i columns as %j',
+  async (length, expected) => {
+    const names = Array.from({ length }, (_, index) => `size_${index}`);
+    const buildValues = (value: number) =>
+      Object.fromEntries(names.map(name => [name, value]));
+    const row = buildRow(buildValues(1));
+    server.setResponse(ROW_ROUTE, row);
+    const { services } = await renderForm({
+      table: buildTable({
+        columns: names.map(name => buildColumn(name, 'int')),
+      }),
+      row,
+    });
+    fireEvent.changeText(screen.getByLabelText('size_0'), '3');
+    server.setResponse(ROW_ROUTE, buildRow(buildValues(2), { revision: 2 }));
+
+    sendRowChangedEvent(services);
+
+    expect(
+      await screen.findByText(`their changes to ${expected}.`, {
+        exact: false,
+      }),
+    ).toBeVisible();
+  },
+);
+
 it('saves a row that someone else deleted as a new row', async () => {
   const { services } = await renderFormWithTypedPrice();
   server.setResponse(ROW_ROUTE, new StubError(404, 'row_not_found'));

@@ -6,6 +6,9 @@ import { useKeyboardVisibility } from '../../../hooks/useKeyboardVisibility';
 import { spacing } from '../../../theme/Theme';
 import { Notice, type ButtonProps } from '../../ui';
 
+/** A longer list is replaced by its count, so that the notice cannot push the fields off the screen. */
+const MAX_COLUMN_LIST_LENGTH = 64;
+
 interface RowFormNoticeProps {
   form: RowFields;
   isRowDeleted: boolean;
@@ -55,13 +58,17 @@ export function RowFormNotice({
     );
   }
   if (form.changedColumns.length > 0) {
-    const columnNames = form.changedColumns.map(({ name }) => name).join(', ');
+    const columnList = form.changedColumns.map(({ name }) => name).join(', ');
+    const columns =
+      columnList.length > MAX_COLUMN_LIST_LENGTH
+        ? t('common.columnCount', { count: form.changedColumns.length })
+        : columnList;
     const messageKey = form.hasEdits
       ? 'rows.form.changedWithEditsMessage'
       : 'rows.form.changedMessage';
     return renderWarning(
       t('rows.form.changedTitle'),
-      t(messageKey, { columnNames }),
+      t(messageKey, { columns }),
       reloadAction,
     );
   }
