@@ -149,3 +149,14 @@ it('has no add button for a viewer', async () => {
   await screen.findByRole('row');
   expect(screen.queryByRole('button', { name: 'Add row' })).toBeNull();
 });
+
+it('hides the previous row count when a search fails', async () => {
+  await renderGrid();
+  await screen.findByText('1–50 of 120');
+  server.setResponse(ROWS_ROUTE, new StubError(500, 'server_error'));
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'tea');
+
+  await screen.findByText('Could not load this');
+  expect(screen.queryByText('1–50 of 120')).toBeNull();
+});

@@ -105,7 +105,7 @@ export function DataGrid({ table, onRowPress, onAddRow }: DataGridProps) {
           </ScrollView>
         )}
       </View>
-      {(page.totalRowCount > 0 || pageIndex > 0) && (
+      {(rows.length > 0 || pageIndex > 0) && (
         <GridPager
           pageIndex={pageIndex}
           totalRowCount={page.totalRowCount}
