@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { radius, sizes, spacing } from '../../theme/Theme';
+import { sizes, spacing } from '../../theme/Theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+const CHIP_HEIGHT = 36;
 
 interface ChipProps {
   label: string;
@@ -62,7 +64,7 @@ export function Chip({
         <Text
           variant="cell"
           color={color}
-          numberOfLines={1}
+          numberOfLines={3}
           isMonospace={isMonospace}
           style={styles.label}
         >
@@ -94,17 +96,19 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
-    minHeight: 36,
+    minHeight: CHIP_HEIGHT,
     minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    borderRadius: CHIP_HEIGHT / 2,
   },
   label: { flexShrink: 1 },
   dimmed: { opacity: 0.55 },

@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 export interface FieldProps {
   label: string;
-  /** A short note at the end of the label's line, such as "Optional". */
+  /** A short note at the end of the label's line, such as "Optional". It wraps below a long label. */
   annotation?: string;
   hint?: string;
   error?: string;
@@ -67,7 +67,12 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  label: { flex: 1 },
-  annotation: { maxWidth: '60%' },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
+  annotation: { flexShrink: 1 },
 });

@@ -10,6 +10,9 @@ import { spacing } from '../../../theme/Theme';
 import { Chip, IconButton, SearchField } from '../../ui';
 import { FilterSheet } from './FilterSheet';
 
+/** Keeps a filter's remove icon visible on the smallest phone. */
+const MAX_FILTER_WIDTH = 296;
+
 interface GridToolbarProps {
   table: Table;
   query: GridQuery;
@@ -77,7 +80,7 @@ export function GridToolbar({
           contentContainerStyle={styles.filters}
         >
           {filters.map((filter, index) => (
-            <View key={index}>
+            <View key={index} style={styles.filter}>
               <Chip
                 label={describeFilter(filter)}
                 accessibilityLabel={t('rows.filter.remove', {
@@ -118,4 +121,5 @@ const styles = StyleSheet.create({
   },
   search: { flex: 1, marginRight: spacing.xs },
   filters: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  filter: { maxWidth: MAX_FILTER_WIDTH },
 });
