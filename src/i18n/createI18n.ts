@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
+import { abbreviateName } from '../utils/abbreviateName';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -18,5 +19,6 @@ export function createI18n(): i18n {
     // React Native renders strings as text, so they need no escaping.
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.add('abbreviated', abbreviateName);
   return instance;
 }

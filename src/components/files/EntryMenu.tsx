@@ -6,6 +6,7 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { usePermissions } from '../../hooks/usePermissions';
 import type { SheetAction } from '../../store/overlayStore';
 import { sizes } from '../../theme/Theme';
+import { abbreviateName } from '../../utils/abbreviateName';
 import { getBaseName } from '../../utils/filePaths';
 import { MoreButton } from '../ui';
 import { useEntryDeletion } from './useEntryDeletion';
@@ -45,7 +46,7 @@ export function EntryMenu({
   return (
     <MoreButton
       label={t('common.moreFor', { name: getBaseName(entry.path) })}
-      title={entry.path}
+      title={abbreviateName(entry.path)}
       actions={[
         ...leadingActions,
         {

@@ -7,7 +7,7 @@ export const common = {
   copied: 'Copied',
   create: 'Create',
   delete: 'Delete',
-  deleteTitle: 'Delete “{{name}}”?',
+  deleteTitle: 'Delete “{{name, abbreviated}}”?',
   dismiss: 'Dismiss',
   done: 'Done',
   more: 'More',

@@ -91,7 +91,7 @@ export const tables = {
   impact: {
     reviewTitle: 'Review changes',
     blockedTitle: 'This cannot be saved yet',
-    deleteBlockedTitle: '“{{name}}” cannot be deleted yet',
+    deleteBlockedTitle: '“{{name, abbreviated}}” cannot be deleted yet',
     deleteMessage_zero: 'The table and its history are deleted for good.',
     deleteMessage_one: 'Its only row and its history are deleted for good.',
     deleteMessage_other:
@@ -159,7 +159,7 @@ export const tables = {
     sampleRequired: 'Enter a value. Empty cells are never validated.',
     setSampleHint: 'Separate the values with commas.',
     runTest: 'Run test',
-    failureTitle: 'Not saved: check “{{name}}” first',
+    failureTitle: 'Not saved: check “{{name, abbreviated}}” first',
     accepted: 'Accepted',
     rejected: 'Rejected',
     deleteMessage: 'Its validation and input HTML are deleted for good.',

@@ -175,3 +175,15 @@ it.each([
     expect(server.getRequests('POST /files')).toHaveLength(expectedCount);
   },
 );
+
+it('keeps both ends of a long name in the title of a confirmation', async () => {
+  const name = `summer_${'terrace_'.repeat(10)}02.jpg`;
+  server.setResponse('GET /files', [buildPhoto({ path: `/${name}` })]);
+  await renderFiles();
+
+  await chooseAction(name, 'Delete');
+
+  expect(
+    await screen.findByText(/^Delete “summer_\w+…\w+_02.jpg”\?$/),
+  ).toBeVisible();
+});
