@@ -187,3 +187,16 @@ it('keeps both ends of a long name in the title of a confirmation', async () => 
     await screen.findByText(/^Delete “summer_\w+…\w+_02.jpg”\?$/),
   ).toBeVisible();
 });
+
+it('disables opening an image in the browser while offline', async () => {
+  const { services } = await renderFiles();
+  await pressButton(/^tea.jpg/);
+  await screen.findByRole('img', { name: 'tea.jpg' });
+  act(() => services.network.setConnected(false));
+
+  await pressButton('More for tea.jpg');
+
+  expect(
+    await screen.findByRole('button', { name: 'Open in browser' }),
+  ).toBeDisabled();
+});

@@ -5,6 +5,7 @@ import { ImageCanvas } from '../../components/files/ImageCanvas';
 import { ImageDetails } from '../../components/files/ImageDetails';
 import { ResourceView, ScreenHeader } from '../../components/ui';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useResourceItem } from '../../hooks/useResourceItem';
 import { useToast } from '../../hooks/useToast';
 import { closeScreen } from '../../navigation/closeScreen';
@@ -19,6 +20,7 @@ export function ImageViewerScreen({
   const { t } = useTranslation();
   const { sharing } = useDeviceServices();
   const { showError } = useToast();
+  const isOffline = useIsOffline();
   const resource = useResourceItem(getFilesResource(databaseId), fileId);
 
   return (
@@ -39,6 +41,7 @@ export function ImageViewerScreen({
                 {
                   label: t('common.openInBrowser'),
                   icon: 'open-in-new',
+                  disabled: isOffline,
                   onPress: () => sharing.openUrl(file.url).catch(showError),
                 },
               ]}
