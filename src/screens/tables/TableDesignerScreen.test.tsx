@@ -167,6 +167,21 @@ describe('changes by someone else', () => {
     expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
   });
 
+  it('discards the errors with the edits on Reload', async () => {
+    const { services } = await renderDesigner(server);
+    await fillField('Table name', '');
+    await pressButton('Save changes');
+    await screen.findByText('Enter a name.');
+    server.setResponse('GET /tables', [
+      buildTable({ name: 'meals', version: 2 }),
+    ]);
+    sendRowChangedEvent(services);
+
+    await pressButton('Reload');
+
+    expect(screen.queryByText('Enter a name.')).toBeNull();
+  });
+
   it('saves on the new version when only the custom view changed', async () => {
     const { services } = await renderDesigner(server);
     await fillField('Table name', 'menu');

@@ -70,6 +70,11 @@ export function TableDesigner({
     }
   }
 
+  function reloadDesign(): void {
+    discardEdits();
+    setErrors([]);
+  }
+
   const save = useTableSave({
     databaseId,
     savedTable,
@@ -110,7 +115,7 @@ export function TableDesigner({
             message={t('tables.designer.outdatedMessage')}
             action={{
               label: t('tables.designer.reload'),
-              onPress: discardEdits,
+              onPress: reloadDesign,
             }}
           />
         )}
