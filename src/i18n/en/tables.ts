@@ -132,6 +132,7 @@ export const tables = {
     lineCount_other: '{{count, number}} lines',
     emptyPreviewTitle: 'Nothing to preview',
     emptyPreviewMessage: 'The custom view has no HTML yet.',
+    noRowsMessage: 'Add a row to the table to see it in this layout.',
   },
   customTypes: {
     title: 'Datatypes',

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/support/renderScreen';
-import { buildTable, TABLE_SCOPE } from '../../../test/support/rowFixtures';
+import {
+  buildRowPage,
+  buildTable,
+  ROWS_ROUTE,
+  TABLE_SCOPE,
+} from '../../../test/support/rowFixtures';
 import { pressButton } from '../../../test/support/screenActions';
 import { setUpStubServer } from '../../../test/support/StubServer';
 import { UPDATE_ROUTE } from '../../../test/support/tableDesigner';
@@ -36,4 +41,13 @@ it('writes a starter template without replacing existing CSS', async () => {
     version: 1,
     customHtml: expect.stringContaining('<h2>{{name}}</h2>'),
   });
+});
+
+it('asks for a row instead of previewing an empty table', async () => {
+  server.setResponse(ROWS_ROUTE, buildRowPage([]));
+  await pressButton('List of rows');
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Preview' }));
+
+  expect(await screen.findByText(/Add a row to the table/)).toBeVisible();
 });

@@ -37,7 +37,17 @@ export function CustomViewPreview({
   }
   return (
     <ResourceView resource={page}>
-      {({ rows }) => <CustomView table={editedTable} rows={rows} />}
+      {({ rows }) =>
+        rows.length > 0 ? (
+          <CustomView table={editedTable} rows={rows} />
+        ) : (
+          <EmptyState
+            icon="table-row-plus-after"
+            title={t('tables.customView.emptyPreviewTitle')}
+            message={t('tables.customView.noRowsMessage')}
+          />
+        )
+      }
     </ResourceView>
   );
 }
