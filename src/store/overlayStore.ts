@@ -14,6 +14,7 @@ export interface PromptOptions extends ConfirmOptions {
   initialValue?: string;
   placeholder?: string;
   isMonospace?: boolean;
+  isMultiline?: boolean;
   keyboardType?: 'default' | 'url' | 'email-address';
   /** Returns an error message for `value`, or undefined when it is valid. */
   validate?: (value: string) => string | undefined;

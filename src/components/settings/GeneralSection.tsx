@@ -53,6 +53,7 @@ export function GeneralSection({ database }: { database: Database }) {
       label: t('settings.general.description'),
       confirmLabel: t('common.save'),
       initialValue: database.description,
+      isMultiline: true,
       onSubmit: description => saveField('description', description),
     });
   }

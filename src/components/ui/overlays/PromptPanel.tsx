@@ -56,8 +56,10 @@ export function PromptPanel({
         placeholder={options.placeholder}
         isMonospace={options.isMonospace}
         keyboardType={options.keyboardType}
+        multiline={options.isMultiline}
         autoFocus
         enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
         onSubmitEditing={formState.isSubmitting ? undefined : submitText}
       />
     </SheetPanel>
