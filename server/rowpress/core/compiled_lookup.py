@@ -18,19 +18,24 @@ class Placeholder:
 class CompiledLookup(Generic[ModelT]):
     """`queryset.select_related(relation).filter(**values).first()`, as a prepared statement.
 
-    It is for the queries that authorize every request: the ORM takes several times longer to
-    generate a join than PostgreSQL takes to run it. Neither model may have a field that needs
-    `from_db_value`, such as a JSONField.
+    It is for the queries that start every request: the ORM takes several times longer to generate
+    one than PostgreSQL takes to run it. `from_db_value` is not called. A JSONField does not need
+    it, because psycopg decodes JSONB in a binary result.
     """
 
-    def __init__(self, queryset: QuerySet[ModelT], *, relation: str, lookups: list[str]) -> None:
+    def __init__(
+        self, queryset: QuerySet[ModelT], *, lookups: list[str], relation: str | None = None
+    ) -> None:
         self._queryset = queryset
         self._relation = relation
         self._lookups = lookups
         self._model = queryset.model
-        self._related_model = cast(type[Model], self._model._meta.get_field(relation).related_model)
         self._field_names = _get_field_names(self._model)
-        self._related_field_names = _get_field_names(self._related_model)
+        self._related_field_names: list[str] = []
+        if relation:
+            relation_field = self._model._meta.get_field(relation)
+            self._related_model = cast(type[Model], relation_field.related_model)
+            self._related_field_names = _get_field_names(self._related_model)
 
     def find_object(self, **values: Any) -> ModelT | None:
         """Return the object that has `values`, one for each lookup, or None."""
@@ -47,10 +52,11 @@ class CompiledLookup(Generic[ModelT]):
 
         field_count = len(self._field_names)
         instance = self._model.from_db(connection.alias, self._field_names, row[:field_count])
-        related_instance = self._related_model.from_db(
-            connection.alias, self._related_field_names, row[field_count:]
-        )
-        setattr(instance, self._relation, related_instance)
+        if self._relation:
+            related_instance = self._related_model.from_db(
+                connection.alias, self._related_field_names, row[field_count:]
+            )
+            setattr(instance, self._relation, related_instance)
         return instance
 
     @cached_property
@@ -62,7 +68,4 @@ class CompiledLookup(Generic[ModelT]):
 
 
 def _get_field_names(model: type[Model]) -> list[str]:
-    fields = model._meta.concrete_fields
-    if any(hasattr(field, "from_db_value") for field in fields):
-        raise TypeError(f"{model.__name__} has a field that needs from_db_value.")
-    return [field.attname for field in fields]
+    return [field.attname for field in model._meta.concrete_fields]

@@ -3,11 +3,14 @@
 from typing import Any
 from uuid import UUID
 
+from rowpress.core.compiled_lookup import CompiledLookup
 from rowpress.core.errors import ForbiddenError, ReadOnlyError
 from rowpress.queries.catalog import build_catalog
 from rowpress.recordset.models import ApiKey, KeyScope
 from rowpress.tables.errors import TableNotFoundError
 from rowpress.tables.models import Table
+
+TABLE_LOOKUP = CompiledLookup(Table.objects.all(), lookups=["database_id", "name__iexact"])
 
 
 class TableNotAuthorizedError(ForbiddenError):
@@ -26,7 +29,7 @@ def is_table_authorized(api_key: ApiKey, table_id: UUID) -> bool:
 
 def get_authorized_table(api_key: ApiKey, table_name: str) -> Table:
     """A key limited to some tables cannot tell an unauthorized table from a missing one."""
-    table = api_key.database.tables.filter(name__iexact=table_name).first()
+    table = TABLE_LOOKUP.find_object(database_id=api_key.database_id, name__iexact=table_name)
     if table and is_table_authorized(api_key, table.id):
         return table
     if api_key.table_ids is None:

@@ -7,6 +7,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from rowpress.accounts.authentication import get_request_user
+from rowpress.core.compiled_lookup import CompiledLookup
 from rowpress.core.renderers import render_json
 from rowpress.core.response_cache import get_or_build_body
 from rowpress.core.serializers import validate_data
@@ -25,6 +26,8 @@ from rowpress.tables.serializers.rows import (
     WriteResultSerializer,
 )
 from rowpress.tables.writes import write_rows
+
+TABLE_LOOKUP = CompiledLookup(Table.objects.all(), lookups=["database_id", "id"])
 
 
 class RowPageView(APIView):
@@ -71,7 +74,7 @@ class UndoView(APIView):
 
 
 def _get_table(database: Database, table_id: UUID) -> Table:
-    try:
-        return Table.objects.get(database=database, id=table_id)
-    except Table.DoesNotExist as error:
-        raise TableNotFoundError from error
+    table = TABLE_LOOKUP.find_object(database_id=database.id, id=table_id)
+    if table is None:
+        raise TableNotFoundError
+    return table
