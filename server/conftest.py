@@ -1,5 +1,6 @@
 import json
 from contextlib import contextmanager
+from uuid import uuid4
 
 import pytest
 from channels.layers import get_channel_layer
@@ -11,6 +12,9 @@ from rest_framework.test import APIClient
 from rowpress.accounts.tests.factories import UserFactory, create_api_client
 from rowpress.databases.models import Role
 from rowpress.databases.tests.factories import DatabaseFactory, MembershipFactory
+
+# A sandbox process serves one database id, so a constant id saves starting one for each test.
+DATABASE_ID = uuid4()
 
 
 def pytest_sessionstart():
@@ -32,7 +36,7 @@ def owner(db):
 
 @pytest.fixture
 def database(owner):
-    return DatabaseFactory(owner=owner, name="Shop")
+    return DatabaseFactory(id=DATABASE_ID, owner=owner, name="Shop")
 
 
 @pytest.fixture
