@@ -3,6 +3,8 @@ import react from '@vitejs/plugin-react';
 import type { InlineConfig } from 'vite';
 import { loadEnvironment, LOOPBACK_HOST, ROOT_DIRECTORY } from '../environment';
 
+export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview');
+
 /** The navigation, safe-area, gesture, icon and SVG packages publish their own `.web.js` files. */
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
@@ -10,13 +12,6 @@ export function createViteConfig(
   mode: 'development' | 'production',
 ): InlineConfig {
   const { host, apiPort, previewPort, inboxPort } = loadEnvironment();
-  // Loopback only, because the proxy exposes sign-in codes.
-  const serverOptions = {
-    host: LOOPBACK_HOST,
-    port: previewPort,
-    strictPort: true,
-    proxy: { '/messages': `http://${LOOPBACK_HOST}:${inboxPort}` },
-  };
 
   return {
     mode,
@@ -33,12 +28,17 @@ export function createViteConfig(
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
     build: {
-      outDir: path.join(ROOT_DIRECTORY, 'build/preview'),
+      outDir: OUTPUT_DIRECTORY,
       emptyOutDir: true,
-      minify: false,
       reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
     },
-    server: serverOptions,
-    preview: serverOptions,
+    server: {
+      // Loopback only, because the proxy exposes sign-in codes.
+      host: LOOPBACK_HOST,
+      port: previewPort,
+      strictPort: true,
+      proxy: { '/messages': `http://${LOOPBACK_HOST}:${inboxPort}` },
+    },
   };
 }

@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import App from '../../App';
 import { name as appName } from '../../app.json';
 import { InboxPanel } from './InboxPanel';
+import { seedStorage } from './seedStorage';
 import { createBrowserServices } from './services/createBrowserServices';
 
 const services = createBrowserServices();
@@ -14,8 +15,10 @@ function PreviewApp() {
 }
 
 AppRegistry.registerComponent(appName, () => PreviewApp);
-AppRegistry.runApplication(appName, {
-  rootTag: document.getElementById('app'),
-});
+seedStorage(services.storage).then(() =>
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('app'),
+  }),
+);
 
 createRoot(document.getElementById('inbox')!).render(<InboxPanel />);

@@ -1,26 +1,30 @@
 /** Serves the browser preview with hot reloading or, with `--static`, as a production build. */
+import { once } from 'node:events';
 import { parseArgs } from 'node:util';
-import { build, createServer, preview } from 'vite';
-import { createViteConfig } from './createViteConfig';
+import express from 'express';
+import { build, createServer } from 'vite';
+import { loadEnvironment, LOOPBACK_HOST } from '../environment';
+import { createViteConfig, OUTPUT_DIRECTORY } from './createViteConfig';
 
-async function serveStaticBuild() {
-  const config = createViteConfig('production');
-  await build(config);
-  return preview(config);
+/** Vite's own static server compresses the bundle for every request, which takes longer than running it. */
+async function serveStaticBuild(): Promise<void> {
+  await build(createViteConfig('production'));
+  const server = express()
+    .use(express.static(OUTPUT_DIRECTORY))
+    .listen(loadEnvironment().previewPort, LOOPBACK_HOST);
+  await once(server, 'listening');
 }
 
-async function serveSources() {
+async function serveSources(): Promise<void> {
   const server = await createServer(createViteConfig('development'));
-  return server.listen();
+  await server.listen();
+  server.printUrls();
 }
 
 const { values } = parseArgs({ options: { static: { type: 'boolean' } } });
 const startServer = values.static ? serveStaticBuild : serveSources;
 
-startServer().then(
-  server => server.printUrls(),
-  (error: Error) => {
-    console.error(error.message);
-    process.exit(1);
-  },
-);
+startServer().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -51,9 +51,8 @@ test('a 401 response returns to Sign-in and erases the cached data', async ({
   await page.routeWebSocket(/\/ws$/, () => {});
   await openApp();
   await expect.poll(() => readStoredText(page)).toContain('Shop');
-  const devices = await api.get('/devices');
 
-  await api.delete(`/devices/${devices.find(device => !device.isCurrent).id}`);
+  await api.post('/auth/signout');
   await page.reload();
 
   await expect(page.getByText('Your session has ended.')).toBeVisible();

@@ -1,11 +1,9 @@
-import { goBack, pressButton } from './support/appActions';
+import { goBack, pressButton, signIn } from './support/appActions';
 import { expect, test } from './support/fixtures';
+import { createUniqueName } from './support/TestApi';
 
-test('a new user creates a first database and owns it', async ({
-  page,
-  openApp,
-}) => {
-  await openApp();
+test('a new user creates a first database and owns it', async ({ page }) => {
+  await signIn(page, `${createUniqueName('user')}@example.com`);
   await expect(page.getByText('Create your first database')).toBeVisible();
 
   await pressButton(page, 'Add database');

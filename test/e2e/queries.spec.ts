@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import {
   fillCodeEditor,
+  launchApp,
   openDatabase,
   pressButton,
-  signIn,
 } from './support/appActions';
 import { expect, test } from './support/fixtures';
 import { API_URL } from './support/servers';
@@ -40,7 +40,7 @@ async function createDishes(api: TestApi, rows = [{ name: 'Soup', stock: 8 }]) {
 }
 
 async function openQueryEditor(page: Page, user: TestApi) {
-  await signIn(page, user.email);
+  await launchApp(page, user);
   await openDatabase(page, 'Shop', 'Queries');
   await pressButton(page, 'Add query');
 }

@@ -4,7 +4,7 @@ import {
   createDishes,
   getField,
   saveRowForm,
-  signInToDishes,
+  launchAppOnDishes,
 } from './support/gridActions';
 
 const TEA = { name: 'Tea', price: 250 };
@@ -18,7 +18,7 @@ test('a value outside an enum is rejected with the column’s name', async ({
       { name: 'status', type: 'enum', options: { values: ['open', 'closed'] } },
     ],
   });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await pressButton(page, 'More');
   await pressButton(page, 'Query with SQL');
 
@@ -42,7 +42,7 @@ test('a missing required value is rejected with the column’s name', async ({
   const table = await createDishes(api, {
     columns: [{ name: 'title', type: 'varchar', required: true }],
   });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await pressButton(page, 'Add row');
 
   await pressButton(page, 'Save');
@@ -69,7 +69,7 @@ test('untouched required columns take their defaults', async ({
       { name: 'vegan', type: 'bool', required: true, defaultValue: false },
     ],
   });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await pressButton(page, 'Add row');
 
   await saveRowForm(page);
@@ -85,7 +85,7 @@ test('search, filter and sort apply to all pages', async ({ page, api }) => {
     price: index,
   }));
   await createDishes(api, { rows });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await expect(page.getByText('1–50 of 120')).toBeVisible();
 
   await page.getByRole('columnheader', { name: 'price' }).click();
@@ -107,7 +107,7 @@ test('the header stays in view while the rows scroll', async ({
   api,
 }) => {
   await createDishes(api, { rows: Array(50).fill(TEA) });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
 
   await page.getByRole('row').nth(30).scrollIntoViewIfNeeded();
 
@@ -137,7 +137,7 @@ test('a reference is picked by searching and shown by its label', async ({
   const dishes = await api.createTable(database.id, 'dishes', [
     { name: 'category', type: 'int', reference },
   ]);
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await pressButton(page, 'Add row');
 
   await pressButton(page, 'category');
@@ -152,7 +152,7 @@ test('a reference is picked by searching and shown by its label', async ({
 
 test('Undo reverts an edit', async ({ page, api }) => {
   await createDishes(api, { rows: [TEA] });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await page.getByRole('row').click();
   await getField(page, 'price').fill('19.99');
   await saveRowForm(page);
@@ -165,7 +165,7 @@ test('Undo reverts an edit', async ({ page, api }) => {
 
 test('a deleted row is restored from Recent changes', async ({ page, api }) => {
   const table = await createDishes(api, { rows: [TEA] });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await page.getByRole('row').click();
   await pressButton(page, 'More');
   await pressButton(page, 'Delete row');
@@ -188,7 +188,7 @@ test('the custom view renders the page of rows', async ({ page, api }) => {
     customCss: 'p { color: rgb(1, 2, 3) }',
     customJs: 'root.querySelector("p").append("!")',
   });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
 
   await pressButton(page, 'Custom view');
 

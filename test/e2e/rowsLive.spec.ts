@@ -5,7 +5,7 @@ import {
   createDishes,
   getField,
   saveRowForm,
-  signInToDishes,
+  launchAppOnDishes,
 } from './support/gridActions';
 import type { TestApi } from './support/TestApi';
 
@@ -42,7 +42,7 @@ test('changes made while the app is in the background reach the open form and th
     rows: [{ name: 'Tea', price: 250 }],
   });
   const socket = page.waitForEvent('websocket');
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await page.getByRole('row').click();
   await getField(page, 'name').fill('Green tea');
   await Promise.all([
@@ -72,7 +72,7 @@ test('another device’s edit refreshes the grid without moving it', async ({
     name: `Dish ${index}`,
   }));
   const table = await createDishes(api, { rows });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   const row = page.getByRole('row', { name: 'Dish 25' });
   await row.scrollIntoViewIfNeeded();
   const { y } = await row.boundingBox();

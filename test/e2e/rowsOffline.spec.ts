@@ -5,7 +5,7 @@ import {
   getField,
   openDishes,
   saveRowForm,
-  signInToDishes,
+  launchAppOnDishes,
 } from './support/gridActions';
 import { readStoredText } from './support/readStoredText';
 import { API_URL } from './support/servers';
@@ -17,7 +17,7 @@ test('a loaded grid opens offline with cached rows and a disabled add button', a
   api,
 }) => {
   await createDishes(api, { rows: [TEA] });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await expect(page.getByRole('row')).toBeVisible();
   await goBack(page);
 
@@ -34,7 +34,7 @@ test('the app reconnects by itself after the server was unreachable', async ({
   api,
 }) => {
   const table = await createDishes(api, { rows: [TEA] });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await expect(page.getByRole('row')).toBeVisible();
   await page.route(`${API_URL}/**`, route => route.abort());
   await api.insertRows(table, [{ name: 'Bun' }]);
@@ -51,7 +51,7 @@ test('visited screens draw after a cold start without waiting for a request', as
   api,
 }) => {
   await createDishes(api, { rows: [TEA] });
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await expect(page.getByRole('row')).toBeVisible();
   await expect.poll(() => readStoredText(page)).toContain('Tea');
   await page.route(`${API_URL}/**`, () => {});
@@ -68,7 +68,7 @@ test('a save whose response is lost is applied exactly once', async ({
   api,
 }) => {
   const table = await createDishes(api);
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await page.route(
     /\/batch$/,
     async route => {

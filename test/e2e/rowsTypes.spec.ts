@@ -7,7 +7,7 @@ import {
   getField,
   pickDate,
   saveRowForm,
-  signInToDishes,
+  launchAppOnDishes,
 } from './support/gridActions';
 
 const IMAGE_PATH = 'android/app/src/main/res/mipmap-mdpi/ic_launcher.png';
@@ -86,7 +86,7 @@ test('every column type round-trips through the form, the grid and SQL', async (
     await readFile(IMAGE_PATH),
   );
   await api.uploadFile(table.databaseId, '/notes.txt', 'Notes');
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
 
   await pressButton(page, 'Add row');
   for (const [type, control, input] of TYPE_CASES) {
@@ -126,7 +126,7 @@ test('a datatype’s input HTML shows and supplies the value', async ({
     { name: 'rating', type: 'int', customTypeId: customType.id },
   ]);
   await api.insertRows(table, [{ rating: 2 }]);
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await page.getByRole('row').click();
   const select = getPreview(page, 'rating').getByRole('combobox');
   await expect(select).toHaveValue('2');
@@ -145,7 +145,7 @@ test.describe('on a German phone', () => {
     api,
   }) => {
     const table = await createDishes(api);
-    await signInToDishes(page, api);
+    await launchAppOnDishes(page, api);
     await pressButton(page, 'Add row');
     await getField(page, 'price').fill('4,5');
     await saveRowForm(page);
@@ -168,7 +168,7 @@ test.describe('on a German phone', () => {
     const table = await createDishes(api, {
       columns: [{ name: 'served', type: 'datetime' }],
     });
-    await signInToDishes(page, api);
+    await launchAppOnDishes(page, api);
     await pressButton(page, 'Add row');
 
     await pickDate(page, 'served', '2027-06-10T19:30');
@@ -195,7 +195,7 @@ test.describe('at UTC+13', () => {
         { name: 'name', type: 'varchar' },
       ],
     });
-    await signInToDishes(page, api);
+    await launchAppOnDishes(page, api);
     await pressButton(page, 'Add row');
     await pickDate(page, 'added', '2027-03-01');
     await saveRowForm(page);
@@ -203,7 +203,7 @@ test.describe('at UTC+13', () => {
     const westernPage = await browser.newPage({
       timezoneId: 'America/Los_Angeles',
     });
-    await signInToDishes(westernPage, api);
+    await launchAppOnDishes(westernPage, api);
     await westernPage.getByRole('row', { name: 'Mar 1, 2027' }).click();
     await pressButton(westernPage, 'added');
     await expect(westernPage.getByTestId('date-picker')).toHaveValue(

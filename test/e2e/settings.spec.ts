@@ -1,4 +1,4 @@
-import { openDatabase, pressButton } from './support/appActions';
+import { openDatabase, pressButton, signIn } from './support/appActions';
 import { expect, test } from './support/fixtures';
 import { createUniqueName } from './support/TestApi';
 
@@ -30,9 +30,8 @@ test('deleting a database takes its site offline', async ({
 test('a device that is signed out remotely returns to Sign-in at once', async ({
   page,
   api,
-  openApp,
 }) => {
-  await openApp();
+  await signIn(page, api.email);
   const devices: { id: string; isCurrent: boolean }[] =
     await api.get('/devices');
   const appDevice = devices.find(device => !device.isCurrent);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   fillCodeEditor,
+  launchApp,
   openDatabase,
   pressButton,
   signIn,
@@ -77,7 +78,7 @@ test("a role change reaches the member's open app", async ({
 }) => {
   const member = await api.addMember((await api.createDatabase()).id, 'editor');
   const memberPage = await openBrowser();
-  await Promise.all([openApp(), signIn(memberPage, member.email)]);
+  await Promise.all([openApp(), launchApp(memberPage, member)]);
   await openDatabase(memberPage, 'Shop', 'Settings');
   await openSharing(page);
 

@@ -6,7 +6,7 @@ import {
 } from './support/appActions';
 import { chooseFile } from './support/chooseFile';
 import { expect, test } from './support/fixtures';
-import { createDishes, signInToDishes } from './support/gridActions';
+import { createDishes, launchAppOnDishes } from './support/gridActions';
 import { API_URL } from './support/servers';
 import { PHOTO } from './support/visitorFixtures';
 
@@ -98,7 +98,7 @@ test("a row's thumbnail loads only when the row nears the screen", async ({
   });
   await api.uploadFile(table.databaseId, '/tea.png', PHOTO);
   await api.insertRows(table, [{ photo: '/tea.png' }]);
-  await signInToDishes(page, api);
+  await launchAppOnDishes(page, api);
   await page.getByRole('row').first().hover();
   await expect(page.getByTestId('thumbnail')).toHaveCount(0);
 

@@ -12,6 +12,7 @@ export function createUniqueName(prefix: string): string {
 export class TestApi {
   readonly email: string;
   token = '';
+  user?: object;
 
   private constructor(email: string) {
     this.email = email;
@@ -29,6 +30,7 @@ export class TestApi {
       deviceName: 'API client',
     });
     api.token = session.token;
+    api.user = session.user;
     return api;
   }
 

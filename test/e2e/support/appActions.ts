@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { receiveSignInCode } from './inbox';
+import { API_URL } from './servers';
+import type { TestApi } from './TestApi';
 
 export type TabName =
   'Tables' | 'Queries' | 'Components' | 'Sites' | 'Files' | 'Settings';
@@ -16,6 +18,14 @@ export async function signIn(page: Page, email: string) {
     pressButton(page, 'Sign in'),
   );
   await page.getByRole('textbox', { name: /code/i }).fill(code);
+  await expect(page.getByRole('heading', { name: 'Databases' })).toBeVisible();
+}
+
+/** Opens the app with the session of `api` already stored. Ends on the Database list. */
+export async function launchApp(page: Page, { token, user }: TestApi) {
+  const state = { session: { serverUrl: API_URL, token, user } };
+  const storedValues = { session: JSON.stringify({ state, version: 0 }) };
+  await page.goto(`/#${new URLSearchParams(storedValues)}`);
   await expect(page.getByRole('heading', { name: 'Databases' })).toBeVisible();
 }
 

@@ -1,11 +1,11 @@
 import { test as base, type BrowserContext, type Page } from '@playwright/test';
-import { signIn } from './appActions';
+import { launchApp } from './appActions';
 import { TestApi } from './TestApi';
 
 interface Fixtures {
   /** The API as a new user. */
   api: TestApi;
-  /** Signs `page` in as `user`, by default the user of `api`. */
+  /** Opens the app in `page` as `user`, by default the user of `api`. */
   openApp(user?: TestApi): Promise<void>;
   /** Returns a page with storage of its own: a second device or a signed-out visitor. */
   openBrowser(): Promise<Page>;
@@ -15,7 +15,7 @@ export const test = base.extend<Fixtures>({
   api: async ({}, provide) => provide(await TestApi.signIn()),
 
   openApp: ({ page, api }, provide) =>
-    provide((user = api) => signIn(page, user.email)),
+    provide((user = api) => launchApp(page, user)),
 
   async openBrowser({ browser }, provide) {
     const contexts: BrowserContext[] = [];

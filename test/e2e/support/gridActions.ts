@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { openDatabase, pressButton, signIn } from './appActions';
+import { launchApp, openDatabase, pressButton } from './appActions';
 import type { TestApi } from './TestApi';
 
 const DISH_COLUMNS = [
@@ -26,8 +26,8 @@ export async function openDishes(page: Page) {
   await pressButton(page, /^dishes/);
 }
 
-export async function signInToDishes(page: Page, user: TestApi) {
-  await signIn(page, user.email);
+export async function launchAppOnDishes(page: Page, user: TestApi) {
+  await launchApp(page, user);
   await openDishes(page);
 }
 
