@@ -2,6 +2,7 @@
 
 import logging
 import math
+import re
 import sys
 from collections.abc import Iterator
 from typing import Any, cast
@@ -27,6 +28,14 @@ from rowpress.core.errors import (
 )
 
 logger = logging.getLogger(__name__)
+
+# DRF's default messages, and what users see instead. An error's code does not carry the limit.
+PLAIN_MESSAGES_BY_PATTERN = {
+    r"Ensure this field has no more than (\d+) characters\.": r"Use at most \1 characters.",
+    r"Ensure this field has at least (\d+) characters\.": r"Use at least \1 characters.",
+    r"This field (is required|may not be blank|may not be null)\.": "A value is required.",
+    r"Enter a valid email address\.": "Enter an e-mail address, such as name@example.com.",
+}
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
@@ -109,4 +118,11 @@ def _flatten_messages(detail: Any, path: tuple[str, ...]) -> Iterator[tuple[tupl
                 item, path if isinstance(item, str) else (*path, str(index))
             )
     else:
-        yield path, str(detail)
+        yield path, _reword_message(str(detail))
+
+
+def _reword_message(message: str) -> str:
+    for pattern, plain_message in PLAIN_MESSAGES_BY_PATTERN.items():
+        if match := re.fullmatch(pattern, message):
+            return match.expand(plain_message)
+    return message

@@ -3,6 +3,7 @@ from unittest.mock import Mock
 import pytest
 from django.db import OperationalError
 from rest_framework.exceptions import ValidationError
+from rest_framework.fields import CharField, EmailField, empty
 
 from rowpress.core.exception_handler import convert_validation_error
 
@@ -92,3 +93,21 @@ def test_nested_field_errors_have_dotted_names():
 
     assert error.message == "Head html: Too long."
     assert error.details == {"fields": {"pages.1.headHtml": ["Too long."]}}
+
+
+@pytest.mark.parametrize(
+    ("field", "value", "expected_message"),
+    [
+        (CharField(max_length=2), "abc", "Use at most 2 characters."),
+        (CharField(min_length=2), "a", "Use at least 2 characters."),
+        (CharField(), "", "A value is required."),
+        (CharField(), None, "A value is required."),
+        (CharField(), empty, "A value is required."),
+        (EmailField(), "ada", "Enter an e-mail address, such as name@example.com."),
+    ],
+)
+def test_default_validation_message_is_reworded(field, value, expected_message):
+    with pytest.raises(ValidationError) as raised:
+        field.run_validation(value)
+
+    assert convert_validation_error(raised.value).message == expected_message
