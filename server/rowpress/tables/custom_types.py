@@ -118,7 +118,7 @@ def _migrate_columns_of_type(schema: LockedSchema, custom_type_id: UUID) -> None
 
 def _validate_definition(custom_type: CustomType) -> None:
     if not is_valid_name(custom_type.name):
-        raise InvalidRequestError(f"This name is not valid. {NAME_RULE}", field="name")
+        raise InvalidRequestError(NAME_RULE, field="name")
     if custom_type.name.lower() in COLUMN_TYPES:
         raise InvalidRequestError("A built-in type has this name.", field="name")
     if custom_type.base_type not in COLUMN_TYPES:

@@ -121,7 +121,7 @@ def can_reference(column: Column, key_column: Column) -> bool:
 
 def _validate_identity(column: Column, preceding_columns: list[Column]) -> None:
     if not is_valid_name(column.name):
-        raise InvalidColumnError("name", f"This name is not valid. {NAME_RULE}")
+        raise InvalidColumnError("name", NAME_RULE)
     if any(other.name.lower() == column.name.lower() for other in preceding_columns):
         raise InvalidColumnError("name", "Another column has this name.")
     if any(other.id == column.id for other in preceding_columns):

@@ -3,8 +3,8 @@
 MAX_NAME_LENGTH = 64
 
 NAME_RULE = (
-    f"Use up to {MAX_NAME_LENGTH} letters, digits, underscores and single spaces, "
-    "and do not start with a digit."
+    f"Names have up to {MAX_NAME_LENGTH} letters, digits, underscores or single spaces, "
+    "and no digit first."
 )
 
 

@@ -5,17 +5,19 @@ import type { CustomType } from '../../../api/customTypesApi';
 import { useTheme } from '../../../context/ThemeContext';
 import { useKeyboardVisibility } from '../../../hooks/useKeyboardVisibility';
 import { usePermissions } from '../../../hooks/usePermissions';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import { spacing } from '../../../theme/Theme';
 import { EditorHeader } from '../../editor/EditorHeader';
 import { TabbedEditor } from '../../editor/TabbedEditor';
 import {
   ActionBar,
   Button,
+  Field,
+  Input,
   SelectField,
   Sheet,
   Skeleton,
   Text,
-  TextField,
 } from '../../ui';
 import { getColumnTypeOptions } from '../columnTypes';
 import { FailingRowList } from '../impact/FailingRowList';
@@ -55,6 +57,7 @@ export function CustomTypeEditor({
   const [isEditorFocused, setIsEditorFocused] = useState(false);
   const isTypingCode = useKeyboardVisibility() && isEditorFocused;
   const sourceError = errors[tabs.activeTab];
+  useVoiceOverAnnouncement(errors.name);
 
   async function openTest(): Promise<void> {
     draft.setFields(await tabs.getSources());
@@ -78,31 +81,45 @@ export function CustomTypeEditor({
       />
       {!isTypingCode && (
         <View style={[styles.fields, { backgroundColor: colors.surface }]}>
-          <View style={styles.fill}>
-            <TextField
-              label={t('common.name')}
-              placeholder={t('tables.customTypes.namePlaceholder')}
-              value={draft.values.name}
-              onChangeText={name => editFields({ name })}
-              error={errors.name}
-              disabled={!canEdit}
-              isMonospace
-            />
+          <View style={styles.fieldRow}>
+            <View style={styles.fill}>
+              <Field label={t('common.name')}>
+                <Input
+                  aria-label={t('common.name')}
+                  placeholder={t('tables.customTypes.namePlaceholder')}
+                  value={draft.values.name}
+                  onChangeText={name => editFields({ name })}
+                  isInvalid={Boolean(errors.name)}
+                  disabled={!canEdit}
+                  isMonospace
+                />
+              </Field>
+            </View>
+            <View style={styles.fill}>
+              <SelectField
+                label={t('tables.customTypes.baseType')}
+                options={getColumnTypeOptions(t).map(option => ({
+                  ...option,
+                  icon: undefined,
+                }))}
+                value={draft.values.baseType}
+                onChange={baseType => editFields({ baseType })}
+                error={errors.baseType}
+                disabled={!canEdit}
+                isMonospace
+              />
+            </View>
           </View>
-          <View style={styles.fill}>
-            <SelectField
-              label={t('tables.customTypes.baseType')}
-              options={getColumnTypeOptions(t).map(option => ({
-                ...option,
-                icon: undefined,
-              }))}
-              value={draft.values.baseType}
-              onChange={baseType => editFields({ baseType })}
-              error={errors.baseType}
-              disabled={!canEdit}
-              isMonospace
-            />
-          </View>
+          {errors.name && (
+            <Text
+              role="alert"
+              accessibilityLiveRegion="polite"
+              variant="caption"
+              color="danger"
+            >
+              {errors.name}
+            </Text>
+          )}
         </View>
       )}
       <TabbedEditor
@@ -170,12 +187,12 @@ export function CustomTypeEditor({
 
 const styles = StyleSheet.create({
   fields: {
-    flexDirection: 'row',
-    gap: spacing.md,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  fieldRow: { flexDirection: 'row', gap: spacing.md },
   fill: { flex: 1 },
   hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
