@@ -101,9 +101,11 @@ export const tables = {
     failingRowsHint: 'Nothing has been saved. Tap a row to correct it.',
     firstFailingRowsHint:
       'These are the first {{count}}. Nothing has been saved. Tap a row to correct it.',
+    newColumnHint:
+      'Existing rows get a new column’s default. Choose one that suits them all, or save the column without this rule and fill it in first.',
     rowNumber: 'Row {{rowNumber, number}}',
     emptyValue: '(empty)',
-    ambiguousDates: 'How should 03/04/2027 be read?',
+    ambiguousDates: 'What does a date like 03/04/2027 mean?',
     dmy: 'Day first: 3 April',
     mdy: 'Month first: March 4',
     droppedColumns: 'Deleted for good',

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { renderScreen } from '../../../test/support/renderScreen';
 import {
   buildColumn,
@@ -120,13 +121,32 @@ describe('review', () => {
     expect(screen.queryByRole('button', { name: 'Apply changes' })).toBeNull();
   });
 
+  it('suggests a default instead of listing the rows that fail a new column', async () => {
+    await renderDesigner(server);
+    server.setResponse(
+      PREVIEW_ROUTE,
+      buildImpact({
+        failingRowCount: 1,
+        failingRows: [{ ...FAILING_ROW, columnName: 'stock' }],
+      }),
+    );
+    await pressButton('Add column');
+    await fillField('Column name', 'stock');
+    await pressButton('Done');
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText(/new column’s default/)).toBeVisible();
+    expect(screen.queryByText(/Tap a row/)).toBeNull();
+  });
+
   it('saves with the date order that the user chose', async () => {
     await submitWithImpact({
       hasAmbiguousDates: true,
       failingRowCount: 1,
       failingRows: [FAILING_ROW],
     });
-    await screen.findByText('How should 03/04/2027 be read?');
+    await screen.findByText('What does a date like 03/04/2027 mean?');
     server.setResponse(PREVIEW_ROUTE, buildImpact());
 
     expect(await saveAndGetUpdate('Day first: 3 April')).toMatchObject({
@@ -165,6 +185,19 @@ describe('changes by someone else', () => {
     expect(await screen.findByRole('button', { name: 'Reload' })).toBeVisible();
     expect(screen.getByLabelText('Table name')).toHaveDisplayValue('menu');
     expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
+  });
+
+  it('scrolls to the notice', async () => {
+    const { services } = await renderDesigner(server);
+    await fillField('Table name', 'menu');
+    server.setResponse('GET /tables', [
+      buildTable({ name: 'meals', version: 2 }),
+    ]);
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    sendRowChangedEvent(services);
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0 }));
   });
 
   it('discards the errors with the edits on Reload', async () => {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { Table } from '../../../api/tablesApi';
@@ -90,6 +90,13 @@ export function TableDesigner({
     },
   });
 
+  const needsReload = isOutdated && !save.isPending;
+  useEffect(() => {
+    if (needsReload) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [needsReload]);
+
   const saveAction = {
     label: t(savedTable ? 'tables.designer.saveChanges' : 'tables.create'),
     disabled: !canWrite || isOutdated || (savedTable !== null && !isDirty),
@@ -108,7 +115,7 @@ export function TableDesigner({
         scrollRef={scrollRef}
         action={canEdit ? saveAction : undefined}
       >
-        {isOutdated && !save.isPending && (
+        {needsReload && (
           <Notice
             tone="warning"
             title={t('tables.designer.outdatedTitle')}
@@ -161,6 +168,9 @@ export function TableDesigner({
         <MigrationReviewSheet
           scope={{ databaseId, tableId: save.review.tableId }}
           impact={save.review.impact}
+          newColumnNames={design.columns
+            .filter(column => !column.savedColumn)
+            .map(column => column.name.trim())}
           isVisible={save.review.isVisible}
           isPending={save.isPending}
           onChooseDateOrder={save.submit}

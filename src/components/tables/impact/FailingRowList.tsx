@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { TableScope } from '../../../api/rowsApi';
 import type { FailingRow } from '../../../api/tablesApi';
 import type { RootNavigation } from '../../../navigation/types';
-import { Section, Text } from '../../ui';
+import { spacing } from '../../../theme/Theme';
+import { Card, Text } from '../../ui';
 import { ImpactItem } from './ImpactItem';
 
 interface FailingRowListProps extends TableScope {
@@ -29,31 +31,38 @@ export function FailingRowList({
   }
 
   return (
-    <Section
-      title={t('tables.impact.failingRows', { count: failingRowCount })}
-      footer={
-        failingRowCount > failingRows.length
-          ? t('tables.impact.firstFailingRowsHint', {
-              count: failingRows.length,
-            })
-          : t('tables.impact.failingRowsHint')
-      }
-    >
-      {failingRows.map(({ rowId, rowNumber, rowLabel, value, message }) => (
-        <ImpactItem
-          key={rowId}
-          description={message}
-          onPress={() => openRow(rowId)}
-        >
-          <Text variant="label" numberOfLines={1}>
-            {t('tables.impact.rowNumber', { rowNumber })}
-            {rowLabel && rowLabel !== value ? ` · ${rowLabel}` : ''}
-          </Text>
-          <Text variant="code" color="danger" numberOfLines={2}>
-            {value || t('tables.impact.emptyValue')}
-          </Text>
-        </ImpactItem>
-      ))}
-    </Section>
+    <View style={styles.list}>
+      <View>
+        <Text role="heading" variant="label">
+          {t('tables.impact.failingRows', { count: failingRowCount })}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {failingRowCount > failingRows.length
+            ? t('tables.impact.firstFailingRowsHint', {
+                count: failingRows.length,
+              })
+            : t('tables.impact.failingRowsHint')}
+        </Text>
+      </View>
+      <Card>
+        {failingRows.map(({ rowId, rowNumber, rowLabel, value, message }) => (
+          <ImpactItem
+            key={rowId}
+            description={message}
+            onPress={() => openRow(rowId)}
+          >
+            <Text variant="label" numberOfLines={1}>
+              {t('tables.impact.rowNumber', { rowNumber })}
+              {rowLabel && rowLabel !== value ? ` · ${rowLabel}` : ''}
+            </Text>
+            <Text variant="code" color="danger" numberOfLines={2}>
+              {value || t('tables.impact.emptyValue')}
+            </Text>
+          </ImpactItem>
+        ))}
+      </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: spacing.sm } });

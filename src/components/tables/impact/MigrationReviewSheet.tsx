@@ -1,7 +1,8 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TableScope } from '../../../api/rowsApi';
 import type { SchemaImpact, TableUpdate } from '../../../api/tablesApi';
-import { Button, ListRow, Section, Sheet, Text } from '../../ui';
+import { Button, ListRow, Notice, Section, Sheet, Text } from '../../ui';
 import { DependentList } from './DependentList';
 import { FailingRowList } from './FailingRowList';
 import { ImpactItem } from './ImpactItem';
@@ -12,6 +13,7 @@ const DATE_ORDERS = ['dmy', 'mdy'] as const;
 interface MigrationReviewSheetProps {
   scope: TableScope;
   impact: SchemaImpact;
+  newColumnNames: string[];
   isVisible: boolean;
   isPending: boolean;
   onChooseDateOrder: (dateOrder: TableUpdate['dateOrder']) => void;
@@ -22,6 +24,7 @@ interface MigrationReviewSheetProps {
 export function MigrationReviewSheet({
   scope,
   impact,
+  newColumnNames,
   isVisible,
   isPending,
   onChooseDateOrder,
@@ -31,6 +34,36 @@ export function MigrationReviewSheet({
   const { t } = useTranslation();
   const canSave = !isBlocked(impact);
   const deletesValues = impact.droppedColumns.length > 0;
+
+  function renderRowFailures(): ReactElement {
+    if (impact.hasAmbiguousDates) {
+      return (
+        <Section title={t('tables.impact.ambiguousDates')}>
+          {DATE_ORDERS.map(dateOrder => (
+            <ListRow
+              key={dateOrder}
+              title={t(`tables.impact.${dateOrder}`)}
+              disabled={isPending}
+              onPress={() => onChooseDateOrder(dateOrder)}
+            />
+          ))}
+        </Section>
+      );
+    }
+    // The row form has no input for a column that has not been saved.
+    const newColumnFailure = impact.failingRows.find(({ columnName }) =>
+      newColumnNames.includes(columnName),
+    );
+    return newColumnFailure ? (
+      <Notice
+        tone="danger"
+        title={newColumnFailure.message}
+        message={t('tables.impact.newColumnHint')}
+      />
+    ) : (
+      <FailingRowList {...impact} {...scope} onOpenRow={onClose} />
+    );
+  }
 
   return (
     <Sheet
@@ -60,21 +93,7 @@ export function MigrationReviewSheet({
         )
       }
     >
-      {impact.hasAmbiguousDates && (
-        <Section title={t('tables.impact.ambiguousDates')}>
-          {DATE_ORDERS.map(dateOrder => (
-            <ListRow
-              key={dateOrder}
-              title={t(`tables.impact.${dateOrder}`)}
-              disabled={isPending}
-              onPress={() => onChooseDateOrder(dateOrder)}
-            />
-          ))}
-        </Section>
-      )}
-      {impact.failingRowCount > 0 && (
-        <FailingRowList {...impact} {...scope} onOpenRow={onClose} />
-      )}
+      {impact.failingRowCount > 0 && renderRowFailures()}
       {canSave && <ValueChanges {...impact} />}
       <DependentList dependents={impact.dependents} />
     </Sheet>
