@@ -271,6 +271,15 @@ describe('replacing a listed value', () => {
     });
   });
 
+  it('lets the replaced default be deselected', async () => {
+    fireEvent.press(screen.getByRole('radio', { name: 'open', checked: true }));
+    await pressButton('Done');
+
+    expect(await saveAndGetUpdate()).toMatchObject({
+      columns: [{ defaultValue: null }],
+    });
+  });
+
   it('renames nothing otherwise', async () => {
     await pressButton('Done');
 

@@ -12,6 +12,12 @@ const MAX_ENUM_CHIP_COUNT = 12;
 /** Stands for NULL. No enum value is empty. */
 const NULL_OPTION_VALUE = '';
 
+/** Returns the values of `column`, then any in `value` that it no longer lists, so that they can be deselected. */
+function getChoices({ column, value }: CellControlProps): string[] {
+  const selection = [value ?? []].flat().map(String);
+  return [...new Set([...(column.options?.values ?? []), ...selection])];
+}
+
 export function EnumControl(props: CellControlProps) {
   const choiceCount = props.column.options?.values?.length ?? 0;
   return choiceCount > MAX_ENUM_CHIP_COUNT ? (
@@ -26,7 +32,8 @@ function EnumSelect(props: CellControlProps) {
   const { t } = useTranslation();
   const { Select } = useDeviceServices().controls;
   const appearance = useControlAppearance();
-  const choices = column.options?.values ?? [];
+  const choices = getChoices(props);
+  const nullLabel = t(column.required ? 'common.choose' : 'common.null');
 
   return (
     <ControlFrame {...props}>
@@ -35,7 +42,7 @@ function EnumSelect(props: CellControlProps) {
           accessibilityLabel={label}
           appearance={appearance}
           options={[
-            { label: t('common.null'), value: NULL_OPTION_VALUE },
+            { label: nullLabel, value: NULL_OPTION_VALUE },
             ...choices.map(choice => ({ label: choice, value: choice })),
           ]}
           value={String(value ?? NULL_OPTION_VALUE)}
@@ -50,16 +57,11 @@ function EnumSelect(props: CellControlProps) {
 }
 
 /** Pressing the selected chip of an optional column clears the value. */
-function EnumChips({
-  column,
-  label,
-  value,
-  onChange,
-  disabled,
-}: CellControlProps) {
+function EnumChips(props: CellControlProps) {
+  const { column, label, value, onChange, disabled } = props;
   return (
     <ChipGroup label={label}>
-      {column.options?.values?.map(choice => (
+      {getChoices(props).map(choice => (
         <Chip
           key={choice}
           role="radio"
@@ -76,14 +78,9 @@ function EnumChips({
 }
 
 /** Keeps the selection in the order of the column's values. An empty selection is NULL. */
-export function SetControl({
-  column,
-  label,
-  value,
-  onChange,
-  disabled,
-}: CellControlProps) {
-  const choices = column.options?.values ?? [];
+export function SetControl(props: CellControlProps) {
+  const { label, value, onChange, disabled } = props;
+  const choices = getChoices(props);
   const selection = Array.isArray(value) ? value : [];
 
   function toggleChoice(toggledChoice: string): void {

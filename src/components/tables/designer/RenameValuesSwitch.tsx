@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, SwitchRow } from '../../ui';
+import { Section, SwitchRow } from '../../ui';
 import type { ColumnFieldProps } from './ColumnFieldProps';
 import { findReplacedValues } from './valueRenames';
 
@@ -11,13 +11,12 @@ export function RenameValuesSwitch({ draft, onChange }: ColumnFieldProps) {
     return null;
   }
   return (
-    <Card>
+    <Section footer={replacedValues.map(pair => pair.join(' → ')).join('\n')}>
       <SwitchRow
         label={t('tables.column.renameValues')}
-        description={replacedValues.map(pair => pair.join(' → ')).join('\n')}
         value={draft.renamesValues}
         onChange={renamesValues => onChange({ ...draft, renamesValues })}
       />
-    </Card>
+    </Section>
   );
 }
