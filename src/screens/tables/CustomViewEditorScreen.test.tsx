@@ -51,3 +51,13 @@ it('asks for a row instead of previewing an empty table', async () => {
 
   expect(await screen.findByText(/Add a row to the table/)).toBeVisible();
 });
+
+it('treats JS without HTML as a view to preview', async () => {
+  server.setResponse(ROWS_ROUTE, buildRowPage([]));
+  fireEvent.press(await screen.findByRole('tab', { name: 'JS' }));
+  fireEvent(await screen.findByLabelText('JS'), 'change', 'root.append(1)');
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Preview' }));
+
+  expect(await screen.findByText(/to see it in this layout/)).toBeVisible();
+});

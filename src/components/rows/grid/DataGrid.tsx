@@ -12,6 +12,7 @@ import { GridEmptyState } from './GridEmptyState';
 import { GridPager } from './GridPager';
 import { GridTable } from './GridTable';
 import { GridToolbar } from './GridToolbar';
+import { hasCustomView } from './hasCustomView';
 
 interface DataGridProps {
   table: Table;
@@ -28,8 +29,7 @@ export function DataGrid({ table, onRowPress, onAddRow }: DataGridProps) {
     query,
   );
   const [prefersCustomView, setPrefersCustomView] = useState(false);
-  const hasCustomView = `${table.customHtml}${table.customJs}`.trim() !== '';
-  const isCustomView = hasCustomView && prefersCustomView;
+  const isCustomView = hasCustomView(table) && prefersCustomView;
   const rows = page.data?.rows ?? [];
   const { pageIndex } = query.rowQuery;
 
@@ -79,7 +79,9 @@ export function DataGrid({ table, onRowPress, onAddRow }: DataGridProps) {
         query={query}
         isCustomView={isCustomView}
         onToggleCustomView={
-          hasCustomView ? () => setPrefersCustomView(!isCustomView) : undefined
+          hasCustomView(table)
+            ? () => setPrefersCustomView(!isCustomView)
+            : undefined
         }
       />
       <View

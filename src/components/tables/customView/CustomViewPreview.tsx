@@ -4,6 +4,7 @@ import { getRowPageResource } from '../../../api/rowsApi';
 import type { Table } from '../../../api/tablesApi';
 import { useResource } from '../../../hooks/useResource';
 import { CustomView } from '../../rows/grid/CustomView';
+import { hasCustomView } from '../../rows/grid/hasCustomView';
 import { EmptyState, ResourceView } from '../../ui';
 import type { CustomViewSources } from './customViewSources';
 
@@ -26,7 +27,7 @@ export function CustomViewPreview({
     [table, customHtml, customCss, customJs],
   );
 
-  if (!customHtml.trim()) {
+  if (!hasCustomView(editedTable)) {
     return (
       <EmptyState
         icon="code-tags"
