@@ -9,6 +9,7 @@ import {
   toHtmlInputValue,
 } from '../../../utils/cells/htmlInputValues';
 import { PreviewFrame } from '../../preview/PreviewFrame';
+import { CellText } from '../../ui';
 import { buildInputDocument } from './buildInputDocument';
 import type { CellControlProps } from './CellControlProps';
 import { ControlFrame } from './ControlFrame';
@@ -47,6 +48,8 @@ export function CustomHtmlControl(props: CustomHtmlControlProps) {
         key={`${clearCount} ${isDark} ${props.inputHtml}`}
         {...props}
       />
+      {/* A colour or range input cannot look empty. */}
+      {props.value === null && <CellText text={null} />}
     </ControlFrame>
   );
 }

@@ -1,5 +1,5 @@
 import type { JsonValue } from '../../../../engine/protocol/schema';
-import type { Theme } from '../../../theme/Theme';
+import { sizes, type Theme } from '../../../theme/Theme';
 
 /** Runs in the isolated frame, before the datatype's own HTML. */
 const BRIDGE_SCRIPT = `
@@ -18,7 +18,12 @@ const BRIDGE_SCRIPT = `
     new ResizeObserver(() =>
       parent.postMessage({ type: 'height', height: document.body.offsetHeight }, '*'),
     ).observe(document.body);
+  });
+`;
 
+/** Binds the first form control to the value. Runs after `BRIDGE_SCRIPT`, in the same scope. */
+const CONTROL_BINDING_SCRIPT = `
+  addEventListener('DOMContentLoaded', () => {
     const control = document.querySelector('input, select, textarea');
     if (!control) return;
     const isCheckable = control.type === 'radio' || control.type === 'checkbox';
@@ -52,7 +57,7 @@ interface InputDocumentOptions {
 
 /**
  * Returns the page for a custom datatype's input. Its first form control displays and supplies the value,
- * unless its script calls `rowpress.setValue`.
+ * unless its script does so with `rowpress.value` and `rowpress.setValue`.
  */
 export function buildInputDocument({
   inputHtml,
@@ -65,14 +70,19 @@ export function buildInputDocument({
     /</g,
     '\\u003c',
   );
+  const hasOwnBinding =
+    inputHtml.includes('rowpress.value') &&
+    inputHtml.includes('rowpress.setValue');
+  const bindingScript = hasOwnBinding ? '' : CONTROL_BINDING_SCRIPT;
   return `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <style>
   :root { color-scheme: ${isDark ? 'dark' : 'light'}; accent-color: ${colors.primary}; }
   body { display: flow-root; margin: 0; padding: 8px 0; font: 16px system-ui, sans-serif; color: ${colors.text}; background: ${colors.surface}; }
-  input, select, textarea, button { box-sizing: border-box; max-width: 100%; font: inherit; }
+  input, select, textarea, button { box-sizing: border-box; max-width: 100%; font: inherit; vertical-align: middle; }
+  input:where(:not([type=checkbox], [type=radio])), select, button { min-width: ${sizes.touchTarget}px; min-height: ${sizes.touchTarget}px; }
 </style>
-<script>{ window.rowpress = ${initialState};${BRIDGE_SCRIPT}}</script>
+<script>{ window.rowpress = ${initialState};${BRIDGE_SCRIPT}${bindingScript}}</script>
 <body>${inputHtml}</body>`;
 }
