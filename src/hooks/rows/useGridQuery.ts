@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { CellValue, ColumnSchema } from '../../../engine/protocol/schema';
-import type { FilterOperator, RowQuery } from '../../api/rowsApi';
+import type { FilterOperator, RowFilter, RowQuery } from '../../api/rowsApi';
+import { getEndOfMinute } from '../../utils/cells/dateCells';
 import { useDebouncedValue } from '../useDebouncedValue';
 
 export interface GridFilter {
@@ -49,7 +50,7 @@ export function useGridQuery(columns: ColumnSchema[]): GridQuery {
     ordering:
       sortColumn &&
       `${sort?.direction === 'descending' ? '-' : ''}${sortColumn.name}`,
-    filters: filters.map(filter => ({ ...filter, column: filter.column.name })),
+    filters: filters.flatMap(toRowFilters),
   };
 
   // New criteria start on the first page.
@@ -88,4 +89,24 @@ export function useGridQuery(columns: ColumnSchema[]): GridQuery {
     setFilters,
     resetQuery,
   };
+}
+
+/** A datetime is stored to the second but picked and displayed to the minute, so `value` stands for its whole minute. */
+function toRowFilters({ column, operator, value }: GridFilter): RowFilter[] {
+  const filter = { column: column.name, operator, value };
+  if (column.type !== 'datetime' || typeof value !== 'string') {
+    return [filter];
+  }
+  switch (operator) {
+    case 'eq':
+      return [
+        { ...filter, operator: 'gte' },
+        { ...filter, operator: 'lte', value: getEndOfMinute(value) },
+      ];
+    case 'lte':
+    case 'gt':
+      return [{ ...filter, value: getEndOfMinute(value) }];
+    default:
+      return [filter];
+  }
 }

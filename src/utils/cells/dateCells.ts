@@ -15,3 +15,8 @@ export function toDateCell(type: DateType, pickedDate: Date): string {
 export function toPickerDate(type: DateType, cell: string): Date {
   return parseISO(type === 'date' ? `${cell}T12:00` : cell);
 }
+
+/** Returns the last second in the minute of the `datetime` value `cell`. */
+export function getEndOfMinute(cell: string): string {
+  return cell.replace(/\d\dZ$/, '59Z');
+}

@@ -31,7 +31,8 @@ const OPERATORS_BY_TYPE: Record<ColumnType, FilterOperator[]> = {
   currency: ORDER_OPERATORS,
   range: ORDER_OPERATORS,
   date: ORDER_OPERATORS,
-  datetime: ORDER_OPERATORS,
+  // Excluding a whole minute would need filters joined by OR.
+  datetime: ORDER_OPERATORS.filter(operator => operator !== 'ne'),
   bool: ['eq'],
   enum: EQUALITY_OPERATORS,
   set: ['contains', ...EQUALITY_OPERATORS],
