@@ -98,6 +98,7 @@ export const rows = {
     newer: 'Newer',
     older: 'Older',
     restore: 'Restore',
+    restored: 'Restored',
     actionLabel: '{{action}}: {{summary}}',
     moreColumns_one: 'and {{count}} more column',
     moreColumns_other: 'and {{count}} more columns',

@@ -27,7 +27,11 @@ const priceChange = {
   values: { price: 300 },
 };
 
-function renderChanges({ updatedRowCount = 1, role = 'owner' } = {}) {
+function renderChanges({
+  change = priceChange,
+  updatedRowCount = 1,
+  role = 'owner',
+} = {}) {
   server.setResponse('GET /tables', [buildTable()]);
   server.setResponse('GET /tables/table-1/operations', [
     {
@@ -35,7 +39,7 @@ function renderChanges({ updatedRowCount = 1, role = 'owner' } = {}) {
       insertedRowCount: 0,
       updatedRowCount,
       deletedRowCount: 0,
-      changes: [priceChange],
+      changes: [change],
     },
   ]);
   server.setResponse(UNDO_ROUTE, ({ body }) =>
@@ -51,6 +55,28 @@ it('shows who changed which value', async () => {
 
   expect(await screen.findByText('price 2.50 → 3.00')).toBeVisible();
   expect(screen.getByText(/^Editor · SQL · Jan/)).toBeVisible();
+});
+
+it('shows the edited part of a long text', async () => {
+  const prefix = 'very '.repeat(20);
+
+  await renderChanges({
+    change: {
+      ...priceChange,
+      previousValues: { name: `${prefix}hot` },
+      values: { name: `${prefix}cold` },
+    },
+  });
+
+  expect(await screen.findByText(/^name ….*hot → ….*cold$/)).toBeVisible();
+});
+
+it('marks a deleted row that exists again as restored', async () => {
+  await renderChanges({
+    change: { ...priceChange, operation: 'delete', values: null },
+  });
+
+  expect(await screen.findByText('Restored')).toBeVisible();
 });
 
 it('summarizes a statement that changed many rows', async () => {

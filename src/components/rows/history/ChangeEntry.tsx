@@ -22,6 +22,7 @@ export function ChangeEntry({ table, change, onUndone }: ChangeEntryProps) {
         label: change.rowLabel || t('rows.history.unlabelledRow'),
       })}
       isUndoable={operation === 'delete' ? !rowExists : rowExists}
+      isRestored={operation === 'delete' && rowExists}
       onUndone={onUndone}
     >
       <ChangedValues columns={table.columns} change={change} />

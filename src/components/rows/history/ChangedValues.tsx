@@ -6,10 +6,10 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { formatCell } from '../../../i18n/formatCell';
 import { getCell } from '../../../utils/cells/rowEdits';
 import { Text } from '../../ui';
+import { findExcerptOffset, getExcerpt } from './excerpts';
 
 /** An inserted or deleted row is summarized by its first values. An update lists all that changed. */
 const MAX_SUMMARY_COLUMN_COUNT = 3;
-const MAX_VALUE_LENGTH = 80;
 
 interface ChangedValuesProps {
   columns: ColumnSchema[];
@@ -34,15 +34,8 @@ export function ChangedValues({ columns, change }: ChangedValuesProps) {
     source: LoggedChange['values'],
     column: ColumnSchema,
   ): string {
-    const text =
-      formatCell(
-        column.type,
-        getCell(source ?? {}, column) ?? null,
-        formatters,
-      ) ?? t('common.null');
-    return text.length > MAX_VALUE_LENGTH
-      ? `${text.slice(0, MAX_VALUE_LENGTH)}…`
-      : text;
+    const value = getCell(source ?? {}, column) ?? null;
+    return formatCell(column.type, value, formatters) ?? t('common.null');
   }
 
   return (
@@ -52,19 +45,14 @@ export function ChangedValues({ columns, change }: ChangedValuesProps) {
           <Text variant="caption" color="textMuted" isMonospace>
             {column.name}{' '}
           </Text>
-          {isUpdate && (
-            <Text variant="cell" color="textMuted">
-              <Text
-                variant="cell"
-                color="textMuted"
-                style={styles.previousValue}
-              >
-                {formatValue(change.previousValues, column)}
-              </Text>
-              {' → '}
-            </Text>
+          {isUpdate ? (
+            <ValueUpdate
+              previousText={formatValue(change.previousValues, column)}
+              text={formatValue(values, column)}
+            />
+          ) : (
+            getExcerpt(formatValue(values, column), 0)
           )}
-          {formatValue(values, column)}
         </Text>
       ))}
       {hiddenCount > 0 && (
@@ -72,6 +60,26 @@ export function ChangedValues({ columns, change }: ChangedValuesProps) {
           {t('rows.history.moreColumns', { count: hiddenCount })}
         </Text>
       )}
+    </>
+  );
+}
+
+interface ValueUpdateProps {
+  previousText: string;
+  text: string;
+}
+
+function ValueUpdate({ previousText, text }: ValueUpdateProps) {
+  const offset = findExcerptOffset(previousText, text);
+  return (
+    <>
+      <Text variant="cell" color="textMuted">
+        <Text variant="cell" color="textMuted" style={styles.previousValue}>
+          {getExcerpt(previousText, offset)}
+        </Text>
+        {' → '}
+      </Text>
+      {getExcerpt(text, offset)}
     </>
   );
 }

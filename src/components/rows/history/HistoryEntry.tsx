@@ -6,7 +6,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useUndo } from '../../../hooks/useUndo';
 import { spacing } from '../../../theme/Theme';
-import { Button, IconTile, Text } from '../../ui';
+import { Badge, Button, IconTile, Text } from '../../ui';
 
 const OPERATION_TILES = {
   insert: { icon: 'plus', tone: 'success' },
@@ -24,6 +24,7 @@ interface HistoryEntryProps {
   operation: LoggedChange['operation'];
   summary: string;
   isUndoable: boolean;
+  isRestored?: boolean;
   onUndone?: () => void;
   children: ReactNode;
 }
@@ -35,6 +36,7 @@ export function HistoryEntry({
   operation,
   summary,
   isUndoable,
+  isRestored,
   onUndone,
   children,
 }: HistoryEntryProps) {
@@ -66,6 +68,11 @@ export function HistoryEntry({
           <Text variant="bodyStrong" numberOfLines={2} style={styles.summary}>
             {summary}
           </Text>
+          {isRestored && (
+            <View>
+              <Badge label={t('rows.history.restored')} tone="success" />
+            </View>
+          )}
           {canEdit && isUndoable && (
             <Button
               label={action}
