@@ -76,6 +76,16 @@ it('shows the server’s refusal under the column that it names', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(message);
 });
 
+it('accepts no edit while a save is pending', async () => {
+  await renderFormWithTypedPrice('3');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Change sign of price' }));
+
+  expect(screen.getByLabelText('price')).toHaveDisplayValue('3');
+  expect(await getSavedChanges()).toMatchObject([{ values: { price: 300 } }]);
+});
+
 it('keeps the input after a failed save', async () => {
   server.setResponse(
     BATCH_ROUTE,

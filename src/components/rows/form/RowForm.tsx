@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { Row } from '../../../api/rowsApi';
 import type { Table } from '../../../api/tablesApi';
@@ -86,6 +86,7 @@ export function RowForm({
     const operation = existingRow ? 'update' : 'insert';
     const values = form.submitFields(operation);
     if (values) {
+      Keyboard.dismiss();
       write.mutate({ operation, rowId: existingRow?.id ?? newRowId, values });
     }
   }
@@ -129,6 +130,7 @@ export function RowForm({
         {form.fields.map(field => (
           <View
             key={`${field.column.id} ${form.reloadCount}`}
+            style={write.isPending && styles.pendingField}
             onLayout={event =>
               fieldOffsets.current.set(
                 field.column.id,
@@ -149,3 +151,8 @@ export function RowForm({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // An edit during a write would be lost when the form closes.
+  pendingField: { pointerEvents: 'none', opacity: 0.5 },
+});
