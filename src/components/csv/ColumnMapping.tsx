@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { CsvColumn, CsvColumnOverride } from '../../api/csvApi';
 import type { Table } from '../../api/tablesApi';
 import { Badge, ListRow, OptionRow, Section, Sheet } from '../ui';
-import { NewColumnForm } from './NewColumnForm';
+import { NewColumnForm, type ColumnEdits } from './NewColumnForm';
+
+/** One of a title's two lines on the smallest phone, which leaves the other for the target. */
+const MAX_SOURCE_LENGTH = 15;
 
 interface ColumnMappingProps {
   columns: CsvColumn[];
@@ -22,6 +25,7 @@ export function ColumnMapping({
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [editedColumn, setEditedColumn] = useState<CsvColumn>();
+  const [edits, setEdits] = useState<ColumnEdits>({});
 
   function getSourceName(column: CsvColumn): string {
     return (
@@ -31,13 +35,21 @@ export function ColumnMapping({
 
   function getTitle(column: CsvColumn): string {
     const source = getSourceName(column);
-    return column.name === null || column.name === source
-      ? source
-      : t('csv.columns.mapping', { source, target: column.name });
+    if (column.name === null || column.name === source) {
+      return source;
+    }
+    return t('csv.columns.mapping', {
+      source:
+        source.length > MAX_SOURCE_LENGTH
+          ? `${source.slice(0, MAX_SOURCE_LENGTH - 1)}…`
+          : source,
+      target: column.name,
+    });
   }
 
   function openSheet(column: CsvColumn): void {
     setEditedColumn(column);
+    setEdits({});
     setIsSheetVisible(true);
   }
 
@@ -48,11 +60,20 @@ export function ColumnMapping({
     const previousOverride = overrides.find(
       override => override.index === index,
     );
+    const name = edits.name?.trim() || previousOverride?.name;
     setIsSheetVisible(false);
     onChange([
       ...overrides.filter(override => override !== previousOverride),
-      { ...previousOverride, ...changes, index },
+      { ...previousOverride, ...edits, name, ...changes, index },
     ]);
+  }
+
+  function closeSheet(index: number): void {
+    if (edits.name || edits.type) {
+      applyChanges(index, { isSkipped: false });
+    } else {
+      setIsSheetVisible(false);
+    }
   }
 
   return (
@@ -86,7 +107,7 @@ export function ColumnMapping({
           visible={isSheetVisible}
           title={getSourceName(editedColumn)}
           layout={table ? 'rows' : 'form'}
-          onClose={() => setIsSheetVisible(false)}
+          onClose={() => closeSheet(editedColumn.index)}
         >
           {table ? (
             <>
@@ -112,8 +133,9 @@ export function ColumnMapping({
             </>
           ) : (
             <NewColumnForm
-              key={editedColumn.index}
               column={editedColumn}
+              edits={edits}
+              onChange={setEdits}
               onSubmit={changes => applyChanges(editedColumn.index, changes)}
             />
           )}

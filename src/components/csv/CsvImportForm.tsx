@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type ScrollView } from 'react-native';
@@ -19,6 +19,7 @@ import type { UploadedCsv } from '../../hooks/useCsvUpload';
 import { useMutation } from '../../hooks/useMutation';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { getRowDependentKeys } from '../../sync/invalidateRows';
 import { applyFieldErrors } from '../../utils/applyFieldErrors';
 import {
@@ -72,6 +73,17 @@ export function CsvImportForm({
     refresh,
   } = useCsvPreview(databaseId, uploadedCsv.id, options);
   const scrollRef = useRef<ScrollView>(null);
+  const { allowRemoval } = useUnsavedChangesGuard(
+    form.formState.isDirty || Boolean(options.columns?.length),
+  );
+
+  // The reason appears above the columns and settings whose edit caused it.
+  const isBlocked = Boolean(previewError) || preview?.canImport === false;
+  useEffect(() => {
+    if (isBlocked) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [isBlocked]);
 
   function changeOptions(changes: CsvOptions): void {
     setOptions({ ...options, ...changes });
@@ -102,7 +114,10 @@ export function CsvImportForm({
   }
 
   const commit = useMutation(importRows, {
-    onSuccess: onImported,
+    onSuccess: result => {
+      allowRemoval();
+      onImported(result);
+    },
     onError: displayRejection,
   });
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CsvColumn, CsvColumnOverride } from '../../api/csvApi';
 import { Button, Chip, ChipGroup, Field, TextField } from '../ui';
@@ -18,34 +17,33 @@ const COLUMN_TYPES = [
   'image',
 ] as const;
 
+/** Only what the user changed, so that the rest stays inferred. */
+export type ColumnEdits = Pick<CsvColumnOverride, 'name' | 'type'>;
+
 interface NewColumnFormProps {
   column: CsvColumn;
-  /** Receives only what the user changed, so that the rest stays inferred. */
-  onSubmit: (changes: Partial<CsvColumnOverride>) => void;
+  edits: ColumnEdits;
+  onChange: (edits: ColumnEdits) => void;
+  onSubmit: (changes: { isSkipped: boolean }) => void;
 }
 
-export function NewColumnForm({ column, onSubmit }: NewColumnFormProps) {
+export function NewColumnForm({
+  column,
+  edits,
+  onChange,
+  onSubmit,
+}: NewColumnFormProps) {
   const { t } = useTranslation();
-  const [name, setName] = useState<string>();
-  const [type, setType] = useState<CsvColumnOverride['type']>();
   const isSkipped = column.name === null;
-
-  function submitChanges(): void {
-    onSubmit({
-      isSkipped: false,
-      ...(name?.trim() && { name: name.trim() }),
-      ...(type && { type }),
-    });
-  }
 
   return (
     <>
       <TextField
         label={t('csv.columns.name')}
-        value={name ?? column.name ?? ''}
+        value={edits.name ?? column.name ?? ''}
         placeholder={column.header}
         isMonospace
-        onChangeText={setName}
+        onChangeText={name => onChange({ ...edits, name })}
       />
       <Field label={t('csv.columns.type')}>
         <ChipGroup>
@@ -55,15 +53,15 @@ export function NewColumnForm({ column, onSubmit }: NewColumnFormProps) {
               role="radio"
               label={typeName}
               isMonospace
-              isSelected={typeName === (type ?? column.type)}
-              onPress={() => setType(typeName)}
+              isSelected={typeName === (edits.type ?? column.type)}
+              onPress={() => onChange({ ...edits, type: typeName })}
             />
           ))}
         </ChipGroup>
       </Field>
       <Button
         label={t(isSkipped ? 'csv.columns.include' : 'common.done')}
-        onPress={submitChanges}
+        onPress={() => onSubmit({ isSkipped: false })}
       />
       {!isSkipped && (
         <Button

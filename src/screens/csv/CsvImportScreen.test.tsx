@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { DATABASE_ID } from '../../../test/support/appFixtures';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { buildTable } from '../../../test/support/rowFixtures';
@@ -72,6 +73,39 @@ it('sends only the changed properties of a new column', async () => {
   await expectPreviewOptions({
     columns: [{ index: 0, type: 'currency', isSkipped: false }],
   });
+});
+
+it('keeps a typed column name when its sheet is closed', async () => {
+  await chooseCsvFile();
+  await pressButton(/^cost/);
+
+  fireEvent.changeText(await screen.findByLabelText('Column name'), 'price ');
+  await pressButton('Close');
+
+  await expectPreviewOptions({
+    columns: [{ index: 0, name: 'price', isSkipped: false }],
+  });
+});
+
+it('asks before Back discards edits', async () => {
+  await chooseCsvFile();
+  const nameInput = await screen.findByLabelText('Table name');
+  fireEvent.changeText(nameInput, 'drinks');
+
+  fireEvent(nameInput, 'headerBackButtonClicked');
+
+  expect(await screen.findByText('Discard changes?')).toBeVisible();
+});
+
+it('scrolls to the findings when an edit blocks the import', async () => {
+  await chooseCsvFile();
+  await pressButton(/^cost/);
+  server.setResponse(PREVIEW_ROUTE, { ...preview, canImport: false });
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await pressButton('Leave this column out');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0 }));
 });
 
 it('maps a column of the file to a column of an existing table', async () => {
