@@ -13,6 +13,8 @@ export interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: ButtonProps;
+  /** Omits the illustration and the vertical padding. */
+  isCompact?: boolean;
   children?: ReactNode;
 }
 
@@ -22,43 +24,12 @@ export function EmptyState({
   message,
   tone = 'primary',
   action,
+  isCompact,
   children,
 }: EmptyStateProps) {
-  const { colors } = useTheme();
-  const { foreground, background } = toneColors[tone];
   return (
-    <View style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        <Svg width={184} height={104} style={StyleSheet.absoluteFill}>
-          <Rect
-            x={0.5}
-            y={0.5}
-            width={183}
-            height={103}
-            rx={radius.card}
-            fill={colors.surface}
-            stroke={colors.border}
-          />
-          <Path d="M1 34.5h182M1 69.5h182" stroke={colors.border} />
-          <Path
-            d="M18 18h44M140 18h26M18 52h24M148 52h18M18 86h36M134 86h32"
-            stroke={colors.surfaceMuted}
-            strokeWidth={8}
-            strokeLinecap="round"
-          />
-        </Svg>
-        <View
-          style={[
-            styles.tile,
-            {
-              backgroundColor: colors[background],
-              borderColor: colors.surface,
-            },
-          ]}
-        >
-          <Icon name={icon} color={foreground} size={30} />
-        </View>
-      </View>
+    <View style={[styles.container, isCompact && styles.compact]}>
+      {!isCompact && <Illustration icon={icon} tone={tone} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
@@ -73,6 +44,44 @@ export function EmptyState({
   );
 }
 
+function Illustration({ icon, tone }: { icon: IconName; tone: Tone }) {
+  const { colors } = useTheme();
+  const { foreground, background } = toneColors[tone];
+  return (
+    <View aria-hidden style={styles.illustration}>
+      <Svg width={184} height={104} style={StyleSheet.absoluteFill}>
+        <Rect
+          x={0.5}
+          y={0.5}
+          width={183}
+          height={103}
+          rx={radius.card}
+          fill={colors.surface}
+          stroke={colors.border}
+        />
+        <Path d="M1 34.5h182M1 69.5h182" stroke={colors.border} />
+        <Path
+          d="M18 18h44M140 18h26M18 52h24M148 52h18M18 86h36M134 86h32"
+          stroke={colors.surfaceMuted}
+          strokeWidth={8}
+          strokeLinecap="round"
+        />
+      </Svg>
+      <View
+        style={[
+          styles.tile,
+          {
+            backgroundColor: colors[background],
+            borderColor: colors.surface,
+          },
+        ]}
+      >
+        <Icon name={icon} color={foreground} size={30} />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
@@ -81,6 +90,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  compact: { paddingVertical: 0 },
   illustration: {
     width: 184,
     height: 104,

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  RefreshControl,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { ResourceState } from '../../hooks/useResource';
@@ -11,6 +17,9 @@ import {
 } from './AddButton';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ResourceView } from './ResourceView';
+
+/** In a shorter window, a full empty state pushes the footer under the "+" button. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 730;
 
 interface ResourceListProps<Item> {
   resource: ResourceState<Item[]>;
@@ -34,6 +43,8 @@ export function ResourceList<Item>({
   footer,
 }: ResourceListProps<Item>) {
   const { colors } = useTheme();
+  const isWindowShort =
+    useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const paddingBottom =
     useBottomInset() + (addButton ? ADD_BUTTON_CLEARANCE : spacing.lg);
 
@@ -60,7 +71,12 @@ export function ResourceList<Item>({
             ListFooterComponent={
               footer ? <View style={styles.footer}>{footer}</View> : null
             }
-            ListEmptyComponent={<EmptyState {...emptyState} />}
+            ListEmptyComponent={
+              <EmptyState
+                isCompact={isWindowShort && Boolean(footer)}
+                {...emptyState}
+              />
+            }
             renderItem={({ item, index }) => (
               <View
                 style={[
