@@ -1,5 +1,8 @@
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../../api/ApiError';
+import { useToast } from '../../../hooks/useToast';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import type { PromptOptions } from '../../../store/overlayStore';
 import { Button } from '../Button';
@@ -19,16 +22,32 @@ export function PromptPanel({
   onCancel,
 }: PromptPanelProps) {
   const { t } = useTranslation();
+  const { showError } = useToast();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { text: options.initialValue ?? '' },
   });
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   const submitText = handleSubmit(async ({ text }) => {
     try {
       await options.onSubmit?.(text.trim());
       onConfirm(text.trim());
     } catch (error) {
-      setError('text', { message: getErrorMessage(error, t) });
+      // The user can close the prompt while the request is pending.
+      if (isMounted.current) {
+        setError('text', {
+          message: getFieldMessage(error) ?? getErrorMessage(error, t),
+        });
+      } else if (!hasErrorCode(error, 'unauthenticated')) {
+        showError(error);
+      }
     }
   });
 
@@ -64,4 +83,14 @@ export function PromptPanel({
       />
     </SheetPanel>
   );
+}
+
+/** Returns a validation message without the API's field name, with which `error.message` starts. */
+function getFieldMessage(error: unknown): string | undefined {
+  return hasErrorCode(error, 'invalid_request')
+    ? error
+        .getFieldErrors()
+        .map(([, message]) => message)
+        .at(0)
+    : undefined;
 }

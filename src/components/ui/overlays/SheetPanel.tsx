@@ -1,6 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  Easing,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../../context/ThemeContext';
 import { useKeyboardVisibility } from '../../../hooks/useKeyboardVisibility';
@@ -33,7 +40,8 @@ export function SheetPanel({
   const { colors, isMotionReduced } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const bottomInset = useKeyboardVisibility() ? 0 : insets.bottom;
+  const isKeyboardVisible = useKeyboardVisibility();
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
   const [translateY] = useState(
     () => new Animated.Value(isMotionReduced ? 0 : ENTRANCE_OFFSET),
   );
@@ -59,10 +67,12 @@ export function SheetPanel({
         },
       ]}
     >
+      {/* A tap that is meant to hide the keyboard must not discard the typed text. */}
       <Pressable
+        testID="sheet-backdrop"
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={isKeyboardVisible ? Keyboard.dismiss : onClose}
         style={StyleSheet.absoluteFill}
       />
       <Animated.View
