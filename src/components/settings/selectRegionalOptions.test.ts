@@ -23,3 +23,10 @@ it('includes a pinned value that the options lack', () => {
 it('matches every search word in any order and letter case', () => {
   expect(selectValues(['de-DE'], 'SWITZ german ')).toEqual(['de-CH']);
 });
+
+it.each([
+  ['turkiye', { value: 'tr-TR', name: 'Turkish (Türkiye)' }],
+  ['Zürich', { value: 'Europe/Zurich', name: 'Zurich' }],
+])('ignores diacritics in a search for %s', (searchText, option) => {
+  expect(selectRegionalOptions([option], [], searchText)).toEqual([option]);
+});

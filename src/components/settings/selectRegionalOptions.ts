@@ -1,5 +1,7 @@
 import type { RegionalOption } from '../../api/regionsApi';
 
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
 /** Returns the options that contain every word of `searchText`, with `pinnedValues` first. */
 export function selectRegionalOptions(
   options: RegionalOption[],
@@ -13,8 +15,13 @@ export function selectRegionalOptions(
   const otherOptions = options.filter(
     ({ value }) => !pinnedValues.includes(value),
   );
-  const words = searchText.toLowerCase().split(' ');
-  return [...pinnedOptions, ...otherOptions].filter(({ name, value }) =>
-    words.every(word => `${name} ${value}`.toLowerCase().includes(word)),
-  );
+  const words = normalizeForSearch(searchText).split(' ');
+  return [...pinnedOptions, ...otherOptions].filter(({ name, value }) => {
+    const optionText = normalizeForSearch(`${name} ${value}`);
+    return words.every(word => optionText.includes(word));
+  });
+}
+
+function normalizeForSearch(text: string): string {
+  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
 }
