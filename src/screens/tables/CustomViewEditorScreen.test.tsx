@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import {
   buildRowPage,
@@ -6,17 +7,23 @@ import {
   ROWS_ROUTE,
   TABLE_SCOPE,
 } from '../../../test/support/rowFixtures';
-import { pressButton } from '../../../test/support/screenActions';
-import { setUpStubServer } from '../../../test/support/StubServer';
+import {
+  pressButton,
+  sendRowChangedEvent,
+} from '../../../test/support/screenActions';
+import { setUpStubServer, StubError } from '../../../test/support/StubServer';
 import { UPDATE_ROUTE } from '../../../test/support/tableDesigner';
 
 const server = setUpStubServer();
+let services: FakeServices;
 
 beforeEach(async () => {
   const table = buildTable({ customCss: 'p { color: red }' });
   server.setResponse('GET /tables', [table]);
   server.setResponse(UPDATE_ROUTE, table);
-  await renderScreen('CustomViewEditor', TABLE_SCOPE, { server });
+  ({ services } = await renderScreen('CustomViewEditor', TABLE_SCOPE, {
+    server,
+  }));
 });
 
 async function saveAndGetUpdate() {
@@ -60,4 +67,18 @@ it('treats JS without HTML as a view to preview', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Preview' }));
 
   expect(await screen.findByText(/to see it in this layout/)).toBeVisible();
+});
+
+it('keeps the editor open after someone else deletes the table', async () => {
+  await pressButton('List of rows');
+  const listTables = jest.fn(() => []);
+  server.setResponse('GET /tables', listTables);
+  server.setResponse(UPDATE_ROUTE, new StubError(404, 'not_found'));
+  sendRowChangedEvent(services);
+  await waitFor(() => expect(listTables).toHaveBeenCalled());
+
+  await pressButton('Save');
+
+  await screen.findByText(/This was deleted/);
+  expect(screen.getByRole('tab', { name: 'HTML' })).toBeVisible();
 });

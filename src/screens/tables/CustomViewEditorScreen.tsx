@@ -1,20 +1,22 @@
 import { getTablesResource } from '../../api/tablesApi';
 import { CustomViewEditor } from '../../components/tables/customView/CustomViewEditor';
 import { ResourceView } from '../../components/ui';
-import { useResourceItem } from '../../hooks/useResourceItem';
+import { useEditedItem } from '../../hooks/useEditedItem';
 import type { ScreenProps } from '../../navigation/types';
 
 export function CustomViewEditorScreen({
   route,
 }: ScreenProps<'CustomViewEditor'>) {
   const { databaseId, tableId, initialField = 'customHtml' } = route.params;
-  const table = useResourceItem(getTablesResource(databaseId), tableId);
+  const table = useEditedItem(getTablesResource(databaseId), tableId);
 
   return (
     <ResourceView resource={table}>
-      {savedTable => (
-        <CustomViewEditor table={savedTable} initialField={initialField} />
-      )}
+      {savedTable =>
+        savedTable && (
+          <CustomViewEditor table={savedTable} initialField={initialField} />
+        )
+      }
     </ResourceView>
   );
 }
