@@ -65,5 +65,9 @@ export function RecentChangesScreen({ route }: ScreenProps<'RecentChanges'>) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  tabs: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 });
