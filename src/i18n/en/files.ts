@@ -80,5 +80,9 @@ export const files = {
     conflictTitle: 'File changed by someone else',
     conflictMessage: 'Saving replaces their changes with your text.',
     overwrite: 'Save anyway',
+    tooLargeTitle: 'Too large for the editor',
+    deletedTitle: 'This file was deleted',
+    deletedMessage: 'To keep your text, copy it into a new file.',
+    copyText: 'Copy text',
   },
 };

@@ -33,6 +33,16 @@ async function saveText(text: string) {
   await pressButton('Save');
 }
 
+async function closeAppWithUnsavedText(text: string) {
+  const { services } = await renderEditor();
+  fireEvent(await screen.findByLabelText('File content'), 'change', text);
+  await waitFor(() =>
+    expect([...services.storage.entries.values()].join()).toContain(text),
+  );
+  await screen.unmountAsync();
+  return services;
+}
+
 it('saves the text with the storageId that it is based on', async () => {
   await renderEditor();
 
@@ -75,12 +85,7 @@ it('keeps the text for another attempt when a save is refused', async () => {
 });
 
 it('restores unsaved text after a restart', async () => {
-  const { services } = await renderEditor();
-  fireEvent(await screen.findByLabelText('File content'), 'change', 'h1 {}');
-  await waitFor(() =>
-    expect([...services.storage.entries.values()].join()).toContain('h1 {}'),
-  );
-  await screen.unmountAsync();
+  const services = await closeAppWithUnsavedText('h1 {}');
 
   await renderEditor({ services });
   await screen.findByLabelText('File content');
@@ -95,4 +100,26 @@ it('has no Save button for a viewer', async () => {
 
   await screen.findByLabelText('File content');
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
+it('opens a file above the size limit in the browser on request', async () => {
+  server.setResponse(
+    'GET /files/text-1/text',
+    new StubError(413, 'text_too_large'),
+  );
+  const { services } = await renderEditor();
+
+  await pressButton('Open in browser');
+
+  expect(services.sharing.openUrl).toHaveBeenCalledWith(buildTextFile().url);
+});
+
+it('offers to copy the unsaved text of a deleted file', async () => {
+  const services = await closeAppWithUnsavedText('h1 {}');
+  server.setResponse('GET /files/text-1/text', new StubError(404, 'not_found'));
+  await renderEditor({ services });
+
+  await pressButton('Copy text');
+
+  expect(services.sharing.copyText).toHaveBeenCalledWith('h1 {}');
 });
