@@ -15,7 +15,7 @@ import { useMutation } from '../../hooks/useMutation';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
 import { buildSelectAllSql } from '../queries/buildSelectAllSql';
-import { buildRowListHtml, ROW_LIST_CSS } from './rowListTemplate';
+import { buildRowListCss, buildRowListHtml } from './rowListTemplate';
 import { StarterBar } from './StarterBar';
 import type { ComponentFields } from './useComponentEditor';
 
@@ -48,7 +48,7 @@ export function ComponentStarterBar({
     onApply({
       queryId: query.id,
       html: buildRowListHtml(columns),
-      css: component.css || ROW_LIST_CSS,
+      css: buildRowListCss(component.css),
     });
   }
 

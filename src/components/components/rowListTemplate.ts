@@ -14,6 +14,13 @@ const UNLABELLED_TYPES: ListColumn['type'][] = [
   'fsimage',
 ];
 
+/** A template section cannot do this, because it also omits 0 and false. */
+const EMPTY_DETAIL_CSS = `/* Hides a label that has no value. */
+article p:has(> span:empty) {
+  display: none;
+}
+`;
+
 export const ROW_LIST_CSS = `article {
   display: flex;
   align-items: center;
@@ -47,7 +54,18 @@ p {
   font-size: 0.9rem;
   opacity: 0.75;
 }
-`;
+
+${EMPTY_DETAIL_CSS}`;
+
+/** Returns ROW_LIST_CSS, or `currentCss` with the one rule that the list's HTML depends on. */
+export function buildRowListCss(currentCss: string): string {
+  if (currentCss.trim() === '') {
+    return ROW_LIST_CSS;
+  }
+  return currentCss.includes(EMPTY_DETAIL_CSS)
+    ? currentCss
+    : `${currentCss.trimEnd()}\n\n${EMPTY_DETAIL_CSS}`;
+}
 
 /** Returns a template that lists rows by their first image, text and currency columns, with the others as details. */
 export function buildRowListHtml(columns: ListColumn[]): string {
@@ -79,5 +97,5 @@ export function buildRowListHtml(columns: ListColumn[]): string {
 function buildDetailMarkup(column: ListColumn): string {
   return UNLABELLED_TYPES.includes(column.type)
     ? createCellMarkup(column)
-    : `${escapeHtml(column.name)}: ${createCellMarkup(column)}`;
+    : `${escapeHtml(column.name)}: <span>${createCellMarkup(column)}</span>`;
 }
