@@ -3,6 +3,7 @@ import type {
   ComponentSource,
   RenderTarget,
 } from '../../engine/protocol/rendering';
+import { isConnectionError } from '../api/ApiError';
 import { getComponentsResource, type Component } from '../api/componentsApi';
 import { getFunctionsResource } from '../api/functionsApi';
 import { getQueriesResource, type SavedQuery } from '../api/queriesApi';
@@ -26,6 +27,17 @@ function createComponentSource(
   return { id, name, html, css, js, sql, hasForm: form !== null };
 }
 
+/** Loads the lists that a preview needs. A screen that leads to a preview calls it, so that they are cached offline. */
+export function usePreviewSources(databaseId: string) {
+  return {
+    components: useResource(getComponentsResource(databaseId)),
+    queries: useResource(getQueriesResource(databaseId)),
+    // The table list carries each table's data revision, so it changes with every write.
+    tables: useResource(getTablesResource(databaseId)),
+    functions: useResource(getFunctionsResource(databaseId)),
+  };
+}
+
 /** Renders `target`, and again when its sources or rows change. `editedComponent` replaces its saved version. */
 export function usePreview(
   databaseId: string,
@@ -33,12 +45,13 @@ export function usePreview(
   editedComponent?: Component,
 ): ResourceState<Preview> {
   const engine = useDatabaseEngine(databaseId);
-  const components = useResource(getComponentsResource(databaseId));
-  const queries = useResource(getQueriesResource(databaseId));
+  const { components, queries, tables, functions } =
+    usePreviewSources(databaseId);
   const files = useFiles(databaseId);
-  // The table list carries each table's data revision, so it changes with every write.
-  const tables = useResource(getTablesResource(databaseId)).data;
-  const functions = useResource(getFunctionsResource(databaseId)).data;
+  // Without a connection no file can load, so their URLs are not needed.
+  const requiredLists = isConnectionError(files.error)
+    ? [components, queries]
+    : [components, queries, files];
   const isOffline = useIsOffline();
   const [refreshCount, setRefreshCount] = useState(0);
   const [outcome, setOutcome] = useState<{ data?: Preview; error?: unknown }>(
@@ -46,20 +59,21 @@ export function usePreview(
   );
 
   function createRequest(): PreviewRequest | null {
-    const savedQueries = queries.data;
-    if (!components.data || !savedQueries || !files.data) {
+    if (requiredLists.some(list => !list.data)) {
       return null;
     }
+    const { data: savedComponents = [] } = components;
+    const { data: savedQueries = [] } = queries;
     return {
       target,
-      components: components.data
+      components: savedComponents
         .map(component =>
           component.id === editedComponent?.id ? editedComponent : component,
         )
         .map(component => createComponentSource(component, savedQueries)),
-      fileUrls: Object.fromEntries(
-        files.data.map(file => [file.path, file.url]),
-      ),
+      fileUrls: files.data
+        ? Object.fromEntries(files.data.map(file => [file.path, file.url]))
+        : null,
     };
   }
 
@@ -82,11 +96,16 @@ export function usePreview(
         }
       });
     return () => controller.abort();
-  }, [engine, requestJson, tables, functions, isOffline, refreshCount]);
+  }, [
+    engine,
+    requestJson,
+    tables.data,
+    functions.data,
+    isOffline,
+    refreshCount,
+  ]);
 
-  const failedLists = [components, queries, files].filter(
-    list => !list.data && list.error,
-  );
+  const failedLists = requiredLists.filter(list => !list.data && list.error);
   return {
     data: outcome.data,
     error: outcome.error ?? failedLists[0]?.error,

@@ -9,7 +9,11 @@ import {
 import { SNAPSHOT_ROUTE, typeCode } from '../../../test/support/queryEditor';
 import { buildColumn, buildTable } from '../../../test/support/rowFixtures';
 import { pressButton } from '../../../test/support/screenActions';
-import { setUpStubServer, StubError } from '../../../test/support/StubServer';
+import {
+  LOST_RESPONSE,
+  setUpStubServer,
+  StubError,
+} from '../../../test/support/StubServer';
 import { CodeEditor } from '../../components/editor/CodeEditor';
 import { PreviewFrame } from '../../components/preview/PreviewFrame';
 
@@ -205,6 +209,17 @@ describe('Preview', () => {
     expect(screen.UNSAFE_getByType(PreviewFrame).props.html).toContain(
       '[Dish 1][Dish 2][Dish 3]',
     );
+  });
+
+  it('renders without warnings when the file list is unreachable', async () => {
+    server.setResponse('GET /files', LOST_RESPONSE);
+    await renderEditor({
+      html: '<img src="{{#fileUrl}}/logo.png{{/fileUrl}}">',
+    });
+
+    await openTab('Preview');
+
+    expect(await screen.findByText('No messages')).toBeVisible();
   });
 
   it('warns of an unknown template name', async () => {

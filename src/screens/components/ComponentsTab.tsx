@@ -14,7 +14,7 @@ import { useSessionServices } from '../../context/SessionContext';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePermissions } from '../../hooks/usePermissions';
-import { useResource } from '../../hooks/useResource';
+import { usePreviewSources } from '../../hooks/usePreview';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import type { DatabaseTabProps, RootNavigation } from '../../navigation/types';
 
@@ -25,7 +25,7 @@ export function ComponentsTab({ databaseId }: DatabaseTabProps) {
   const { prompt } = useDialogs();
   const { formatRelativeTime } = useFormatters();
   const { canEdit, canWrite } = usePermissions(databaseId);
-  const components = useResource(getComponentsResource(databaseId));
+  const { components } = usePreviewSources(databaseId);
   const packagePicker = usePackagePicker();
 
   function openComponent({ id }: Component) {

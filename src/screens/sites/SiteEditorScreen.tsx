@@ -20,6 +20,7 @@ import {
   type ButtonProps,
 } from '../../components/ui';
 import { usePermissions } from '../../hooks/usePermissions';
+import { usePreviewSources } from '../../hooks/usePreview';
 import { useResourceItem } from '../../hooks/useResourceItem';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -29,6 +30,7 @@ export function SiteEditorScreen({
 }: ScreenProps<'SiteEditor'>) {
   const { databaseId, siteId } = route.params;
   const siteState = useResourceItem(getSitesResource(databaseId), siteId);
+  usePreviewSources(databaseId);
   return (
     <ResourceView resource={siteState}>
       {site => <SiteEditor navigation={navigation} site={site} />}

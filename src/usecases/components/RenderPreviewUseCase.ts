@@ -8,11 +8,14 @@ import type {
 } from '../../../engine/protocol/rendering';
 import type { DatabaseEngine } from '../queries/DatabaseEngine';
 
+const EMPTY_FILE_URL = 'data:,';
+
 export interface PreviewRequest {
   target: RenderTarget;
   /** All of the database's components, with any unsaved edits. */
   components: ComponentSource[];
-  fileUrls: Record<string, string>;
+  /** Null if the file list is unavailable. Each path in the sources then counts as an empty file. */
+  fileUrls: Record<string, string> | null;
 }
 
 export interface Preview extends RenderResult {
@@ -76,12 +79,16 @@ export async function renderPreview(
     }
   }
 
+  const fileUrls =
+    request.fileUrls ??
+    Object.fromEntries(analysis.filePaths.map(path => [path, EMPTY_FILE_URL]));
   const { timeZone, locale } = catalog;
   const result = await engine.runJob(
     {
       type: 'render',
       request: {
         ...request,
+        fileUrls,
         queryOutcomes,
         timeZone,
         locale,
