@@ -8,7 +8,11 @@ import {
   typeCode,
 } from '../../../test/support/queryEditor';
 import { pressButton } from '../../../test/support/screenActions';
-import { setUpStubServer, StubError } from '../../../test/support/StubServer';
+import {
+  LOST_RESPONSE,
+  setUpStubServer,
+  StubError,
+} from '../../../test/support/StubServer';
 import { CodeEditor } from '../../components/editor/CodeEditor';
 
 const server = setUpStubServer();
@@ -146,6 +150,21 @@ describe('offline', () => {
     expect(await screen.findByText('cached')).toBeVisible();
     expect(screen.getByText('6')).toBeVisible();
   });
+
+  it.each([
+    ['SELECT 5', '1 row'],
+    ['SELECT double(5)', /Cannot reach the server/],
+  ])(
+    'answers %s when the functions are not cached',
+    async (sql, expectedText) => {
+      server.setResponse('GET /functions', LOST_RESPONSE);
+      await renderQueriesScreen('QueryEditor', server);
+
+      await runSql(sql);
+
+      expect(await screen.findByText(expectedText)).toBeVisible();
+    },
+  );
 
   it.each([
     ['SELECT * FROM dishes', /"dishes" is not cached/],

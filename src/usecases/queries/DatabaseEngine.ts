@@ -6,9 +6,16 @@ import type {
   StatementResult,
   StatementSource,
 } from '../../../engine/protocol/statements';
-import { createNotFoundError, hasErrorCode } from '../../api/ApiError';
+import {
+  createNotFoundError,
+  hasErrorCode,
+  isConnectionError,
+} from '../../api/ApiError';
 import { databasesResource } from '../../api/databasesApi';
-import { getFunctionsResource } from '../../api/functionsApi';
+import {
+  getFunctionsResource,
+  type CustomFunction,
+} from '../../api/functionsApi';
 import type { Resource } from '../../api/Resource';
 import { getTablesResource } from '../../api/tablesApi';
 import type { JobOptions, Sandbox } from '../../services/sandbox/SandboxClient';
@@ -42,7 +49,7 @@ export class DatabaseEngine {
     const [databases, tables, functions] = await Promise.all([
       this.loadList(databasesResource, false),
       this.loadList(getTablesResource(this.databaseId), refresh),
-      this.loadList(getFunctionsResource(this.databaseId), refresh),
+      this.loadFunctions(refresh),
     ]);
     const database = databases.find(({ id }) => id === this.databaseId);
     if (!database) {
@@ -156,6 +163,24 @@ export class DatabaseEngine {
       );
     }
     return { tables, isCached: loadedTables.some(table => table.isCached) };
+  }
+
+  /**
+   * An unreachable list counts as empty, since most statements call no function. One that does
+   * fails with an unknown name and loads the list with `refresh`, which reports the connection error.
+   */
+  private async loadFunctions(refresh: boolean): Promise<CustomFunction[]> {
+    try {
+      return await this.loadList(
+        getFunctionsResource(this.databaseId),
+        refresh,
+      );
+    } catch (error) {
+      if (refresh || !isConnectionError(error)) {
+        throw error;
+      }
+      return [];
+    }
   }
 
   private async loadList<Item>(
