@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DATABASE_ID } from '../../../test/support/appFixtures';
 import {
   BATCH_ROUTE,
@@ -13,6 +13,7 @@ import {
   setUpStubServer,
   StubError,
 } from '../../../test/support/StubServer';
+import { DatabaseEngine } from './DatabaseEngine';
 
 jest.mock('../../utils/backoff', () => ({
   ...jest.requireActual('../../utils/backoff'),
@@ -36,10 +37,12 @@ function getBatches() {
   return server.getRequests(BATCH_ROUTE).map(({ body }) => body);
 }
 
-async function openEditor(rowCount: number) {
+function openEditor(rowCount: number) {
   server.setDefaultResponse(SNAPSHOT_ROUTE, buildSnapshot(rowCount));
-  await renderQueriesScreen('QueryEditor', server);
+  return renderQueriesScreen('QueryEditor', server);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('sends batches of 100 that share one operation id', async () => {
   await openEditor(250);
@@ -144,6 +147,24 @@ it('runs no statement of a script when its destructive statement is declined', a
   await pressButton('Cancel');
 
   await screen.findByRole('button', { name: 'Run' });
+  expect(getBatches()).toEqual([]);
+});
+
+it('runs no unconfirmed DELETE when the connection returns during a script', async () => {
+  const { services } = await openEditor(3);
+  await runSql('SELECT * FROM dishes');
+  await screen.findByText('3 rows');
+  act(() => services.network.setConnected(false));
+  jest
+    .spyOn(DatabaseEngine.prototype, 'loadCatalog')
+    .mockImplementationOnce(function (options) {
+      services.network.setConnected(true);
+      return this.loadCatalog(options);
+    });
+
+  await runSql('SELECT 1; DELETE FROM dishes', { isScript: true });
+
+  await screen.findByText(/of 2 statements completed/);
   expect(getBatches()).toEqual([]);
 });
 

@@ -59,8 +59,10 @@ export async function runScript(
     const destructiveStatements = statements.filter(
       ({ isDestructive }) => isDestructive,
     );
+    // This refusal replaces the confirmation, so it holds even if the connection returns.
+    const initialRefusal = findWriteRefusal(services, request);
     const needsConfirmation =
-      destructiveStatements.length > 0 && !findWriteRefusal(services, request);
+      destructiveStatements.length > 0 && !initialRefusal;
     if (
       needsConfirmation &&
       !(await request.confirmStatements(destructiveStatements))
@@ -73,6 +75,10 @@ export async function runScript(
         statement,
         write: null,
       });
+      const refusal = initialRefusal ?? findWriteRefusal(services, request);
+      if (refusal && isWriteStatement(statement)) {
+        throw refusal;
+      }
       const outcome = await runStatement(
         services,
         engine,
@@ -128,11 +134,6 @@ async function runStatement(
   statement: StatementOutline,
   onProgress: (progress: WriteProgress) => void,
 ): Promise<StatementOutcome> {
-  const refusal = findWriteRefusal(services, request);
-  if (refusal && isWriteStatement(statement)) {
-    throw refusal;
-  }
-
   const { signal } = request;
   const catalog = await engine.loadCatalog({
     refresh: SCHEMA_STATEMENT_KINDS.includes(statement.kind),
