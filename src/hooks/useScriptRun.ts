@@ -21,6 +21,8 @@ export interface ScriptRun {
   progress: ScriptProgress | null;
   /** The report of the last finished run. */
   report: ScriptReport | null;
+  /** True from `cancelRun` until the batch in flight has been answered. */
+  isCancelling: boolean;
   /** Differs for each run. */
   runNumber: number;
   startRun: (sql: string, isScript: boolean) => Promise<ScriptReport | null>;
@@ -47,9 +49,14 @@ export function useScriptRun(databaseId: string): ScriptRun {
   const [progress, setProgress] = useState<ScriptProgress | null>(null);
   const [report, setReport] = useState<ScriptReport | null>(null);
   const [runNumber, setRunNumber] = useState(0);
+  const [isCancelling, setIsCancelling] = useState(false);
   const abortController = useRef<AbortController>(null);
 
-  const cancelRun = () => abortController.current?.abort();
+  function cancelRun(): void {
+    abortController.current?.abort();
+    setIsCancelling(abortController.current !== null);
+  }
+
   useEffect(() => () => abortController.current?.abort(), []);
 
   // The screen stays open after Stop, because its report says which rows were saved.
@@ -101,10 +108,11 @@ export function useScriptRun(databaseId: string): ScriptRun {
       onProgress: setProgress,
     });
     abortController.current = null;
+    setIsCancelling(false);
     setProgress(null);
     setReport(newReport);
     return newReport;
   }
 
-  return { progress, report, runNumber, startRun, cancelRun };
+  return { progress, report, isCancelling, runNumber, startRun, cancelRun };
 }

@@ -59,7 +59,7 @@ export function QueryEditor({
   const { colors } = useTheme();
   const schema = useCompletionSchema(databaseId);
   const isKeyboardVisible = useKeyboardVisibility();
-  const { progress, report, runNumber, startRun, cancelRun } =
+  const { progress, report, isCancelling, runNumber, startRun, cancelRun } =
     useScriptRun(databaseId);
   const editorRef = useRef<CodeEditorHandle>(null);
   const [errorLine, setErrorLine] = useState<number>();
@@ -145,7 +145,9 @@ export function QueryEditor({
             isKeyboardVisible && styles.hidden,
           ]}
         >
-          {progress && <RunProgress progress={progress} />}
+          {progress && (
+            <RunProgress progress={progress} isCancelling={isCancelling} />
+          )}
           {!progress && report && (
             <RunReport
               key={runNumber}

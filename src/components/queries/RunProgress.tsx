@@ -8,22 +8,29 @@ import type {
 } from '../../usecases/queries/ScriptReport';
 import { ProgressBar, Text } from '../ui';
 
-export function RunProgress({ progress }: { progress: ScriptProgress }) {
+interface RunProgressProps {
+  progress: ScriptProgress;
+  isCancelling: boolean;
+}
+
+export function RunProgress({ progress, isCancelling }: RunProgressProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { statement, statementCount, write } = progress;
+  const runningLabel =
+    statement && statementCount > 1
+      ? t('queries.progress.statement', {
+          number: statement.statementNumber,
+          total: statementCount,
+        })
+      : t('queries.progress.running');
 
   return (
     <View style={styles.container}>
       <View style={styles.heading}>
         <ActivityIndicator color={colors.primary} />
         <Text variant="label" isNumeric>
-          {statement && statementCount > 1
-            ? t('queries.progress.statement', {
-                number: statement.statementNumber,
-                total: statementCount,
-              })
-            : t('queries.progress.running')}
+          {isCancelling ? t('queries.progress.cancelling') : runningLabel}
         </Text>
       </View>
       {write && write.totalRowCount > 1 && <WriteProgressBar write={write} />}

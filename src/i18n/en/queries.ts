@@ -35,6 +35,7 @@ export const queries = {
   },
   progress: {
     running: 'Running',
+    cancelling: 'Stopping',
     statement: 'Statement {{number, number}} of {{total, number}}',
     saving: 'Saved {{committed, number}} of {{total, number}} rows',
   },

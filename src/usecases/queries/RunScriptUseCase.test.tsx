@@ -94,6 +94,17 @@ it('finishes the batch in flight when it is cancelled', async () => {
   expect(getBatches()).toHaveLength(1);
 });
 
+it('shows "Stopping" while a cancelled run waits for its batch', async () => {
+  server.setResponse(BATCH_ROUTE, () => new Promise(() => {}));
+  await openEditor(3);
+  await runSql(DECREMENT_SQL);
+  await screen.findByText('Saved 0 of 3 rows');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Stopping')).toBeVisible();
+});
+
 describe('after a conflict', () => {
   function setConcurrentChange(rowCount: number, delta: object) {
     setResponses(BATCH_ROUTE, [{}, ROW_CONFLICT, {}]);
