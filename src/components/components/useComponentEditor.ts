@@ -7,11 +7,13 @@ import {
   updateComponent,
   type Component,
 } from '../../api/componentsApi';
+import { getQueriesResource } from '../../api/queriesApi';
 import { getSitesResource } from '../../api/sitesApi';
 import { useSessionServices } from '../../context/SessionContext';
 import { useDraftEdits } from '../../hooks/useDraftEdits';
 import { useMutation } from '../../hooks/useMutation';
 import { useReleaseErrors } from '../../hooks/useReleaseErrors';
+import { useResource } from '../../hooks/useResource';
 import type { EditorTabs } from '../editor/useEditorTabs';
 
 export type ComponentFields = Pick<
@@ -56,15 +58,25 @@ export function useComponentEditor(
     component,
     draftSchema,
   );
+  const queries = useResource(getQueriesResource(databaseId)).data;
   const { releaseErrors, recordRefusal } = useReleaseErrors();
 
   const storeComponent = (updatedComponent: Component) =>
     resources.upsertItem(getComponentsResource(databaseId), updatedComponent);
 
+  /** The server refuses a query that was deleted after it was chosen. */
+  function unbindDeletedQuery(changes: Partial<ComponentFields>) {
+    const { queryId } = changes;
+    const isDeleted = queryId && queries?.every(query => query.id !== queryId);
+    return isDeleted ? { ...changes, queryId: null } : changes;
+  }
+
   async function saveChanges(api: ApiClient): Promise<void> {
     const changes = draft.getChanges(await tabs.getSources());
     if (Object.keys(changes).length > 0) {
-      storeComponent(await updateComponent(api, id, changes));
+      storeComponent(
+        await updateComponent(api, id, unbindDeletedQuery(changes)),
+      );
       draft.markSaved(changes);
       resources.invalidate(getSitesResource(databaseId).key);
     }

@@ -8,7 +8,10 @@ import {
 } from '../../../test/support/publishingFixtures';
 import { SNAPSHOT_ROUTE, typeCode } from '../../../test/support/queryEditor';
 import { buildColumn, buildTable } from '../../../test/support/rowFixtures';
-import { pressButton } from '../../../test/support/screenActions';
+import {
+  pressButton,
+  sendRowChangedEvent,
+} from '../../../test/support/screenActions';
 import {
   LOST_RESPONSE,
   setUpStubServer,
@@ -41,6 +44,18 @@ async function findEditorProps(label) {
   return screen
     .UNSAFE_getAllByType(CodeEditor)
     .find(editor => editor.props.accessibilityLabel === label).props;
+}
+
+async function bindDishesQuery() {
+  await openTab('Query');
+  await pressButton(/Bound query/);
+  fireEvent.press(await screen.findByRole('radio', { name: 'All dishes' }));
+}
+
+/** Changes a list as another device would. The event's revision gap makes the app refetch every list. */
+function replaceList(services, route, items) {
+  server.setResponse(route, items);
+  sendRowChangedEvent(services);
 }
 
 async function saveAndGetBody() {
@@ -101,12 +116,20 @@ describe('editing', () => {
 
   it('lists the columns of a chosen query', async () => {
     await renderEditor();
-    await openTab('Query');
 
-    await pressButton(/Bound query/);
-    fireEvent.press(await screen.findByRole('radio', { name: 'All dishes' }));
+    await bindDishesQuery();
 
     expect(await screen.findByText('{{name}} {{stock}}')).toBeOnTheScreen();
+  });
+
+  it('saves without a query that was deleted after it was chosen', async () => {
+    const { services } = await renderEditor();
+    await bindDishesQuery();
+
+    replaceList(services, 'GET /queries', []);
+    await screen.findByText(/A saved SELECT query gives/);
+
+    expect(await saveAndGetBody()).toEqual({ queryId: null });
   });
 
   it.each(['stock', 'footer'])('offers %s in the Insert menu', async name => {
