@@ -6,7 +6,11 @@ import {
   openTab,
   renderPublishingScreen,
 } from '../../../test/support/publishingFixtures';
-import { SNAPSHOT_ROUTE, typeCode } from '../../../test/support/queryEditor';
+import {
+  DISHES,
+  SNAPSHOT_ROUTE,
+  typeCode,
+} from '../../../test/support/queryEditor';
 import { buildColumn, buildTable } from '../../../test/support/rowFixtures';
 import {
   pressButton,
@@ -118,6 +122,17 @@ describe('editing', () => {
     await renderEditor();
 
     await bindDishesQuery();
+
+    expect(await screen.findByText('{{name}} {{stock}}')).toBeOnTheScreen();
+  });
+
+  it("lists the query's columns once its table has been created", async () => {
+    server.setResponse('GET /tables', []);
+    const { services } = await renderEditor({ queryId: DISHES_QUERY.id });
+    await openTab('Query');
+    await screen.findByText(/Unknown table/);
+
+    replaceList(services, 'GET /tables', [DISHES]);
 
     expect(await screen.findByText('{{name}} {{stock}}')).toBeOnTheScreen();
   });
