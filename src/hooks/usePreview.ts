@@ -64,13 +64,17 @@ export function usePreview(
     }
     const { data: savedComponents = [] } = components;
     const { data: savedQueries = [] } = queries;
+    const currentComponents = editedComponent
+      ? [
+          ...savedComponents.filter(({ id }) => id !== editedComponent.id),
+          editedComponent,
+        ]
+      : savedComponents;
     return {
       target,
-      components: savedComponents
-        .map(component =>
-          component.id === editedComponent?.id ? editedComponent : component,
-        )
-        .map(component => createComponentSource(component, savedQueries)),
+      components: currentComponents.map(component =>
+        createComponentSource(component, savedQueries),
+      ),
       fileUrls: files.data
         ? Object.fromEntries(files.data.map(file => [file.path, file.url]))
         : null,

@@ -105,6 +105,19 @@ describe('editing', () => {
     expect((await findEditorProps('HTML')).value).toBe('<hr><br>');
   });
 
+  it('keeps the edits when another member deletes the component', async () => {
+    const { services } = await renderEditor();
+    await typeCode('HTML', '<hr>');
+    await pressButton('Insert');
+
+    replaceList(services, 'GET /components', [
+      buildComponent({ id: 'component-2', name: 'footer' }),
+    ]);
+    await screen.findByRole('button', { name: 'footer' });
+
+    expect((await findEditorProps('HTML')).value).toBe('<hr>');
+  });
+
   it('restores unsaved edits after the app was closed', async () => {
     const { services } = await renderEditor();
     await typeCode('HTML', '<hr>');

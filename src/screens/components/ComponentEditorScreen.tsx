@@ -31,8 +31,8 @@ import {
   Skeleton,
 } from '../../components/ui';
 import { useBoundQuery } from '../../hooks/useBoundQuery';
+import { useEditedItem } from '../../hooks/useEditedItem';
 import { usePermissions } from '../../hooks/usePermissions';
-import { useResourceItem } from '../../hooks/useResourceItem';
 import { closeScreen } from '../../navigation/closeScreen';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -44,15 +44,17 @@ const EXAMPLES = {
 
 export function ComponentEditorScreen(props: ScreenProps<'ComponentEditor'>) {
   const { databaseId, componentId } = props.route.params;
-  const component = useResourceItem(
+  const component = useEditedItem(
     getComponentsResource(databaseId),
     componentId,
   );
   return (
     <ResourceView resource={component}>
-      {savedComponent => (
-        <ComponentEditor {...props} savedComponent={savedComponent} />
-      )}
+      {savedComponent =>
+        savedComponent && (
+          <ComponentEditor {...props} savedComponent={savedComponent} />
+        )
+      }
     </ResourceView>
   );
 }

@@ -18,17 +18,17 @@ import {
   ScreenHeader,
   Skeleton,
 } from '../../components/ui';
+import { useEditedItem } from '../../hooks/useEditedItem';
 import { useKeyboardVisibility } from '../../hooks/useKeyboardVisibility';
 import { usePermissions } from '../../hooks/usePermissions';
-import { useResourceItem } from '../../hooks/useResourceItem';
 import type { ScreenProps } from '../../navigation/types';
 
 export function PageEditorScreen(props: ScreenProps<'PageEditor'>) {
   const { databaseId, siteId } = props.route.params;
-  const siteState = useResourceItem(getSitesResource(databaseId), siteId);
+  const siteState = useEditedItem(getSitesResource(databaseId), siteId);
   return (
     <ResourceView resource={siteState}>
-      {site => <PageEditor {...props} site={site} />}
+      {site => site && <PageEditor {...props} site={site} />}
     </ResourceView>
   );
 }

@@ -17,9 +17,9 @@ import { openSiteProblem } from '../../components/sites/openSiteProblem';
 import { ResourceView, ScreenHeader, Skeleton } from '../../components/ui';
 import { useSessionServices } from '../../context/SessionContext';
 import { useDraftEdits } from '../../hooks/useDraftEdits';
+import { useEditedItem } from '../../hooks/useEditedItem';
 import { useMutation } from '../../hooks/useMutation';
 import { usePermissions } from '../../hooks/usePermissions';
-import { useResourceItem } from '../../hooks/useResourceItem';
 import type { ScreenProps } from '../../navigation/types';
 
 const draftSchema = z
@@ -29,10 +29,10 @@ const draftSchema = z
 /** Edits the CSS and the head HTML that every page of a site shares. */
 export function SiteCodeScreen(props: ScreenProps<'SiteCode'>) {
   const { databaseId, siteId } = props.route.params;
-  const siteState = useResourceItem(getSitesResource(databaseId), siteId);
+  const siteState = useEditedItem(getSitesResource(databaseId), siteId);
   return (
     <ResourceView resource={siteState}>
-      {site => <SiteCodeEditor {...props} site={site} />}
+      {site => site && <SiteCodeEditor {...props} site={site} />}
     </ResourceView>
   );
 }
