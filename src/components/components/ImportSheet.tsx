@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { getComponentsResource, type Component } from '../../api/componentsApi';
 import { useSessionServices } from '../../context/SessionContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -93,6 +94,7 @@ function ImportConfirmation({
   );
   const [name, setName] = useState(contents.component.name);
   const [nameError, setNameError] = useState<string>();
+  const nameInputRef = useRef<TextInput>(null);
   const { validate, ...nameField } = getComponentNameField(t);
 
   const creation = useMutation(
@@ -115,18 +117,27 @@ function ImportConfirmation({
       ? t('components.import.nameInUse')
       : validate(name);
     setNameError(error);
-    if (!error) {
+    if (error) {
+      // A long file list has scrolled the field out of view.
+      nameInputRef.current?.focus();
+    } else {
       creation.mutate();
     }
+  }
+
+  function changeName(newName: string) {
+    setName(newName);
+    setNameError(undefined);
   }
 
   return (
     <>
       <TextField
         {...nameField}
+        ref={nameInputRef}
         value={name}
         error={nameError}
-        onChangeText={setName}
+        onChangeText={changeName}
       />
       <Section
         title={t('components.import.files')}

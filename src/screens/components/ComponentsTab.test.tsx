@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { createZip } from '../../../dev/zipBytes';
 import {
   buildComponent,
@@ -139,6 +140,16 @@ describe('import', () => {
     expect(
       await screen.findByText('Another component has this name.'),
     ).toBeOnTheScreen();
+  });
+
+  it('moves the focus to a refused name', async () => {
+    await pickPackage('clock.json', '{"name": "clock", "html": ""}');
+    fireEvent.changeText(await screen.findByLabelText('Name'), '');
+    const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
+
+    await pressButton('Add to database');
+
+    expect(focusInput).toHaveBeenCalled();
   });
 
   it('says why a package is invalid', async () => {
