@@ -3,18 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import type { PageFields } from '../../api/sitesApi';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme/Theme';
-import { Text, TextField } from '../ui';
+import { TextField } from '../ui';
+import type { PageErrors } from './usePageEditor';
 
 interface PageDetailsFieldsProps {
   page: PageFields;
-  error: string | undefined;
+  errors: PageErrors;
   disabled: boolean;
   onChange: (fields: Partial<PageFields>) => void;
 }
 
 export function PageDetailsFields({
   page,
-  error,
+  errors,
   disabled,
   onChange,
 }: PageDetailsFieldsProps) {
@@ -22,37 +23,36 @@ export function PageDetailsFields({
   const { colors } = useTheme();
   return (
     <View style={[styles.container, { borderColor: colors.border }]}>
-      <View style={styles.row}>
-        <View style={styles.field}>
-          <TextField
-            label={t('sites.page.title')}
-            value={page.title}
-            disabled={disabled}
-            onChangeText={title => onChange({ title })}
-          />
-        </View>
-        <View style={styles.field}>
-          <TextField
-            label={t('sites.page.path')}
-            value={page.path}
-            keyboardType="url"
-            isMonospace
-            disabled={disabled}
-            onChangeText={path => onChange({ path })}
-          />
-        </View>
+      <View style={styles.field}>
+        <TextField
+          label={t('sites.page.title')}
+          value={page.title}
+          error={errors.title}
+          disabled={disabled}
+          onChangeText={title => onChange({ title })}
+        />
       </View>
-      {error ? (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      <View style={styles.field}>
+        <TextField
+          label={t('sites.page.path')}
+          value={page.path}
+          error={errors.path}
+          keyboardType="url"
+          isMonospace
+          disabled={disabled}
+          onChangeText={path => onChange({ path })}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs, padding: spacing.sm, borderBottomWidth: 1 },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  container: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderBottomWidth: 1,
+  },
   field: { flex: 1 },
 });

@@ -22,6 +22,19 @@ const draftSchema = z
   .object({ path: z.string(), title: z.string(), html: z.string() })
   .partial();
 
+export type PageErrors = Partial<Record<'title' | 'path', string>>;
+
+/** The server names a field as in `pages.0.path`, and reports a duplicate path under `pages`. */
+function getPageErrors(error: unknown): PageErrors {
+  const fieldErrors = error instanceof ApiError ? error.getFieldErrors() : [];
+  const findMessage = (fieldPattern: RegExp) =>
+    fieldErrors.find(([fieldName]) => fieldPattern.test(fieldName))?.[1];
+  return {
+    title: findMessage(/\.title$/),
+    path: findMessage(/^pages$|\.path$/),
+  };
+}
+
 function findUnusedPath(pages: PageFields[]): string {
   const usedPaths = new Set(pages.map(({ path }) => path));
   let pageNumber = pages.length + 1;
@@ -50,7 +63,7 @@ export function usePageEditor(
   const navigation = useNavigation();
   const { resources } = useSessionServices();
   const { confirm } = useDialogs();
-  const [fieldError, setFieldError] = useState<string>();
+  const [fieldErrors, setFieldErrors] = useState<PageErrors>({});
   // A page's id changes with its path, and another member can delete it. The editor stays open in both cases.
   const [lastSavedPage, setLastSavedPage] = useState(
     site.pages.find(({ id }) => id === initialPageId),
@@ -67,6 +80,11 @@ export function usePageEditor(
     draftSchema,
   );
 
+  function editDetails(fields: Partial<PageFields>): void {
+    draft.setFields(fields);
+    setFieldErrors({});
+  }
+
   async function sendPage(api: ApiClient, fields: PageFields | null) {
     const result = await changePage(api, site.id, pageId, fields);
     resources.upsertItem(getSitesResource(site.databaseId), result.site);
@@ -74,7 +92,7 @@ export function usePageEditor(
   }
 
   async function savePage(api: ApiClient): Promise<void> {
-    setFieldError(undefined);
+    setFieldErrors({});
     const fields = { ...draft.values, ...(await tabs.getSources()) };
     const result = await sendPage(api, fields);
     setLastSavedPage(result.site.pages[result.pageIndex]);
@@ -84,11 +102,13 @@ export function usePageEditor(
   const save = useMutation(savePage, {
     successMessage: t('common.saved'),
     onError(error) {
-      const [firstError] =
-        error instanceof ApiError ? error.getFieldErrors() : [];
-      setFieldError(firstError?.[1]);
+      const errors = getPageErrors(error);
+      if (!errors.title && !errors.path) {
+        return false;
+      }
+      setFieldErrors(errors);
       tabs.selectTab('html');
-      return firstError !== undefined;
+      return true;
     },
   });
 
@@ -114,7 +134,8 @@ export function usePageEditor(
   return {
     draft,
     save,
-    fieldError,
+    fieldErrors,
+    editDetails,
     confirmDeletion,
     isNew: pageId === undefined,
   };

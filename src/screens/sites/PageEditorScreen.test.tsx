@@ -100,6 +100,22 @@ it("shows the server's reason for refusing a path, and keeps the input", async (
   expect(screen.getByLabelText('Path')).toHaveDisplayValue('/');
 });
 
+it('removes the error of a path when it is edited', async () => {
+  const fields = { 'pages.1.path': ['Use letters.'] };
+  server.setResponse(
+    UPDATE_ROUTE,
+    new StubError(400, 'invalid_request', '', { fields }),
+  );
+  await renderEditor('/menu');
+  fireEvent.changeText(screen.getByLabelText('Path'), '/?');
+  await pressButton('Save');
+  await screen.findByText('Use letters.');
+
+  fireEvent.changeText(screen.getByLabelText('Path'), '/food');
+
+  expect(screen.queryByText('Use letters.')).toBeNull();
+});
+
 it('deletes the page after a confirmation', async () => {
   await renderEditor('/menu');
 

@@ -42,11 +42,8 @@ function PageEditor({ navigation, route, site }: PageEditorProps) {
   const { t } = useTranslation();
   const { canEdit, canWrite } = usePermissions(databaseId);
   const tabs = useEditorTabs<'html', 'preview'>({ source: 'html', line });
-  const { draft, save, fieldError, confirmDeletion, isNew } = usePageEditor(
-    site,
-    pageId,
-    tabs,
-  );
+  const { draft, save, fieldErrors, editDetails, confirmDeletion, isNew } =
+    usePageEditor(site, pageId, tabs);
   const componentSnippets = useComponentSnippets(databaseId);
   const [isCodeFocused, setIsCodeFocused] = useState(false);
   const isTypingCode = useKeyboardVisibility() && isCodeFocused;
@@ -105,9 +102,9 @@ function PageEditor({ navigation, route, site }: PageEditorProps) {
           !isTypingCode && (
             <PageDetailsFields
               page={page}
-              error={fieldError}
+              errors={fieldErrors}
               disabled={!canEdit}
-              onChange={draft.setFields}
+              onChange={editDetails}
             />
           )
         }
