@@ -11,7 +11,8 @@ import { getValueDomain } from './chartData';
 import type { ChartProps } from './ChartProps';
 import { RowCaption } from './RowCaption';
 
-const TICK_COUNT = 4;
+/** Below this height, the plot has fewer ticks, so that their labels do not overlap. */
+const COMPACT_PLOT_HEIGHT = 160;
 const POINT_RADIUS = 5;
 const AXIS_WIDTH = 48;
 const VERTICAL_INSET = typography.caption.lineHeight / 2;
@@ -29,12 +30,13 @@ export function LineChart(props: ChartProps) {
     [0, lastIndex],
     [AXIS_WIDTH + POINT_RADIUS, width - POINT_RADIUS],
   );
+  const tickCount = height < COMPACT_PLOT_HEIGHT ? 2 : 4;
   const toY = scaleLinear(getValueDomain(series), [
     height - VERTICAL_INSET,
     VERTICAL_INSET,
-  ]).nice(TICK_COUNT);
+  ]).nice(tickCount);
   const hasThousands = toY.domain().some(limit => Math.abs(limit) >= 1000);
-  const formatTick = toY.tickFormat(TICK_COUNT, hasThousands ? '~s' : '~f');
+  const formatTick = toY.tickFormat(tickCount, hasThousands ? '~s' : '~f');
   const createPath = line<number | null>()
     .defined(value => value !== null)
     .x((_, rowIndex) => toX(rowIndex))
@@ -70,7 +72,7 @@ export function LineChart(props: ChartProps) {
         style={styles.plot}
       >
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-          {toY.ticks(TICK_COUNT).map(tick => (
+          {toY.ticks(tickCount).map(tick => (
             <Line
               key={tick}
               x1={AXIS_WIDTH}
@@ -109,7 +111,7 @@ export function LineChart(props: ChartProps) {
             </Fragment>
           ))}
         </Svg>
-        {toY.ticks(TICK_COUNT).map(tick => (
+        {toY.ticks(tickCount).map(tick => (
           <Text
             key={tick}
             variant="caption"

@@ -67,7 +67,7 @@ export function ResultChart({ data }: { data: ChartData }) {
           onChange={setHiddenColors}
         />
         {data.isTruncated && (
-          <Text variant="caption" color="warning">
+          <Text variant="caption" color="textMuted" style={styles.notice}>
             {t('queries.chart.truncated', { count: MAX_CHART_ROW_COUNT })}
           </Text>
         )}
@@ -79,4 +79,5 @@ export function ResultChart({ data }: { data: ChartData }) {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  notice: { marginBottom: spacing.sm },
 });
