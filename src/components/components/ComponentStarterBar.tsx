@@ -14,13 +14,11 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useMutation } from '../../hooks/useMutation';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useResource } from '../../hooks/useResource';
+import { findUnusedQueryName } from '../../usecases/queries/queryName';
 import { buildSelectAllSql } from '../queries/buildSelectAllSql';
 import { buildRowListCss, buildRowListHtml } from './rowListTemplate';
 import { StarterBar } from './StarterBar';
 import type { ComponentFields } from './useComponentEditor';
-
-/** Leaves room for a numeric suffix within the 64 characters of a query's name. */
-const MAX_BASE_NAME_LENGTH = 60;
 
 interface ComponentStarterBarProps {
   component: Component;
@@ -57,8 +55,8 @@ export function ComponentStarterBar({
     const { data: queries } = await resources.loadData(queriesResource);
     const baseName = t('components.starter.queryName', {
       tableName: table.name,
-    }).slice(0, MAX_BASE_NAME_LENGTH);
-    const name = findUnusedName(baseName, queries);
+    });
+    const name = findUnusedQueryName(baseName, queries);
     const query =
       queries.find(savedQuery => savedQuery.sql === sql) ??
       (await createQuery(api, { databaseId, name, sql }));
@@ -105,13 +103,4 @@ export function ComponentStarterBar({
       ]}
     />
   );
-}
-
-function findUnusedName(baseName: string, queries: SavedQuery[]): string {
-  const usedNames = new Set(queries.map(query => query.name.toLowerCase()));
-  let name = baseName;
-  for (let suffix = 2; usedNames.has(name.toLowerCase()); suffix++) {
-    name = `${baseName} ${suffix}`;
-  }
-  return name;
 }

@@ -10,6 +10,7 @@ import { useSessionServices } from '../../context/SessionContext';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useMutation } from '../../hooks/useMutation';
 import { useToast } from '../../hooks/useToast';
+import { MAX_QUERY_NAME_LENGTH } from '../../usecases/queries/queryName';
 import { EditorHeader } from '../editor/EditorHeader';
 
 interface QueryEditorHeaderProps {
@@ -50,6 +51,13 @@ export function QueryEditorHeader({
     onDeleted();
   });
 
+  function validateName(name: string): string | undefined {
+    if (name.trim().length > MAX_QUERY_NAME_LENGTH) {
+      return t('queries.nameTooLong', { maxLength: MAX_QUERY_NAME_LENGTH });
+    }
+    return name.trim() ? undefined : t('common.nameRequired');
+  }
+
   function promptForName(
     title: string,
     onSubmit: (name: string) => Promise<void>,
@@ -60,7 +68,7 @@ export function QueryEditorHeader({
       confirmLabel: t('common.save'),
       placeholder: t('queries.namePlaceholder'),
       initialValue: savedQuery?.name,
-      validate: name => (name.trim() ? undefined : t('common.nameRequired')),
+      validate: validateName,
       onSubmit,
     });
   }

@@ -14,6 +14,7 @@ export const queries = {
   run: 'Run',
   saveTitle: 'Save query',
   namePlaceholder: 'Dishes by price',
+  nameTooLong: 'Use at most {{maxLength}} characters.',
   renameTitle: 'Rename query',
   deleteMessage:
     'Components bound to this query lose it. Deployed versions keep working.',

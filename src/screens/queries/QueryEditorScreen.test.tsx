@@ -198,6 +198,17 @@ describe('saving', () => {
     });
   });
 
+  it('refuses a name of more than 64 characters', async () => {
+    await renderQueriesScreen('QueryEditor', server);
+    await typeCode('SQL', SAVED_QUERY.sql);
+    await pressButton('Save');
+
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'a'.repeat(65));
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+    expect(await screen.findByText('Use at most 64 characters.')).toBeVisible();
+  });
+
   it('keeps the text when the save fails', async () => {
     server.setResponse('PATCH /queries/menu', new StubError(403, 'read_only'));
     await openSavedQuery();

@@ -5,18 +5,10 @@ import {
   type SavedQuery,
 } from '../../api/queriesApi';
 import type { SessionServices } from '../../sync/createSessionServices';
+import { findUnusedQueryName } from '../queries/queryName';
 import type { ComponentPackage } from './ComponentPackage';
 
 type Services = Pick<SessionServices, 'api' | 'resources'>;
-
-function findUnusedName(baseName: string, queries: SavedQuery[]): string {
-  const usedNames = new Set(queries.map(query => query.name.toLowerCase()));
-  let name = baseName;
-  for (let suffix = 2; usedNames.has(name.toLowerCase()); suffix++) {
-    name = `${baseName} ${suffix}`;
-  }
-  return name;
-}
 
 /** Reuses a saved query with the same text, so that a repeated import adds no second copy. */
 async function findOrCreateQuery(
@@ -30,7 +22,7 @@ async function findOrCreateQuery(
     queries.find(savedQuery => savedQuery.sql.trim() === sql.trim()) ??
     (await createQuery(api, {
       databaseId,
-      name: findUnusedName(name, queries),
+      name: findUnusedQueryName(name, queries),
       sql,
     }));
   resources.upsertItem(queriesResource, query);
