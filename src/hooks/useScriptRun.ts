@@ -4,10 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StatementOutline } from '../../engine/protocol/statements';
 import { useSessionServices } from '../context/SessionContext';
-import {
-  isWriteStatement,
-  runScript,
-} from '../usecases/queries/RunScriptUseCase';
+import { runScript } from '../usecases/queries/RunScriptUseCase';
 import type {
   ScriptProgress,
   ScriptReport,
@@ -60,10 +57,7 @@ export function useScriptRun(databaseId: string): ScriptRun {
   useEffect(() => () => abortController.current?.abort(), []);
 
   // The screen stays open after Stop, because its report says which rows were saved.
-  const isWriting = Boolean(
-    progress?.statement && isWriteStatement(progress.statement),
-  );
-  usePreventRemove(isWriting, async () => {
+  usePreventRemove(progress?.hasWrites ?? false, async () => {
     const isConfirmed = await confirm({
       title: t('queries.leave.title'),
       message: t('queries.leave.message'),
@@ -98,7 +92,12 @@ export function useScriptRun(databaseId: string): ScriptRun {
     abortController.current = new AbortController();
     setRunNumber(number => number + 1);
     setReport(null);
-    setProgress({ statementCount: 0, statement: null, write: null });
+    setProgress({
+      statementCount: 0,
+      hasWrites: false,
+      statement: null,
+      write: null,
+    });
     const newReport = await runScript(services, engine, {
       sql,
       isScript,

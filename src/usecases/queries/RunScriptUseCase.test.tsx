@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DATABASE_ID } from '../../../test/support/appFixtures';
 import {
   BATCH_ROUTE,
@@ -103,6 +103,17 @@ it('shows "Stopping" while a cancelled run waits for its batch', async () => {
   await pressButton('Cancel');
 
   expect(screen.getByText('Stopping')).toBeVisible();
+});
+
+it('asks before leaving during a SELECT of a script that writes', async () => {
+  server.setResponse(SNAPSHOT_ROUTE, () => new Promise(() => {}));
+  await openEditor(3);
+  await runSql(`SELECT * FROM dishes; ${DECREMENT_SQL}`, { isScript: true });
+  const progressLabel = await screen.findByText('Statement 1 of 2');
+
+  fireEvent(progressLabel, 'headerBackButtonClicked');
+
+  expect(await screen.findByText('Stop writing?')).toBeVisible();
 });
 
 describe('after a conflict', () => {

@@ -28,7 +28,7 @@ export interface ScriptRequest {
   onProgress: (progress: ScriptProgress) => void;
 }
 
-export function isWriteStatement({ kind }: StatementOutline): boolean {
+function isWriteStatement({ kind }: StatementOutline): boolean {
   return kind !== 'select' && kind !== 'invalid';
 }
 
@@ -45,6 +45,7 @@ export async function runScript(
   let failure: ScriptFailure | null = null;
   let progress: ScriptProgress = {
     statementCount: 0,
+    hasWrites: false,
     statement: null,
     write: null,
   };
@@ -69,12 +70,12 @@ export async function runScript(
     ) {
       return null;
     }
+    updateProgress({
+      statementCount: statements.length,
+      hasWrites: statements.some(isWriteStatement),
+    });
     for (const statement of statements) {
-      updateProgress({
-        statementCount: statements.length,
-        statement,
-        write: null,
-      });
+      updateProgress({ statement, write: null });
       const refusal = initialRefusal ?? findWriteRefusal(services, request);
       if (refusal && isWriteStatement(statement)) {
         throw refusal;
@@ -92,7 +93,7 @@ export async function runScript(
     failure = { ...progress, error };
   }
 
-  if (statements.some(isWriteStatement)) {
+  if (progress.hasWrites) {
     invalidateRows(services.resources, engine.databaseId);
   }
   return { statementCount: statements.length, completedStatements, failure };

@@ -26,6 +26,8 @@ export interface CompletedStatement {
 
 export interface ScriptProgress {
   statementCount: number;
+  /** True if any statement of the script writes. */
+  hasWrites: boolean;
   /** The statement that is running, or null before the first. */
   statement: StatementOutline | null;
   write: WriteProgress | null;
