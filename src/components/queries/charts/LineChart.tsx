@@ -11,6 +11,7 @@ import { getValueDomain } from './chartData';
 import type { ChartProps } from './ChartProps';
 import { RowCaption } from './RowCaption';
 
+const TICK_COUNT = 4;
 /** Below this height, the plot has fewer ticks, so that their labels do not overlap. */
 const COMPACT_PLOT_HEIGHT = 160;
 const POINT_RADIUS = 5;
@@ -30,11 +31,11 @@ export function LineChart(props: ChartProps) {
     [0, lastIndex],
     [AXIS_WIDTH + POINT_RADIUS, width - POINT_RADIUS],
   );
-  const tickCount = height < COMPACT_PLOT_HEIGHT ? 2 : 4;
+  const tickCount = height < COMPACT_PLOT_HEIGHT ? TICK_COUNT / 2 : TICK_COUNT;
   const toY = scaleLinear(getValueDomain(series), [
     height - VERTICAL_INSET,
     VERTICAL_INSET,
-  ]).nice(tickCount);
+  ]).nice(TICK_COUNT);
   const hasThousands = toY.domain().some(limit => Math.abs(limit) >= 1000);
   const formatTick = toY.tickFormat(tickCount, hasThousands ? '~s' : '~f');
   const createPath = line<number | null>()
