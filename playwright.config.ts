@@ -8,7 +8,8 @@ export default defineConfig({
   outputDir: 'build/e2e/results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // One more than two cores, because some tests spend their time waiting for a timeout.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
