@@ -15,7 +15,7 @@ from rowpress.tables.column_types import FILE_TYPE_NAMES
 from rowpress.tables.columns import Column
 from rowpress.tables.definitions import save_new_version
 from rowpress.tables.models import ChangeSet, RowChange, Table
-from rowpress.tables.rows import omit_null_cells, save_rows
+from rowpress.tables.rows import omit_null_cells, save_logged_cells, save_rows
 from rowpress.tables.values import Cells
 
 # The new path of each file by its old path. None stands for a deleted file.
@@ -135,9 +135,4 @@ def _rewrite_change_log(database: Database, new_paths: PathMapping) -> None:
             for change in changes:
                 cells = _rewrite_cells(getattr(change, field_name), column_ids, new_paths)
                 setattr(change, field_name, cells)
-            RowChange.objects.bulk_create(
-                changes,
-                update_conflicts=True,
-                unique_fields=["change_set", "row_id"],
-                update_fields=[field_name],
-            )
+            save_logged_cells(changes, field_name)

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from typing import NotRequired, TypedDict
 
 from rowpress.tables.columns import Column
-from rowpress.tables.models import Row
+from rowpress.tables.models import Row, RowChange
 from rowpress.tables.values import Cells
 
 
@@ -41,4 +41,14 @@ def save_rows(rows: Collection[Row]) -> None:
         update_conflicts=True,
         unique_fields=["table", "id"],
         update_fields=["values", "revision", "updated_by", "updated_at"],
+    )
+
+
+def save_logged_cells(changes: Collection[RowChange], field_name: str) -> None:
+    """Overwrite `field_name`, which is "values" or "previous_values", of the stored `changes`."""
+    RowChange.objects.bulk_create(
+        changes,
+        update_conflicts=True,
+        unique_fields=["change_set", "row_id"],
+        update_fields=[field_name],
     )

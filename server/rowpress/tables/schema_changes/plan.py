@@ -18,9 +18,9 @@ from rowpress.tables.conversion import choose_text_format
 from rowpress.tables.defaults import DefaultValueGenerator
 from rowpress.tables.definitions import save_new_version
 from rowpress.tables.locking import LockedSchema
-from rowpress.tables.models import Row, Table
+from rowpress.tables.models import Row, RowChange, Table
 from rowpress.tables.references import choose_label_column
-from rowpress.tables.rows import omit_null_cells, save_rows
+from rowpress.tables.rows import omit_null_cells, save_logged_cells, save_rows
 from rowpress.tables.text_format import DateOrder
 from rowpress.tables.values import AmbiguousDateError, CellValue, InvalidValueError
 
@@ -116,6 +116,8 @@ class MigrationPlan:
         save_new_version(self._schema.database, self.new_table)
         if self.new_values:
             self._save_rows()
+        if self._renamed_values:
+            self._rename_logged_values()
 
     def _generate_values(self, column: Column) -> list[CellValue]:
         return [self._defaults.generate_value(column) for _ in self.rows]
@@ -173,6 +175,20 @@ class MigrationPlan:
                 changed_rows.append(row)
         save_rows(changed_rows)
 
+    def _rename_logged_values(self) -> None:
+        """Apply the renames to the change log, so that undo restores each value's new name."""
+        logged_changes = RowChange.objects.filter(change_set__table=self.table)
+        for field_name in ("previous_values", "values"):
+            changes = list(
+                logged_changes.filter(**{f"{field_name}__has_any_keys": list(self._renamed_values)})
+            )
+            for change in changes:
+                cells = getattr(change, field_name)
+                for column_id, new_names in self._renamed_values.items():
+                    if column_id in cells:
+                        cells[column_id] = _rename_value(cells[column_id], new_names)
+            save_logged_cells(changes, field_name)
+
 
 def _can_start_empty(column: Column) -> bool:
     """Return whether `column` can be added without reading or changing any row."""
@@ -185,5 +201,5 @@ def _has_same_rules(source: Column, column: Column) -> bool:
 
 def _rename_value(value: CellValue, new_names: Mapping[str, str]) -> CellValue:
     if isinstance(value, list):
-        return [new_names.get(item, item) for item in value]
+        return list(dict.fromkeys(new_names.get(item, item) for item in value))
     return new_names.get(value, value) if isinstance(value, str) else value

@@ -1,6 +1,13 @@
 import pytest
 
-from rowpress.tables.tests.factories import build_reference, create_table, insert_rows, read_column
+from rowpress.tables.tests.factories import (
+    build_reference,
+    create_table,
+    delete_row,
+    insert_rows,
+    read_column,
+    read_rows,
+)
 
 STATUS = {"type": "enum", "options": {"values": ["open", "closed"]}}
 
@@ -61,3 +68,12 @@ def test_values_of_a_referenced_column_cannot_be_renamed(rename_values, database
     response = rename_values(orders, ["active", "closed"], {"open": "active"})
 
     assert response.json()["code"] == "table_referenced"
+
+
+def test_undo_restores_a_value_under_its_new_name(api_client, rename_values, database, orders):
+    deletion = delete_row(orders, read_rows(orders)[0])
+    rename_values(orders, ["active", "closed"], {"open": "active"})
+
+    api_client.post(f"/databases/{database.id}/operations/{deletion.operation_id}/undo", {})
+
+    assert read_column(orders, "status") == ["active", "closed", None]
