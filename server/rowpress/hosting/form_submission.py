@@ -35,7 +35,7 @@ def submit_form(request: HttpRequest, release: Release, form: FormDeclaration) -
     if table is None:
         raise SubmissionRefusedError
     columns = _get_columns_by_field_name(release, table, form)
-    values = parse_form_values(request.POST, columns, database.time_zone)
+    values = parse_form_values(request.POST, columns, database)
     change = Change(
         operation="insert", table_id=table.id, values=values, table_version=table.version
     )

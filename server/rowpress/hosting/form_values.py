@@ -7,8 +7,15 @@ from zoneinfo import ZoneInfo
 from django.http import QueryDict
 
 from rowpress.core.errors import InvalidRequestError
+from rowpress.databases.models import Database
+from rowpress.tables.column_types import FREE_TEXT_TYPE_NAMES
 from rowpress.tables.columns import Column
-from rowpress.tables.text_format import TextFormat, detect_decimal_separator
+from rowpress.tables.text_format import (
+    DecimalSeparator,
+    TextFormat,
+    detect_decimal_separator,
+    get_locale_decimal_separator,
+)
 from rowpress.tables.values import CellValue, InvalidValueError
 
 
@@ -26,14 +33,14 @@ class SubmissionRefusedError(InvalidRequestError):
 
 
 def parse_form_values(
-    data: QueryDict, columns_by_field_name: Mapping[str, Column], time_zone: str
+    data: QueryDict, columns_by_field_name: Mapping[str, Column], database: Database
 ) -> dict[str, CellValue]:
     """Return the values by current column name. An empty field is left out, to get its default."""
     values: dict[str, CellValue] = {}
     broken_rules: dict[str, str] = {}
     for field_name, column in columns_by_field_name.items():
         try:
-            value = _parse_field(column, data.getlist(field_name), ZoneInfo(time_zone))
+            value = _parse_field(column, data.getlist(field_name), database)
             if value is not None or column.requires_value:
                 values[column.name] = column.validate(value)
         except InvalidValueError as error:
@@ -43,16 +50,34 @@ def parse_form_values(
     return values
 
 
-def _parse_field(column: Column, texts: list[str], time_zone: ZoneInfo) -> CellValue:
+def _parse_field(column: Column, texts: list[str], database: Database) -> CellValue:
     # Browsers send nothing for an unchecked checkbox.
     if column.type == "set":
         choices = [text for text in texts if text]
         return None if not choices and column.requires_value else choices
     if column.type == "bool" and not texts:
         return False
-    text = texts[-1].replace("\r\n", "\n").strip() if texts else ""
-    # A number input always sends a decimal point, but a text input sends what was typed.
+    text = _merge_texts(column, texts)
     text_format = TextFormat(
-        decimal_separator=detect_decimal_separator([text]) or ".", time_zone=time_zone
+        decimal_separator=_choose_decimal_separator(column, text, database.locale),
+        time_zone=ZoneInfo(database.time_zone),
     )
     return column.parse_text(text, text_format)
+
+
+def _merge_texts(column: Column, texts: list[str]) -> str:
+    """Of several fields with one name, free text keeps every value and other types the last."""
+    filled_texts = [text.replace("\r\n", "\n").strip() for text in texts if text.strip()]
+    if column.type in FREE_TEXT_TYPE_NAMES:
+        return ", ".join(filled_texts)
+    return filled_texts[-1] if filled_texts else ""
+
+
+def _choose_decimal_separator(column: Column, text: str, locale: str) -> DecimalSeparator:
+    """`locale` decides if `text` has two readings, as "1,500" and "1.500" do."""
+    if separator := detect_decimal_separator([text]):
+        return separator
+    # A number input sends a decimal point in every locale, and these types take three decimals.
+    if "." in text and column.type in {"number", "range"}:
+        return "."
+    return get_locale_decimal_separator(locale)

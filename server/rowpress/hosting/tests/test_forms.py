@@ -86,6 +86,8 @@ def test_malformed_input_returns_400(component, fields):
         ("datetime", ["2027-06-10T19:30"], "2027-06-10T17:30:00Z"),
         ("date", ["2027-03-01"], "2027-03-01"),
         ("text", ["a\r\nb"], "a\nb"),
+        ("varchar", ["hot", "vegan"], "hot, vegan"),
+        ("int", ["4", ""], 4),
         ("bool", ["on"], True),
         ({"type": "bool", "defaultValue": True}, [], False),
         ({"type": "int", "required": True, "defaultValue": 0}, [""], 0),
@@ -98,6 +100,24 @@ def test_browser_text_becomes_a_stored_value(database, column, texts, expected):
     table, component = deploy_answer_form(database, column)
 
     post_form(component, {"answer": texts})
+
+    assert read_column(table, "answer") == [expected]
+
+
+@pytest.mark.parametrize(
+    ("locale", "column", "text", "expected"),
+    [
+        ("de-DE", "number", "2,250", 2.25),
+        ("de-DE", "number", "2.250", 2.25),
+        ("de-DE", "int", "1.000", 1000),
+        ("en-US", "number", "2,250", 2250),
+    ],
+)
+def test_locale_decides_a_number_with_two_readings(database, locale, column, text, expected):
+    update_database(database.id, locale=locale)
+    table, component = deploy_answer_form(database, column)
+
+    post_form(component, {"answer": text})
 
     assert read_column(table, "answer") == [expected]
 
