@@ -14,6 +14,13 @@ export class SqlError extends Error {
   }
 }
 
+/** Returns `error` at `offset` if it is a SqlError without an offset, and unchanged otherwise. */
+export function locateError(error: unknown, offset: number): unknown {
+  return error instanceof SqlError && error.offset === 0
+    ? new SqlError(error.code, error.message, offset)
+    : error;
+}
+
 export function createUnsupportedError(
   feature: string,
   offset: number,

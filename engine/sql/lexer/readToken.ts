@@ -23,7 +23,7 @@ const WORD = /[\p{L}_][\p{L}\p{M}\p{N}_$]*/uy;
 const NUMBER = /0x[\da-f]+|(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?/iy;
 const PARAMETER = /\?\d*|[:@$]\w+/y;
 const SYMBOL =
-  /[!=]==?|<>|<=|>=|<<|>>|=>|->|::|&&|\.{3}|\|\||[-+*/%=<>(),.;&|~[\]{]/y;
+  /[!=]==?|<>|<=|>=|<<|>>|=>|->|::|&&|\.{3}|\|\||[-+*/%=<>(),.;&|~![\]{]/y;
 const BRACKETED_NAME = /\[[\p{L}_][\p{L}\p{N}_ ]*\]/uy;
 const OPERAND_END = /[\p{L}\p{N}_)\]"']/u;
 const TYPOGRAPHIC_QUOTE = /[‘’‚‛“”„‟«»‹›´′″]/;

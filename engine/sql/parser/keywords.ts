@@ -23,6 +23,7 @@ export const UNSUPPORTED_FEATURES = new Map<string, UnsupportedFeature>([
   ['===', ['The operator ===', 'Use =.']],
   ['!==', ['The operator !==', 'Use <>.']],
   ['&&', ['The operator &&', 'Use AND.']],
+  ['!', ['The operator !', 'Use NOT.']],
   ['::', ['The operator ::', 'Use CAST(value AS type).']],
   [
     '...',

@@ -11,6 +11,11 @@ import {
 import type { Identifier } from './statementNodes';
 import type { TokenStream } from './TokenStream';
 
+const ADVICE_BY_CLAUSE: Partial<Record<string, string>> = {
+  'ORDER BY': 'Sort the rows in a subquery.',
+  SEPARATOR: 'Pass the separator as the second argument.',
+};
+
 function parseArgument(tokens: TokenStream): Expression {
   return isAtJavaScriptFunction(tokens)
     ? parseJavaScriptFunction(tokens)
@@ -59,6 +64,7 @@ export function parseFunctionCall(
     throw createUnsupportedError(
       `${clause} inside ${name}()`,
       tokens.current.start,
+      ADVICE_BY_CLAUSE[clause],
     );
   }
   tokens.expect(')');

@@ -5,13 +5,14 @@ import {
   SCALAR_FUNCTIONS,
 } from '../functions/builtInFunctions';
 import type {
+  Implementation,
   ImplementationFactory,
   ScalarFunction,
 } from '../functions/ScalarFunction';
 import { isStandardGlobal, STANDARD_GLOBAL_NAMES } from '../javascript/globals';
 import { findByName } from '../names';
 import type { ExpressionOf } from '../parser/expressionNodes';
-import { createUnknownNameError, SqlError } from '../SqlError';
+import { createUnknownNameError, locateError, SqlError } from '../SqlError';
 import { bindAggregateCall } from './bindAggregate';
 import { bindCustomFunctionCall } from './bindCustomFunction';
 import { bindExpressions } from './bindExpression';
@@ -95,19 +96,36 @@ function bindBuiltInCall(
   const args = bindArguments(node, definition, scope);
   const type = getResultType(definition, args);
   if ('apply' in definition) {
-    return createCall(definition.apply, args, type, definition);
+    return createCall(
+      locateCallErrors(definition.apply, node.offset),
+      args,
+      type,
+      definition,
+    );
   }
+  const link: ImplementationFactory = environment =>
+    locateCallErrors(definition.link(environment), node.offset);
   const constants = getConstantValues(args);
   if (definition.isVolatile) {
     scope.planner.volatileExpressionCount++;
   } else if (constants !== null && !constants.includes(null)) {
-    return createRuntimeCall(
-      callOncePerRun(definition.link, constants),
-      [],
-      type,
-    );
+    return createRuntimeCall(callOncePerRun(link, constants), [], type);
   }
-  return createRuntimeCall(definition.link, args, type, definition);
+  return createRuntimeCall(link, args, type, definition);
+}
+
+/** Wraps `apply` so that its errors are reported at `offset`. */
+function locateCallErrors(
+  apply: Implementation,
+  offset: number,
+): Implementation {
+  return (...args) => {
+    try {
+      return apply(...args);
+    } catch (error) {
+      throw locateError(error, offset);
+    }
+  };
 }
 
 /** Avoids evaluating a call such as `DATE('now', '-7 days')` for every row. */

@@ -1,5 +1,10 @@
 import type { Expression, ExpressionOf } from '../parser/expressionNodes';
-import { createUnsupportedError, SqlError, validateDepth } from '../SqlError';
+import {
+  createUnsupportedError,
+  locateError,
+  SqlError,
+  validateDepth,
+} from '../SqlError';
 import { getValueType, type Value } from '../values/types';
 import { bindArithmetic, bindUnary } from './bindArithmetic';
 import { bindCall } from './bindCall';
@@ -34,7 +39,12 @@ export function bindExpression(
   const { planner } = scope;
   planner.progress.countStep();
   validateDepth(planner.expressionDepth++, node.offset);
-  const expression = bindNode(node, scope);
+  let expression: BoundExpression;
+  try {
+    expression = bindNode(node, scope);
+  } catch (error) {
+    throw locateError(error, node.offset);
+  }
   planner.expressionDepth--;
   if (expression.javascriptValue !== undefined) {
     planner.usesJavaScript = true;

@@ -65,6 +65,15 @@ describe('errors', () => {
     });
   });
 
+  it.each(['added > 2027', "DATE(added, '+1 week')", "PRINTF('%x', price)"])(
+    'reports the invalid value in %s on its own line',
+    expression => {
+      expect(
+        getStatementError(`SELECT\n${expression} FROM products`).line,
+      ).toBe(2);
+    },
+  );
+
   it('reports an ambiguous column', () => {
     expect(
       getStatementError('SELECT id FROM dishes, categories').message,
@@ -132,6 +141,8 @@ describe('errors', () => {
     ],
     ['BEGIN', 'transaction'],
     ['SELECT 1 === 1', '==='],
+    ['SELECT !TRUE', 'Use NOT'],
+    ['SELECT GROUP_CONCAT(id ORDER BY id) FROM dishes', 'in a subquery'],
     ['SELECT 1::text', '::'],
     ['SELECT Math.max(...tags) FROM products', 'spread'],
   ])('names the unsupported syntax in %s', (sql, feature) => {
