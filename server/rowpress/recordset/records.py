@@ -15,9 +15,7 @@ Record: TypeAlias = dict[str, Any]
 
 
 def get_record_columns(table: Table) -> list[Column]:
-    """Return the declared columns, after the row's UUID if no column is named "id"."""
-    columns = table.get_columns()
-    return columns if table.find_column("id") else [ROW_ID_COLUMN, *columns]
+    return _add_row_id_column(table.get_columns())
 
 
 def build_record(columns: Sequence[Column], row_id: str, cells_by_id: Cells) -> Record:
@@ -25,8 +23,8 @@ def build_record(columns: Sequence[Column], row_id: str, cells_by_id: Cells) -> 
     return {column.name: column.to_user_value(cells.get(column.id)) for column in columns}
 
 
-def convert_written_rows(table: Table, rows: Sequence[RowData]) -> list[Record]:
-    columns = get_record_columns(table)
+def convert_written_rows(declared_columns: list[Column], rows: Sequence[RowData]) -> list[Record]:
+    columns = _add_row_id_column(declared_columns)
     return [
         build_record(
             columns, row["id"], {column.id: row["values"].get(column.name) for column in columns}
@@ -73,3 +71,9 @@ def convert_result_set(result_set: Mapping[str, Any]) -> list[Record]:
             key = f"{name}_{suffix}"
         keys.append(key)
     return [dict(zip(keys, row, strict=True)) for row in result_set["rows"]]
+
+
+def _add_row_id_column(columns: list[Column]) -> list[Column]:
+    """Return `columns`, after the row's UUID if none is named "id"."""
+    has_id_column = any(column.name.lower() == ROW_ID_COLUMN.name for column in columns)
+    return columns if has_id_column else [ROW_ID_COLUMN, *columns]

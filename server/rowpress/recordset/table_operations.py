@@ -22,6 +22,7 @@ from rowpress.recordset.serializers.operations import (
     RecordsetUpdateSerializer,
 )
 from rowpress.recordset.writes import RecordsetCall, write_changes
+from rowpress.tables.columns import Column
 from rowpress.tables.filters import resolve_column, select_rows
 from rowpress.tables.writes import Change
 
@@ -45,10 +46,13 @@ def insert_records(call: RecordsetCall) -> dict[str, Any]:
         ]
 
     result = write_changes(call, compute_changes)
-    table = get_authorized_table(call.api_key, request["table"])
+    # A replay's rows have the columns of the first write, which may have changed since.
+    columns = [Column(name, type_name) for name, type_name in result.row_columns]
+    if result.rows and not columns:
+        columns = get_authorized_table(call.api_key, request["table"]).get_columns()
     return {
         "affectedRowCount": result.affected_row_count,
-        "rows": convert_written_rows(table, result.rows),
+        "rows": convert_written_rows(columns, result.rows),
     }
 
 

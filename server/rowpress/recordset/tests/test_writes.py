@@ -3,7 +3,7 @@ import pytest
 from rowpress.databases.limits import MAX_ROW_COUNT
 from rowpress.recordset.tests.factories import create_recordset_client
 from rowpress.tables.custom_types import create_custom_type
-from rowpress.tables.tests.factories import create_table, read_column, read_values
+from rowpress.tables.tests.factories import change_column, create_table, read_column, read_values
 
 pytestmark = pytest.mark.django_db
 
@@ -128,6 +128,16 @@ def test_repeated_idempotency_key_inserts_once(write_client, dishes):
 
     assert second_response.json() == first_response.json()
     assert dishes.rows.count() == 4
+
+
+def test_repeated_insert_returns_the_first_rows_after_a_schema_change(write_client, dishes):
+    request = {"table": "dishes", "values": {"name": "Pie", "price": 4.2}}
+    first_response = write_client.send_request("insert", "order-17", **request)
+    change_column(dishes, "price", name="cost", type="number")
+
+    second_response = write_client.send_request("insert", "order-17", **request)
+
+    assert second_response.json() == first_response.json()
 
 
 def test_idempotency_key_reused_for_another_body_returns_409(write_client):

@@ -16,9 +16,11 @@ def find_batch_result(database: Database, batch_id: UUID) -> WriteResult | None:
         affected_row_count=batch.result["affectedRowCount"],
         rows=batch.result["rows"],
         tables=batch.result["tables"],
+        row_columns=batch.result.get("rowColumns", []),
         is_replay=True,
     )
 
 
 def save_batch_result(database: Database, batch_id: UUID, result: WriteResult) -> None:
-    AppliedBatch.objects.create(database=database, batch_id=batch_id, result=result.to_json())
+    stored_result = result.to_json() | {"rowColumns": result.row_columns}
+    AppliedBatch.objects.create(database=database, batch_id=batch_id, result=stored_result)

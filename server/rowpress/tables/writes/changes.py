@@ -55,6 +55,8 @@ class WriteResult:
     # The inserted and updated rows.
     rows: list[RowData]
     tables: list[TableState]
+    # The name and type of each value in `rows`, if the write concerns one table.
+    row_columns: list[tuple[str, str]]
     # True if an earlier write with the same batch id produced this result.
     is_replay: bool = False
 

@@ -94,10 +94,12 @@ def _validate_changes(
 def _build_result(
     writes: list[TableWrite], metadata: WriteMetadata, return_rows: bool
 ) -> WriteResult:
+    columns = writes[0].table.columns if return_rows and len(writes) == 1 else []
     return WriteResult(
         operation_id=metadata.operation_id,
         affected_row_count=sum(len(write.edits) for write in writes),
         rows=[row for write in writes for row in _serialize_rows(write)] if return_rows else [],
+        row_columns=[(column["name"], column["type"]) for column in columns],
         tables=[
             {
                 "tableId": str(write.table.id),
