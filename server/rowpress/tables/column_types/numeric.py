@@ -9,6 +9,8 @@ from rowpress.tables.values import InvalidValueError
 
 # The largest integer that JavaScript, and so the SQL engine, holds exactly.
 MAX_SAFE_INTEGER = 2**53 - 1
+# orjson parses any other integer as a float.
+ORJSON_INTEGER_RANGE = range(-(2**63), 2**64)
 # 15 digits, so that an amount in major units is also exact to the cent as a double.
 MAX_MINOR_UNITS = 10**15 - 1
 MINOR_UNITS_PER_MAJOR_UNIT = 100
@@ -26,8 +28,14 @@ def _to_decimal(value: object, rule: str) -> Decimal:
 
 
 def _normalize_number(number: float) -> float:
-    """Return a whole number as an int, so that it is serialized without a fraction."""
-    return int(number) if number % 1 == 0 and abs(number) <= MAX_SAFE_INTEGER else number
+    """Return a whole number as an int, which has no fraction and equals its stored form."""
+    if number % 1 != 0:
+        return number
+    if abs(number) <= MAX_SAFE_INTEGER:
+        return int(number)
+    # JSONB stores the shortest spelling of a double, which is not its exact value.
+    stored_integer = int(Decimal(repr(number)))
+    return stored_integer if stored_integer in ORJSON_INTEGER_RANGE else number
 
 
 class IntType(ColumnType[int]):
