@@ -127,7 +127,12 @@ def test_any_text_is_refused_or_gives_a_valid_value(text):
 
 @pytest.mark.parametrize(
     ("texts", "expected"),
-    [(["3,80", "1.234"], ","), (["$3.80", "1,234", "n/a"], "."), (["1,234", "12"], None)],
+    [
+        (["3,80", "1.234"], ","),
+        (["$3.80", "1,234", "n/a"], "."),
+        (["1,234", "12"], None),
+        (["1.234e-05"], "."),
+    ],
 )
 def test_decimal_separator_is_detected_from_unambiguous_numbers(texts, expected):
     assert detect_decimal_separator(texts) == expected

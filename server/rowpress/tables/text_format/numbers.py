@@ -53,6 +53,9 @@ def parse_decimal(text: str, decimal_separator: DecimalSeparator) -> Decimal | N
     if match is None:
         return None
     sign, integer, fraction, exponent = match.groups(default="")
+    # Scientific notation has no group separators, so 1.234e5 has one reading.
+    if exponent and NON_DIGIT_PATTERN.search(integer):
+        return None
     return Decimal(f"{sign}0{NON_DIGIT_PATTERN.sub('', integer)}.{fraction}{exponent}")
 
 
