@@ -59,7 +59,16 @@ export function getProperty(object: unknown, key: unknown): unknown {
     : (object as Record<string, unknown>)[key as string];
 }
 
-/** Calls a method, giving NULL for a NULL object. */
+/** Returns whether the methods of `object` would read a null argument as the text "null" or as 0. */
+function coercesNull(object: unknown): boolean {
+  return (
+    typeof object === 'string' ||
+    object instanceof RegExp ||
+    Object.prototype.toString.call(object).startsWith('[object Intl.')
+  );
+}
+
+/** Calls a method, giving NULL for a NULL object and for a NULL argument that it would coerce. */
 export function callMethod(
   object: unknown,
   name: string,
@@ -72,5 +81,7 @@ export function callMethod(
   if (typeof method !== 'function') {
     throw new TypeError(`This ${typeof object} has no method "${name}".`);
   }
-  return Reflect.apply(method, object, args);
+  return args.includes(null) && coercesNull(object)
+    ? null
+    : Reflect.apply(method, object, args);
 }

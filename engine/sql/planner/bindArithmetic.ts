@@ -4,10 +4,14 @@ import {
   negateNumber,
   REAL_OPERATIONS,
 } from '../values/arithmetic';
-import { parseNumericText } from '../values/conversions';
+import {
+  parseNumericText,
+  startsWithNumber,
+  toNumber,
+} from '../values/conversions';
 import { DECIMAL_OPERATIONS } from '../values/decimals';
 import { isTemporalType, type Value } from '../values/types';
-import { createUnsupportedError } from '../SqlError';
+import { createUnsupportedError, type SqlError } from '../SqlError';
 import {
   bindCondition,
   bindExpression,
@@ -19,21 +23,38 @@ import { canBeText } from './comparisonOperands';
 import { canBeInteger, createMixedCall } from './mixedNumbers';
 import type { Scope } from './Scope';
 
+/** SQLite would compute with the year alone. */
+function rejectDates(
+  operator: string,
+  operands: BoundExpression[],
+  offset: number,
+): void {
+  if (operands.some(operand => isTemporalType(operand.type))) {
+    throw createUnsupportedError(
+      `The operator ${operator} on a date`,
+      offset,
+      "Use DATE(value, '+1 day') or JULIANDAY(a) - JULIANDAY(b).",
+    );
+  }
+}
+
 function negateBoolean(value: boolean): boolean {
   return !value;
 }
 
 export function bindUnary(
-  { operator, operand }: ExpressionOf<'unary'>,
+  { operator, operand, offset }: ExpressionOf<'unary'>,
   scope: Scope,
 ): BoundExpression {
   if (operator === 'NOT') {
     return createCall(negateBoolean, [bindCondition(operand, scope)], 'bool');
   }
+  const value = bindExpression(operand, scope);
   if (operator === '+') {
-    return { ...bindExpression(operand, scope), hasAffinity: false };
+    return { ...value, hasAffinity: false };
   }
-  const number = coerceToNumber(bindExpression(operand, scope));
+  rejectDates(operator, [value], offset);
+  const number = coerceToNumber(value);
   return number.taggedValue === undefined
     ? createCall(negateNumber, [number], number.type)
     : createMixedCall(negateNumber, negateNumber, [number]);
@@ -46,31 +67,54 @@ function isNonNumericText(expression: BoundExpression): boolean {
   );
 }
 
+/** Returns whether `value` is text that is not empty and does not start with a number. */
+function isTextWithoutNumber(value: unknown): boolean {
+  return typeof value === 'string' && value !== '' && !startsWithNumber(value);
+}
+
+/** SQLite would read the text as 0, which an UPDATE would then store in its place. */
+function createTextAdditionError(offset: number): SqlError {
+  return createUnsupportedError(
+    'The operator + on text',
+    offset,
+    'Use || to join text.',
+  );
+}
+
+/** Adds two `operands` that can be text, and refuses a row in which neither is a number. */
+function createTextAddition(
+  operands: BoundExpression[],
+  offset: number,
+): BoundExpression {
+  if (operands.some(isNonNumericText)) {
+    throw createTextAdditionError(offset);
+  }
+  const addValues = (left: Value, right: Value) => {
+    if (isTextWithoutNumber(left) && isTextWithoutNumber(right)) {
+      throw createTextAdditionError(offset);
+    }
+    return REAL_OPERATIONS['+'](toNumber(left), toNumber(right));
+  };
+  return createCall(addValues, operands, 'number');
+}
+
 export function bindArithmetic(
   node: ExpressionOf<'arithmetic'>,
   scope: Scope,
 ): BoundExpression {
   const { operator } = node;
   const values = bindExpressions([node.left, node.right], scope);
-  if (values.some(value => isTemporalType(value.type))) {
-    // SQLite would compute with the year alone.
-    throw createUnsupportedError(
-      `The operator ${operator} on a date`,
-      node.offset,
-      "Use DATE(value, '+1 day') or JULIANDAY(a) - JULIANDAY(b).",
-    );
+  rejectDates(operator, values, node.offset);
+  if (operator === '+' && values.every(canBeText)) {
+    return createTextAddition(values, node.offset);
   }
   if (
     operator === '+' &&
-    values.every(canBeText) &&
-    values.some(isNonNumericText)
+    values.some(
+      value => value.kind === 'constant' && isTextWithoutNumber(value.value),
+    )
   ) {
-    // SQLite would give 0, which an UPDATE would then store in place of the text.
-    throw createUnsupportedError(
-      'The operator + on text',
-      node.offset,
-      'Use || to join text.',
-    );
+    throw createTextAdditionError(node.offset);
   }
   const operands = values.map(coerceToNumber);
   if (operands.some(operand => operand.type === 'currency')) {

@@ -76,11 +76,14 @@ describe('dates and datetimes', () => {
     expect(selectValue(`${expression} FROM products`)).toBe(expected);
   });
 
-  it('refuses arithmetic on a date and names the alternative', () => {
-    expect(getStatementError('SELECT CURRENT_DATE - 7').message).toContain(
-      "DATE(value, '+1 day')",
-    );
-  });
+  it.each(['CURRENT_DATE - 7', '-CURRENT_DATE'])(
+    'refuses %s and names the alternative',
+    expression => {
+      expect(getStatementError(`SELECT ${expression}`).message).toContain(
+        "DATE(value, '+1 day')",
+      );
+    },
+  );
 
   it.each(['3/1/2027', '1.3.2027', '2027-3-1'])(
     'refuses to compare a date with %p',

@@ -19,6 +19,7 @@ describe('JavaScript expressions', () => {
     ['tags.filter(function (tag) { return tag !== "hot"; })', ['vegan']],
     ['tags[1]', 'vegan'],
     ['tags[5]', null],
+    ['CAST([1, null] AS TEXT)', '1,'],
     ["tags.join('\\n')", 'hot\nvegan'],
     ["name.concat('it''s').slice(-4)", "it's"],
     ['new Date(added).getUTCFullYear()', 2027],
@@ -53,6 +54,9 @@ describe('JavaScript expressions', () => {
     'tags.length',
     'new Date(added).getUTCFullYear()',
     'Math.max(0, tags.length)',
+    '/^[a-z]+$/.test(added)',
+    'name.concat(added)',
+    "new Intl.DateTimeFormat('en').format(new Date(added))",
   ])('gives NULL for %s on a NULL column', expression => {
     expect(
       selectValue(`${expression} FROM products WHERE NOT active`),
@@ -120,6 +124,7 @@ describe('a JavaScript result as a condition', () => {
     ['NOT name.match(/tea/)', 'no'],
     ["tags.find(tag => tag === 'hot')", 'yes'],
     ['name.slice(99)', 'no'],
+    ['COALESCE(name.match(/tea/), FALSE)', 'yes'],
   ])('follows JavaScript for %s', (condition, expected) => {
     expect(selectValue(`IIF(${condition}, 'yes', 'no') FROM products`)).toBe(
       expected,

@@ -129,14 +129,16 @@ describe('CASE, CAST and ||', () => {
 });
 
 describe('+ on text', () => {
-  it.each(["name + ' (new)'", "'#' + name.toUpperCase()"])(
-    'refuses %s, which would be 0',
-    expression => {
-      expect(
-        getStatementError(`UPDATE dishes SET name = ${expression}`).message,
-      ).toContain('Use ||');
-    },
-  );
+  it.each([
+    "name + ' (new)'",
+    "'#' + name.toUpperCase()",
+    "'#' + id",
+    'name.charAt(0).toUpperCase() + name.slice(1)',
+  ])('refuses %s, which would read the text as 0', expression => {
+    expect(
+      getStatementError(`UPDATE dishes SET name = ${expression}`).message,
+    ).toContain('Use ||');
+  });
 
   it('adds text that is a number', () => {
     expect(selectValue("'1' + '2'")).toBe(3);

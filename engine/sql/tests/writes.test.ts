@@ -53,6 +53,8 @@ describe('INSERT', () => {
     ["SET('a', 'b')", "'a, b'", ['a', 'b']],
     ["SET('a', 'b')", "['b']", ['b']],
     ["SET('a', 'b')", "''", []],
+    ["SET('a', 'b')", "REPLACE('a,b', 'a', '')", ['b']],
+    ["SET('a', 'b')", "['a', null]", ['a']],
   ])(
     'converts a value for a %s column from %s to %p',
     (type, expression, expected) => {

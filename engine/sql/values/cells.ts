@@ -13,15 +13,14 @@ export function toUserValue(cell: CellValue, type: ColumnType): CellValue {
   return Array.isArray(cell) ? [...cell] : cell;
 }
 
+/** Converts an array or comma-separated text to a set, without NULL and empty items. */
 export function toSet(value: Value): string[] {
-  if (Array.isArray(value)) {
-    return value.map(toText);
-  }
-  return value === ''
-    ? []
+  const items = Array.isArray(value)
+    ? value.map(item => toText(item ?? ''))
     : toText(value)
         .split(',')
         .map(item => item.trim());
+  return items.filter(item => item !== '');
 }
 
 /** Returns `value` as a cell of `columnType`, or null if it has no such form. */

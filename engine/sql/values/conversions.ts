@@ -12,7 +12,7 @@ export function toText(value: Value): string {
     return String(Number(value));
   }
   return Array.isArray(value)
-    ? value.map(toText).join(',')
+    ? value.map(item => toText(item ?? '')).join(',')
     : JSON.stringify(value);
 }
 
@@ -24,12 +24,17 @@ export function toNumber(value: Value): number {
   return checkNumber(Number(NUMBER_PREFIX.exec(toText(value))?.[0] ?? 0));
 }
 
+export function startsWithNumber(text: string): boolean {
+  return NUMBER_PREFIX.test(text);
+}
+
 export function toInteger(value: Value): number {
   return checkNumber(Math.trunc(toNumber(value)));
 }
 
+/** Converts a non-NULL value to a condition. A set or an array is true unless it is empty. */
 export function toBoolean(value: Value): boolean {
-  return toNumber(value) !== 0;
+  return Array.isArray(value) ? value.length > 0 : toNumber(value) !== 0;
 }
 
 /** Converts text that is entirely a number, and returns any other value unchanged. */
