@@ -6,8 +6,9 @@ from unicodedata import normalize
 # The first cell of a row of NULLs, which would otherwise be skipped as an empty row.
 NULL_ROW_MARKER = "'"
 
-# In many locales, a spreadsheet starts a new cell after a semicolon.
-_CELL_START = "(?:^|(?<=;))"
+# In many locales, a spreadsheet splits at semicolons. It then ignores a quotation mark that
+# follows a comma, so a line break inside a cell also starts a new one.
+_CELL_START = r"(?:^|(?<=[;\r\n]))"
 # Matching after any apostrophes makes the escape reversible for text that already has them.
 _FORMULA = "['\"]*[-=+@\uff0d\uff1d\uff0b\uff20]"
 _FORMULA_POSITION = re.compile(f"{_CELL_START}(?={_FORMULA})")

@@ -13,6 +13,7 @@ from rowpress.csv_transfer.escaping import escape_cell, unescape_cell
         ("@SUM(A1)", "'@SUM(A1)"),
         ("\t=1+1", "'\t=1+1'"),
         ("note;=1+1", "note;'=1+1"),
+        ("note\n=1+1", "note\n'=1+1"),
     ],
 )
 def test_formula_is_escaped(text, expected_cell):
