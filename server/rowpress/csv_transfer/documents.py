@@ -1,5 +1,6 @@
 """Reads the bytes of a CSV file as columns of text."""
 
+import codecs
 import re
 from dataclasses import dataclass
 from functools import cached_property
@@ -87,6 +88,8 @@ def _decode_content(content: bytes, code_page: str) -> tuple[str, str]:
     Code pages cannot be told apart in a short file, so only one is a candidate. The threshold
     disables the library's test for implausible text, which tabular data often fails.
     """
+    if content.startswith(codecs.BOM_UTF8):
+        _validate_utf8(content)
     matches = from_bytes(
         content,
         cp_isolation=["utf_8", "utf_16", "utf_32", code_page],
@@ -98,6 +101,17 @@ def _decode_content(content: bytes, code_page: str) -> tuple[str, str]:
     if match is None or "\0" in str(match).partition("\n")[0]:
         raise InvalidCsvError
     return str(match), match.encoding
+
+
+def _validate_utf8(content: bytes) -> None:
+    """Refuse an invalid byte, because the fallback to a code page would garble every accent."""
+    try:
+        content.decode()
+    except UnicodeDecodeError as error:
+        line = len(content[: error.end].splitlines())
+        raise InvalidCsvError(
+            f'Line {line} has a damaged character. Correct it and save the file as "CSV UTF-8".'
+        ) from error
 
 
 def _select_header(records: list[Record], header_line: int | None) -> Record | None:

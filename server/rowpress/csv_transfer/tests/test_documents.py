@@ -127,6 +127,7 @@ def test_headers_become_valid_unique_names():
         ("", "The file is empty"),
         (" \n\n", "The file is empty"),
         ('a,b\n1,2\n"3,4\n5,6\n', "Line 3 has a quotation mark"),
+        ("dish\nCrème\n".encode("utf-8-sig") + b"Th\xe9\n", "Line 3 has a damaged character"),
         (",".join("x" * 101), "more than 100 columns"),
     ],
 )
