@@ -83,5 +83,6 @@ class ReleaseContent(TypedDict):
     functions: list[dict[str, Any]]
     # By table id. The released sources keep using these names after a rename.
     tables: dict[str, ReleasedTable]
-    # File ids by the paths that the released sources name.
-    fileIds: dict[str, str]
+    # File ids by the paths that the released sources name. The entry of a missing (None) or
+    # deleted file is the only part of a release that changes: the next file at its path fills it.
+    fileIds: dict[str, str | None]

@@ -1,7 +1,8 @@
-"""Takes part in schema changes and file deletions, and protects live releases."""
+"""Takes part in schema and file changes, and protects live releases."""
 
 from typing import Any
 
+from django.db.models.signals import post_save
 from django.dispatch import receiver
 
 from rowpress.core.errors import ConflictError
@@ -14,7 +15,13 @@ from rowpress.publishing.dependents import (
     find_broken_live_forms,
     find_releases_with_removed_values,
 )
+from rowpress.publishing.released_names import link_file_to_releases
 from rowpress.tables.signals import Dependent, SchemaChange, dependents_requested, schema_changing
+
+
+@receiver(post_save, sender=FileEntry)
+def link_saved_file(instance: FileEntry, **kwargs: Any) -> None:
+    link_file_to_releases(instance)
 
 
 @receiver(file_dependents_requested)

@@ -22,14 +22,25 @@ def capture_table_names(catalog: Mapping[str, Any]) -> dict[str, ReleasedTable]:
     }
 
 
-def capture_file_ids(database: Database, paths: set[str]) -> dict[str, str]:
+def capture_file_ids(database: Database, paths: set[str]) -> dict[str, str | None]:
     """Return the ids of the files at `paths`, and of the files that their style sheets name."""
-    file_ids: dict[str, str] = {}
-    while entries := list(database.files.filter(path__in=paths - file_ids.keys())):
-        file_ids |= {entry.path: str(entry.id) for entry in entries}
+    file_ids: dict[str, str | None] = {}
+    while new_paths := paths - file_ids.keys():
+        entries = list(database.files.filter(path__in=new_paths))
+        file_ids |= dict.fromkeys(new_paths) | {entry.path: str(entry.id) for entry in entries}
         style_sheets = [entry for entry in entries if entry.mime_type == CSS_MIME_TYPE]
         paths = {path for entry in style_sheets for path in _find_named_paths(entry)}
     return file_ids
+
+
+def link_file_to_releases(entry: FileEntry) -> None:
+    """Record `entry` in each live release that names its path and has no file for that path."""
+    database = entry.database
+    for release in database.releases.filter(content__fileIds__has_key=entry.path):
+        file_ids = release.content["fileIds"]
+        if not database.files.filter(id=file_ids[entry.path]).exists():
+            file_ids[entry.path] = str(entry.id)
+            release.save(update_fields=["content"])
 
 
 def _find_named_paths(style_sheet: FileEntry) -> list[str]:

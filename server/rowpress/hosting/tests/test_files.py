@@ -115,3 +115,24 @@ def test_moved_style_sheet_keeps_its_relative_paths(
     [style_sheet_url] = find_file_urls(HOME_URL)
 
     assert [client.get(url).text for url in find_file_urls(style_sheet_url)] == ["Tea"]
+
+
+def test_release_follows_a_file_that_was_deleted_and_uploaded_again(
+    client, api_client, database, menu_file, find_file_urls
+):
+    publish_test_site(database, MENU_LINK)
+    api_client.delete(f"/files/{menu_file.id}")
+    new_file = store_test_file(database, "/menu.txt", b"Soup")
+
+    api_client.patch(f"/files/{new_file.id}", {"path": "/menus/winter.txt"})
+
+    assert [client.get(url).text for url in find_file_urls(HOME_URL)] == ["Soup"]
+
+
+def test_file_uploaded_after_publishing_is_listed_as_used(api_client, database):
+    publish_test_site(database, MENU_LINK)
+    new_file = store_test_file(database, "/menu.txt", b"Soup")
+
+    usage = api_client.get(f"/files/{new_file.id}/usage").json()
+
+    assert usage["dependents"] == [{"kind": "site", "name": "my-cafe"}]
