@@ -16,6 +16,13 @@ MAX_TEL_LENGTH = 40
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 TEL_PATTERN = re.compile(r"\(?\+?(?:[ ()./-]*[0-9]){3,20}(?: ?(?:x|ext\.?) ?[0-9]+)?", re.I)
 
+# Address books copy a number with invisible direction marks, and typographic spaces and hyphens.
+TEL_TRANSLATION = str.maketrans(
+    "\N{NO-BREAK SPACE}\N{NARROW NO-BREAK SPACE}\N{NON-BREAKING HYPHEN}\N{EN DASH}",
+    "  --",
+    "\u200e\u200f\u202a\u202c\u202d\u2066\u2069",
+)
+
 validate_http_url = URLValidator(schemes=["http", "https"])
 
 
@@ -83,7 +90,7 @@ class TelType(ColumnType[str]):
     name = "tel"
 
     def validate(self, value: object) -> str:
-        text = validate_string(value)
+        text = validate_string(value).translate(TEL_TRANSLATION)
         if len(text) > MAX_TEL_LENGTH or not TEL_PATTERN.fullmatch(text):
             raise InvalidValueError("must be a phone number such as +1 555 0100")
         return text

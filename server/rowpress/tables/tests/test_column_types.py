@@ -129,3 +129,9 @@ def test_every_amount_survives_conversion_to_major_units(minor_units):
     column = build_column("currency")
 
     assert column.from_user_value(column.to_user_value(minor_units)) == minor_units
+
+
+def test_phone_number_copied_from_an_address_book_is_stored_as_ascii():
+    copied_text = "\u202d+49\N{NO-BREAK SPACE}30\N{NON-BREAKING HYPHEN}1234\u202c"
+
+    assert build_column("tel").validate(copied_text) == "+49 30-1234"
