@@ -66,10 +66,12 @@ def build_columns(
     """
     claimed_ids = {definition.get("id") for definition in definitions}
     unclaimed_ids: dict[str, dict[str, Any]] = {
-        column.name: {"id": column.id} for column in current_columns if column.id not in claimed_ids
+        column.name.lower(): {"id": column.id}
+        for column in current_columns
+        if column.id not in claimed_ids
     }
     return [
-        Column(**(unclaimed_ids.get(definition["name"], {}) | definition))
+        Column(**(unclaimed_ids.get(definition["name"].lower(), {}) | definition))
         for definition in definitions
     ]
 

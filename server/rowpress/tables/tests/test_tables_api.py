@@ -174,6 +174,14 @@ def test_put_keeps_the_values_of_a_column_sent_without_its_id(api_client, dishes
     assert read_values(dishes) == [{"name": "Tea"}]
 
 
+def test_put_matches_a_column_without_its_id_in_any_letter_case(api_client, dishes, tea):
+    columns = [NAME_COLUMN | {"name": "Name"}]
+
+    api_client.put(f"/tables/{dishes.id}", {"version": 1, "columns": columns})
+
+    assert read_values(dishes) == [{"Name": "Tea"}]
+
+
 def test_put_with_a_stale_version_returns_409(api_client, dishes):
     change_column(dishes, "stock", name="portions")
 
