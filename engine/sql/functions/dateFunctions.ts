@@ -27,6 +27,13 @@ function getWeekOfYear(date: Date, firstWeekday: number): number {
   );
 }
 
+/** An ISO 8601 week belongs to the year of its Thursday. */
+function getThursdayOfWeek(date: Date): Date {
+  return new Date(
+    date.getTime() + (4 - (date.getUTCDay() || 7)) * MILLISECONDS_PER_DAY,
+  );
+}
+
 const FORMATTERS_BY_SPECIFIER: Partial<
   Record<string, (date: Date) => string | number>
 > = {
@@ -37,6 +44,9 @@ const FORMATTERS_BY_SPECIFIER: Partial<
   '%H': date => padNumber(date.getUTCHours()),
   '%I': date => padNumber(date.getUTCHours() % 12 || 12),
   '%p': date => (date.getUTCHours() < 12 ? 'AM' : 'PM'),
+  '%P': date => (date.getUTCHours() < 12 ? 'am' : 'pm'),
+  '%k': date => String(date.getUTCHours()).padStart(2),
+  '%l': date => String(date.getUTCHours() % 12 || 12).padStart(2),
   '%M': date => padNumber(date.getUTCMinutes()),
   '%S': date => padNumber(date.getUTCSeconds()),
   '%F': date => formatDate(date.getTime()),
@@ -47,6 +57,8 @@ const FORMATTERS_BY_SPECIFIER: Partial<
   '%u': date => date.getUTCDay() || 7,
   '%U': date => padNumber(getWeekOfYear(date, 0)),
   '%W': date => padNumber(getWeekOfYear(date, 1)),
+  '%V': date => padNumber(Math.ceil(getDayOfYear(getThursdayOfWeek(date)) / 7)),
+  '%G': date => padNumber(getThursdayOfWeek(date).getUTCFullYear(), 4),
   '%s': date => Math.floor(date.getTime() / 1000),
   '%%': () => '%',
 };
@@ -55,7 +67,11 @@ function formatTime(format: string, time: number): string {
   return format.replace(/%.?/gsu, specifier => {
     const formatPart = FORMATTERS_BY_SPECIFIER[specifier];
     if (formatPart === undefined) {
-      throw createUnsupportedError(`The STRFTIME format ${specifier}`, 0);
+      throw createUnsupportedError(
+        `The STRFTIME format ${specifier}`,
+        0,
+        `Use one of ${Object.keys(FORMATTERS_BY_SPECIFIER).join(' ')}, or new Date(value).toLocaleString(locale, options).`,
+      );
     }
     return String(formatPart(new Date(time)));
   });

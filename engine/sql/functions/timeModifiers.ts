@@ -1,5 +1,6 @@
 import type { RuntimeEnvironment } from '../RuntimeEnvironment';
 import { SqlError } from '../SqlError';
+import { parseNumericText } from '../values/conversions';
 import { MILLISECONDS_PER_DAY, parseTime } from '../values/dates';
 import type { Value } from '../values/types';
 
@@ -14,6 +15,9 @@ const MILLISECONDS_BY_UNIT: Record<string, number> = {
   minute: 60_000,
   hour: 3_600_000,
   day: MILLISECONDS_PER_DAY,
+  // As in SQLite, these lengths apply only to the fraction of a count.
+  month: 30 * MILLISECONDS_PER_DAY,
+  year: 365 * MILLISECONDS_PER_DAY,
 };
 
 function addInterval(time: number, count: number, unit: string): number {
@@ -21,9 +25,10 @@ function addInterval(time: number, count: number, unit: string): number {
     return time + count * MILLISECONDS_BY_UNIT[unit];
   }
   const date = new Date(time);
-  return date.setUTCMonth(
-    date.getUTCMonth() + count * (unit === 'year' ? 12 : 1),
+  date.setUTCMonth(
+    date.getUTCMonth() + Math.trunc(count) * (unit === 'year' ? 12 : 1),
   );
+  return date.getTime() + Math.round((count % 1) * MILLISECONDS_BY_UNIT[unit]);
 }
 
 function applyModifier(
@@ -93,18 +98,27 @@ function hasFourDigitYear(time: number | null): time is number {
   return year >= 0 && year <= 9999;
 }
 
+function normalizeModifier(modifier: string): string {
+  return modifier.trim().toLowerCase();
+}
+
+/** Returns whether `modifiers` leave a time in the database's time zone. */
+export function isLocalTime(modifiers: string[]): boolean {
+  const names = modifiers.map(normalizeModifier);
+  return names.lastIndexOf('localtime') > names.lastIndexOf('utc');
+}
+
 /** Returns the epoch milliseconds of SQLite's time value and modifiers, or null if there is no such time. */
 export function resolveTime(
   value: Value,
   modifiers: string[],
   environment: RuntimeEnvironment,
 ): number | null {
-  const normalizedModifiers = modifiers.map(modifier =>
-    modifier.trim().toLowerCase(),
-  );
+  const normalizedModifiers = modifiers.map(normalizeModifier);
+  const isUnixEpoch = normalizedModifiers[0] === 'unixepoch';
   let time = parseTimeValue(
-    value,
-    normalizedModifiers[0] === 'unixepoch',
+    isUnixEpoch ? parseNumericText(value) : value,
+    isUnixEpoch,
     environment.currentTime,
   );
   for (const modifier of normalizedModifiers) {

@@ -9,10 +9,12 @@ import type {
   ImplementationFactory,
   ScalarFunction,
 } from '../functions/ScalarFunction';
+import { isLocalTime } from '../functions/timeModifiers';
 import { isStandardGlobal, STANDARD_GLOBAL_NAMES } from '../javascript/globals';
 import { findByName } from '../names';
 import type { ExpressionOf } from '../parser/expressionNodes';
 import { createUnknownNameError, locateError, SqlError } from '../SqlError';
+import { removeTimeZone } from '../values/dates';
 import { bindAggregateCall } from './bindAggregate';
 import { bindCustomFunctionCall } from './bindCustomFunction';
 import { bindExpressions } from './bindExpression';
@@ -94,17 +96,38 @@ function bindBuiltInCall(
   scope: Scope,
 ): BoundExpression {
   const args = bindArguments(node, definition, scope);
+  const call = createBuiltInCall(definition, args, node.offset, scope);
+  // Templates and the app show a UTC datetime in a time zone, which would convert it twice.
+  return call.type === 'datetime' && isLocalTime(getConstantTexts(args))
+    ? createCall(removeTimeZone, [call], 'datetime')
+    : call;
+}
+
+function getConstantTexts(args: BoundExpression[]): string[] {
+  return args.flatMap(argument =>
+    argument.kind === 'constant' && typeof argument.value === 'string'
+      ? argument.value
+      : [],
+  );
+}
+
+function createBuiltInCall(
+  definition: ScalarFunction,
+  args: BoundExpression[],
+  offset: number,
+  scope: Scope,
+): BoundExpression {
   const type = getResultType(definition, args);
   if ('apply' in definition) {
     return createCall(
-      locateCallErrors(definition.apply, node.offset),
+      locateCallErrors(definition.apply, offset),
       args,
       type,
       definition,
     );
   }
   const link: ImplementationFactory = environment =>
-    locateCallErrors(definition.link(environment), node.offset);
+    locateCallErrors(definition.link(environment), offset);
   const constants = getConstantValues(args);
   if (definition.isVolatile) {
     scope.planner.volatileExpressionCount++;

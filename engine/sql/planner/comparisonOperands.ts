@@ -20,6 +20,9 @@ const NON_ISO_DATE = /^(?!\d{4}-\d\d-\d\d)\d+[-/.]\d+[-/.]\d+/;
 /** Matches `2027`, `2027-02`, `2027-02-31` and empty text, whose text order is their time order. */
 const ISO_DATE_PREFIX = /^(?:\d{4}(?:-\d\d){0,2})?$/;
 
+/** Matches text that is meant as a date, unlike the `'all'` in `:day = 'all' OR added = :day`. */
+const DATE_LIKE_TEXT = /\d|^(?:now|today)$/i;
+
 function createDateFormatError(text: string): SqlError {
   return new SqlError(
     'invalid_value',
@@ -39,11 +42,15 @@ function toMidnight(date: string): string {
   return `${date}T00:00:00Z`;
 }
 
+function normalizeTime(value: Value): Value {
+  return toDateTime(value) ?? value;
+}
+
 function toDateTimeOrSelf(value: Value): Value {
   if (typeof value === 'string' && NON_ISO_DATE.test(value)) {
     throw createDateFormatError(value);
   }
-  return toDateTime(value) ?? value;
+  return normalizeTime(value);
 }
 
 function convertJavaScriptTime(value: Value): Value {
@@ -58,6 +65,13 @@ function isDate(expression: BoundExpression): boolean {
     expression.type === 'date' ||
     (expression.kind === 'constant' &&
       toDate(expression.value as Value) === expression.value)
+  );
+}
+
+function isTimeConstant(expression: BoundExpression): boolean {
+  return (
+    expression.kind === 'constant' &&
+    toDateTime(expression.value as Value) !== null
   );
 }
 
@@ -90,6 +104,13 @@ function convertTemporalOperand(
   operand: BoundExpression,
   other: BoundExpression,
 ): BoundExpression {
+  if (
+    other.kind === 'column' &&
+    operand.kind === 'constant' &&
+    DATE_LIKE_TEXT.test(String(operand.value))
+  ) {
+    validateDateBound(operand, other);
+  }
   // A column, cast or date function has its type's format, whereas `COALESCE(sold, '2027-01-01')` need not.
   const formatType =
     operand.hasAffinity || operand.kind === 'runtimeCall'
@@ -123,6 +144,13 @@ export function convertOperand(
     return canBeText(operand)
       ? convertTemporalOperand(operand, other)
       : operand;
+  }
+  // An untyped value, such as a custom function's result, can be a datetime.
+  if (
+    (operand.type === 'unknown' && isTimeConstant(other)) ||
+    (other.type === 'unknown' && isTimeConstant(operand))
+  ) {
+    return createCall(normalizeTime, [operand], operand.type);
   }
   if (other.hasAffinity && isNumberOrBoolean(other) && canBeText(operand)) {
     return createCall(

@@ -13,6 +13,12 @@ describe('the current time of 2027-06-10T22:30:00Z', () => {
     ['CURRENT_TIMESTAMP', 'Europe/Berlin', '2027-06-10T22:30:00Z'],
     ["DATE('now')", 'Europe/Berlin', '2027-06-10'],
     ["TIME('now', 'localtime')", 'Europe/Berlin', '00:30:00'],
+    ["DATETIME('now', 'localtime')", 'Europe/Berlin', '2027-06-11 00:30:00'],
+    [
+      "DATETIME('now', 'localtime') = '2027-06-11 00:30'",
+      'Europe/Berlin',
+      true,
+    ],
     ["DATETIME(CURRENT_DATE, 'utc')", 'Europe/Berlin', '2027-06-10T22:00:00Z'],
   ])('gives %s in %s as %s', (expression, timeZone, expected) => {
     expect(selectValue(expression, new InMemoryDatabase({ timeZone }))).toBe(
@@ -47,7 +53,10 @@ describe('dates and datetimes', () => {
     "sold BETWEEN '2027-06-10 17:00' AND '2027-06-10 18:00'",
     'added = new Date(added)',
     "new Date(sold) < '2027-06-10 18:00'",
+    "[0].map(() => new Date(sold))[0] < '2027-06-10 18:00'",
+    "sold.slice(0, 10) = '2027-06-10'",
     "added > ''",
+    "added <> 'all'",
     "COALESCE(sold, added) < '2027-06-10 18:00'",
     "COALESCE(NULLIF(sold, sold), '2027-03-01') = added",
     "COALESCE(NULLIF(added, added), 'none') = 'none'",
@@ -62,6 +71,9 @@ describe('dates and datetimes', () => {
     ["DATE('soon')", null],
     ["DATE(added, '-1 day')", '2027-02-28'],
     ["DATE(sold, 'start of month', '+1 month', '-1 day')", '2027-06-30'],
+    ["DATE(added, '-1.5 months')", '2027-01-17'],
+    ["DATE('86400', 'unixepoch')", '1970-01-02'],
+    ["STRFTIME('%G-%V|%l %P|%k', '2027-01-01 09:30')", '2026-53| 9 am| 9'],
     ["DATE(added, 'weekday 0')", '2027-03-07'],
     ["DATE(added, '+99999999 years', 'localtime')", null],
     ["DATETIME(86400, 'unixepoch')", '1970-01-02T00:00:00Z'],
@@ -85,11 +97,11 @@ describe('dates and datetimes', () => {
     },
   );
 
-  it.each(['3/1/2027', '1.3.2027', '2027-3-1'])(
+  it.each(['3/1/2027', '1.3.2027', '2027-3-1', 'March 1', 'today'])(
     'refuses to compare a date with %p',
     text => {
       expect(
-        getStatementError(`DELETE FROM products WHERE added < '${text}'`)
+        getStatementError(`DELETE FROM products WHERE added <> '${text}'`)
           .message,
       ).toBe(`Write the date '${text}' as YYYY-MM-DD or YYYY-MM-DD HH:MM.`);
     },

@@ -26,6 +26,11 @@ export function formatDateTime(time: number): string {
   return `${new Date(time).toISOString().split('.')[0]}Z`;
 }
 
+/** Converts `dateTime` from `YYYY-MM-DDTHH:MM:SSZ` to `YYYY-MM-DD HH:MM:SS`. */
+export function removeTimeZone(dateTime: string): string {
+  return dateTime.replace('T', ' ').replace('Z', '');
+}
+
 export function formatTimeOfDay(time: number): string {
   return new Date(time).toISOString().slice(11, 19);
 }
