@@ -122,6 +122,8 @@ class Column:
             return None
         if source.type == self.type or {source.type, self.type} == FREE_TEXT_TYPE_NAMES:
             return self.column_type.validate(value)
+        if value == []:
+            return None
         if isinstance(value, bool) and self.type in NUMERIC_TYPE_NAMES:
             return self.column_type.from_user_value(int(value))
         return self.parse_text(source.format_text(value, text_format), text_format)

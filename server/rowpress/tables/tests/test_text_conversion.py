@@ -156,3 +156,8 @@ def test_date_order_is_detected_from_days_above_12(texts, expected):
 )
 def test_decimal_separator_follows_the_locale(locale, expected):
     assert get_locale_decimal_separator(locale) == expected
+
+
+@pytest.mark.parametrize("type_name", ["varchar", "enum"])
+def test_empty_set_converts_to_null(type_name):
+    assert build_column(type_name).convert_value([], build_column("set"), NEUTRAL) is None
