@@ -91,11 +91,10 @@ export function bindAggregateCall(
   } else {
     steps.unshift(step);
   }
-  const result = createCall(
-    getResult,
-    [state],
-    getResultType(definition, args),
-  );
+  const result = {
+    ...createCall(getResult, [state], getResultType(definition, args)),
+    isCurrencyOrText: definition.selectsRow && argument.isCurrencyOrText,
+  };
   scope.planner.referencedValues.push(result);
   return result;
 }

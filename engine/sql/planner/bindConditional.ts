@@ -35,14 +35,17 @@ function getResultType(results: BoundExpression[]): ValueType {
     : type;
 }
 
-/** Returns whether a value that is one of `alternatives` is an amount in some rows and text in others. */
+/** Returns whether a value that is one of `alternatives` is an amount in some rows and can be text in others. */
 export function isCurrencyOrText(
   alternatives: Pick<BoundExpression, 'type' | 'isCurrencyOrText'>[],
 ): boolean {
   const types = alternatives.flatMap<ValueType>(alternative =>
     alternative.isCurrencyOrText ? ['currency', 'text'] : alternative.type,
   );
-  return types.includes('currency') && types.some(isTextType);
+  return (
+    types.includes('currency') &&
+    types.some(type => isTextType(type) || type === 'unknown')
+  );
 }
 
 /** Gives a type to the expression that `createExpression` builds, whose value is one of `results`. */

@@ -34,6 +34,9 @@ export function coerceToNumber(expression: BoundExpression): BoundExpression {
   if (isNumericType(type)) {
     return expression;
   }
+  if (expression.isCurrencyOrText) {
+    return createCall(toNumber, [expression], 'currency');
+  }
   return createCall(
     toNumber,
     [expression],

@@ -1,7 +1,7 @@
 import type { IntrinsicName } from '../functions/builtInFunctions';
 import { compareValues } from '../values/comparison';
 import { isNumericType, unifyTypes, type Value } from '../values/types';
-import { createCase, createChoice } from './bindConditional';
+import { createCase, createChoice, isCurrencyOrText } from './bindConditional';
 import {
   type BoundExpression,
   createCall,
@@ -65,7 +65,10 @@ function defineExtremum(direction: 1 | -1): Intrinsic {
         return createCall(findExtremum, times, 'datetime');
       }
       const type = args.map(argument => argument.type).reduce(unifyTypes);
-      return createCall(findExtremum, args, type);
+      return {
+        ...createCall(findExtremum, args, type),
+        isCurrencyOrText: isCurrencyOrText(args),
+      };
     },
   };
 }

@@ -109,6 +109,7 @@ export interface QueryColumn {
   name: string;
   type: ValueType;
   isCurrencyOrText?: boolean;
+  isConstant?: boolean;
   /** The table column that this one passes through, if any. */
   origin: ColumnKey | null;
 }

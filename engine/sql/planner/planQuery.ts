@@ -9,7 +9,13 @@ import type {
 } from '../parser/statementNodes';
 import { SqlError } from '../SqlError';
 import { parseNumericText } from '../values/conversions';
-import { unifyTypes, type Value } from '../values/types';
+import {
+  isTemporalType,
+  isTextType,
+  unifyTypes,
+  type Value,
+  type ValueType,
+} from '../values/types';
 import { bindCommonTables } from './bindCommonTables';
 import { isCurrencyOrText } from './bindConditional';
 import { bindExpression, bindExpressions } from './bindExpression';
@@ -172,6 +178,30 @@ export function planBody(body: QueryBody, scope: Scope): Relation {
   }
 }
 
+/** As in COALESCE, a text constant adopts the type of the other column, such as datetime or fsimage. */
+function getCombinedType(left: QueryColumn, right: QueryColumn): ValueType {
+  const type = unifyTypes(left.type, right.type);
+  const nonConstantType = [left, right]
+    .filter(column => !column.isConstant)
+    .map(column => column.type)
+    .reduce(unifyTypes, 'null');
+  return isTextType(type) && isTextType(nonConstantType)
+    ? nonConstantType
+    : type;
+}
+
+function combineColumns(left: QueryColumn, right: QueryColumn): QueryColumn {
+  const type = getCombinedType(left, right);
+  return {
+    name: left.name,
+    type,
+    isCurrencyOrText: isCurrencyOrText([left, right]),
+    isConstant: left.isConstant && right.isConstant,
+    // A comparison assumes that the times of a table column have the stored format.
+    origin: isTemporalType(type) && right.origin === null ? null : left.origin,
+  };
+}
+
 export function combineRelations(
   { operator, offset }: Compound,
   left: Relation,
@@ -184,11 +214,9 @@ export function combineRelations(
       offset,
     );
   }
-  const columns = left.columns.map((column, index) => ({
-    ...column,
-    type: unifyTypes(column.type, right.columns[index].type),
-    isCurrencyOrText: isCurrencyOrText([column, right.columns[index]]),
-  }));
+  const columns = left.columns.map((column, index) =>
+    combineColumns(column, right.columns[index]),
+  );
   return {
     root: {
       kind: 'compound',

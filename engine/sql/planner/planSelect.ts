@@ -163,6 +163,7 @@ export function planProjection(
     name,
     type: expression.type,
     isCurrencyOrText: expression.isCurrencyOrText,
+    isConstant: expression.kind === 'constant',
     origin,
   }));
   return { root, columns };

@@ -7,13 +7,14 @@ import type {
   UpdateStatement,
 } from '../parser/statementNodes';
 import { SqlError } from '../SqlError';
+import type { ValueType } from '../values/types';
 import { bindCommonTables } from './bindCommonTables';
 import { bindExpression } from './bindExpression';
 import { bindStoredTable } from './bindTable';
 import { createTuple } from './BoundExpression';
 import { addFilter, bindConditions } from './conditions';
 import { getByName, validateUniqueNames } from './identifiers';
-import type { StatementNode, TargetRows } from './planNodes';
+import type { QueryColumn, StatementNode, TargetRows } from './planNodes';
 import { planQuery } from './planQuery';
 import { createChildScope, type Scope } from './Scope';
 
@@ -25,6 +26,13 @@ function getTargetColumn(
   const column = getByName(table.columns, identifier, 'column');
   planner.namedColumns.addKey({ tableId: table.id, columnId: column.id });
   return column;
+}
+
+function getWrittenType({
+  type,
+  isCurrencyOrText,
+}: Pick<QueryColumn, 'type' | 'isCurrencyOrText'>): ValueType {
+  return isCurrencyOrText ? 'currency' : type;
 }
 
 function getInsertedColumns(
@@ -66,7 +74,7 @@ export function planInsert(
   }
   const writes = columns.map((column, index) => ({
     column,
-    valueType: query.columns[index].type,
+    valueType: getWrittenType(query.columns[index]),
   }));
   return { kind: 'insert', table, writes, query };
 }
@@ -114,7 +122,7 @@ export function planUpdate(
   );
   const writes = columns.map((column, index) => ({
     column,
-    valueType: values[index].type,
+    valueType: getWrittenType(values[index]),
   }));
   return { kind: 'update', ...target, writes, newValues: createTuple(values) };
 }

@@ -1,4 +1,5 @@
 import { getStatementError, selectColumn } from '../../../test/sql/fixtures';
+import { InMemoryDatabase } from '../../../test/sql/InMemoryDatabase';
 
 describe('compound queries', () => {
   it.each([
@@ -37,6 +38,32 @@ describe('compound queries', () => {
         'SELECT id FROM categories UNION ALL SELECT id FROM dishes LIMIT 3',
       ),
     ).toEqual([10, 20, 1]);
+  });
+
+  it.each([
+    ['photo', 'banner', 'image'],
+    ['photo', "'/logo.png'", 'fsimage'],
+    ["''", 'arrival', 'datetime'],
+    ['arrival', 'note', 'text'],
+  ])('gives the union of %s and %s the type %s', (left, right, expected) => {
+    const database = new InMemoryDatabase().runScript(
+      'CREATE TABLE t (photo FSIMAGE, banner IMAGE, arrival DATETIME, note TEXT)',
+    );
+
+    const { columns } = database.runQuery(
+      `SELECT ${left} FROM t UNION SELECT ${right} FROM t`,
+    );
+
+    expect(columns[0].type).toBe(expected);
+  });
+
+  it('compares times in a recursion that starts from text', () => {
+    expect(
+      selectColumn(`WITH slots(start) AS (
+        SELECT '2027-06-10 09:00' UNION ALL
+        SELECT DATETIME(start, '+1 hour') FROM slots WHERE start < '2027-06-10 11:00'
+      ) SELECT TIME(start) FROM slots`),
+    ).toEqual(['09:00:00', '10:00:00', '11:00:00']);
   });
 
   it('refuses sides with different column counts', () => {

@@ -62,6 +62,10 @@ describe('currency', () => {
     ["COALESCE(price, 'Ask staff')", 'currency'],
     ["IIF(active, COALESCE(price, 'Ask staff'), 'Sold out')", 'currency'],
     ["(SELECT COALESCE(price, 'Ask staff'))", 'currency'],
+    ['IIF(active, Math.floor(price), price)', 'currency'],
+    ['GREATEST(price, Math.round(price))', 'currency'],
+    ["MIN(COALESCE(price, 'Ask staff'))", 'currency'],
+    ["SUM(COALESCE(price, 'Ask staff'))", 'currency'],
     ['price / price', 'number'],
     ['COUNT(price)', 'int'],
   ])('infers the type of %s as %s', (expression, expected) => {
@@ -81,6 +85,14 @@ describe('currency with fallback text', () => {
     expect(createPriceDatabase('2.50').runQuery(sql).columns[0].type).toBe(
       'currency',
     );
+  });
+
+  it('is written to a text column with two decimals', () => {
+    const { changes } = createMenuDatabase().computeResult({
+      sql: "UPDATE products SET name = COALESCE(price, 'Ask staff')",
+    });
+
+    expect(changes[0].values.name).toBe('1.10');
   });
 
   it('sorts by amount', () => {

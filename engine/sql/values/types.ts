@@ -9,6 +9,7 @@ export type Row = Value[];
 export type ValueType = ColumnType | 'null' | 'unknown';
 
 const NUMERIC_TYPES: ValueType[] = ['int', 'number', 'range', 'currency'];
+const FILE_TYPES: ValueType[] = ['image', 'fsimage', 'file'];
 const NON_TEXT_TYPES: ValueType[] = [
   ...NUMERIC_TYPES,
   'bool',
@@ -41,6 +42,11 @@ export function unifyTypes(left: ValueType, right: ValueType): ValueType {
   }
   if (isNumericType(left) && isNumericType(right)) {
     return left === 'currency' || right === 'currency' ? 'currency' : 'number';
+  }
+  if (
+    [left, right].every(type => type === 'url' || FILE_TYPES.includes(type))
+  ) {
+    return left === 'file' || right === 'file' ? 'file' : 'image';
   }
   return isTextType(left) && isTextType(right) ? 'text' : 'unknown';
 }
