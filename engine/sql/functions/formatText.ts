@@ -11,12 +11,13 @@ function formatNumber(
   decimalCount: number,
   flags: string,
   width: number,
+  minDigitCount = 0,
 ): string {
   const positiveSign = flags.includes('+') ? '+' : '';
   const sign = value < 0 ? '-' : positiveSign;
-  let digits = Math.abs(roundDecimal(value, decimalCount)).toFixed(
-    decimalCount,
-  );
+  let digits = Math.abs(roundDecimal(value, decimalCount))
+    .toFixed(decimalCount)
+    .padStart(minDigitCount, '0');
   if (flags.includes(',')) {
     digits = digits.replace(/^\d+/, integerPart =>
       BigInt(integerPart).toLocaleString('en-US'),
@@ -50,7 +51,15 @@ export function formatText(
     switch (conversion) {
       case 'd':
       case 'i':
-        return padText(formatNumber(toInteger(value), 0, flags, width));
+        return padText(
+          formatNumber(
+            toInteger(value),
+            0,
+            flags,
+            width,
+            Number(precision ?? 0),
+          ),
+        );
       case 'f':
         return padText(
           formatNumber(

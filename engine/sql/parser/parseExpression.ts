@@ -171,7 +171,7 @@ function parseOperator(
       };
     }
     case '||':
-      return { kind: 'concatenation', left, right: parseRight(), offset };
+      return createConcatenation(left, parseRight(), offset);
     case 'COLLATE':
       return parseCollation(tokens, left, offset);
     default: {
@@ -185,6 +185,23 @@ function parseOperator(
       };
     }
   }
+}
+
+/** As in SQLite, COLLATE NOCASE on either operand applies to the result. */
+function createConcatenation(
+  left: Expression,
+  right: Expression,
+  offset: number,
+): Expression {
+  const concatenation: Expression = {
+    kind: 'concatenation',
+    left: left.kind === 'noCase' ? left.operand : left,
+    right: right.kind === 'noCase' ? right.operand : right,
+    offset,
+  };
+  return left.kind === 'noCase' || right.kind === 'noCase'
+    ? { kind: 'noCase', operand: concatenation, offset }
+    : concatenation;
 }
 
 function negateCondition(operand: Expression): Expression {

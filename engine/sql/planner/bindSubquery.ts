@@ -1,13 +1,13 @@
 import type { ExpressionOf } from '../parser/expressionNodes';
 import { SqlError } from '../SqlError';
-import { bindExpression } from './bindExpression';
+import { bindComparedValues } from './bindPredicate';
 import { bindDerivedTable } from './bindTable';
 import {
   type BoundExpression,
   createKey,
   createTuple,
 } from './BoundExpression';
-import { convertOperands } from './comparisonOperands';
+import { convertOperands, foldCase } from './comparisonOperands';
 import type { QueryPlan } from './planNodes';
 import { planQuery } from './planQuery';
 import type { Scope } from './Scope';
@@ -73,9 +73,10 @@ export function bindInQuery(
   let query = planSingleColumnQuery(node, scope);
   const { columns, input } = bindDerivedTable(query, '', scope);
   const [{ expression: item }] = columns;
+  const [value] = bindComparedValues([node.operand], scope);
   const [operand, convertedItem] = convertOperands(
-    bindExpression(node.operand, scope),
-    item,
+    value,
+    node.operand.kind === 'noCase' ? foldCase(item) : item,
   );
   if (convertedItem !== item) {
     query = {

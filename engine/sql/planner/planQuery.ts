@@ -24,7 +24,7 @@ import { createTuple, getSlots } from './BoundExpression';
 import type { PlannerState } from './PlannerState';
 import type { QueryColumn, QueryPlan, Relation } from './planNodes';
 import { type Ordering, planProjection, planSelect } from './planSelect';
-import { createChildScope, type Scope } from './Scope';
+import { createChildScope, type Scope, type ScopeColumn } from './Scope';
 import { validateColumnCount } from './selectList';
 
 const NO_ORDERING: Ordering = { terms: [], maxRowCount: Infinity };
@@ -129,6 +129,30 @@ function toOrdinalTerm(
   );
 }
 
+/** Returns the form of `term` that refers to `columns`, the result of `body`. */
+function resolveCompoundTerm(
+  term: OrderingTerm,
+  body: QueryBody,
+  columns: ScopeColumn[],
+): OrderingTerm {
+  const { expression, text } = term;
+  if (expression.kind === 'noCase') {
+    const { expression: operand } = resolveCompoundTerm(
+      {
+        ...term,
+        expression: expression.operand,
+        text: text.replace(/COLLATE\s+NOCASE$/i, '').trimEnd(),
+      },
+      body,
+      columns,
+    );
+    return { ...term, expression: { ...expression, operand } };
+  }
+  return expression.kind === 'literal' || findByName(columns, text)
+    ? term
+    : (toOrdinalTerm(term, body) ?? term);
+}
+
 function planOrderedBody(
   body: QueryBody,
   ordering: Ordering,
@@ -152,9 +176,7 @@ function planOrderedBody(
     columns: table.columns,
   });
   const terms = ordering.terms.map(term =>
-    term.expression.kind === 'literal' || findByName(outputs, term.text)
-      ? term
-      : (toOrdinalTerm(term, body) ?? term),
+    resolveCompoundTerm(term, body, table.columns),
   );
   return planProjection(
     { source: table.input.source, outputs, isDistinct: false },

@@ -21,7 +21,7 @@ describe('compound queries', () => {
     ]);
   });
 
-  it.each(['d.name', 'label'])(
+  it.each(['d.name', 'label', 'd.name COLLATE NOCASE'])(
     'sorts by %s, which repeats a selected expression',
     term => {
       expect(

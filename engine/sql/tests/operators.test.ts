@@ -61,6 +61,8 @@ describe('conditions', () => {
     ["9 < 'a'", true],
     ["'a' = 'A'", false],
     ["'a' = 'A' COLLATE NOCASE", true],
+    ["'ab' = 'A' || 'B' COLLATE NOCASE", true],
+    ["'tEA' COLLATE NOCASE IN (SELECT name FROM dishes)", true],
     ['2 BETWEEN 1 AND 2', true],
     ['3 NOT BETWEEN NULL AND 2', true],
     ['1 IN (1, NULL)', true],

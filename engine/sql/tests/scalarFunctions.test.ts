@@ -37,6 +37,7 @@ describe('scalar functions', () => {
       "PRINTF('%03d|%-3s|%.2f|%,d%%', 7, 'a', 2.5, 12345)",
       '007|a  |2.50|12,345%',
     ],
+    ["PRINTF('%.3d', 5)", '005'],
     ['COALESCE(NULL, 0, 1)', 0],
     ["IFNULL(NULL, 'a')", 'a'],
     ['NULLIF(1, 1)', null],
