@@ -57,11 +57,23 @@ describe('selectors', () => {
       'ul { @media print { > li {} } }',
       'ROOT ul§ { @media print { > li§ {} } }',
     ],
-    ['@scope (.card) { img {} }', '@scope (.card) { img§ {} }'],
+    ['@scope (.card) { img {} }', '@scope (ROOT .card§) { img§ {} }'],
   ])(
     'bounds the nested rules of %s without a second prefix',
     (css, expected) => {
       expect(compileScopedCss(css)).toBe(expected);
+    },
+  );
+
+  it.each([
+    ['(.card) to (.body)', '(ROOT .card§) to (.body)'],
+    ['to (.body)', '(ROOT) to (.body)'],
+  ])(
+    'limits the declarations of @scope %s to the component',
+    (params, expected) => {
+      expect(compileScopedCss(`@scope ${params} { color: red }`)).toBe(
+        `@scope ${expected} { color: red }`,
+      );
     },
   );
 
@@ -101,6 +113,7 @@ describe('URLs', () => {
     ['url(/img/logo.png)', 'url(https://files/logo)'],
     ['URL( "img/logo.png?v=2#mark" )', 'URL( "https://files/logo#mark" )'],
     ['url(/img/my%20logo.png)', 'url(https://files/spaced)'],
+    ['url(/img/my\\ logo.png)', 'url(https://files/spaced)'],
     ['image-set("/img/logo.png" 2x)', 'image-set("https://files/logo" 2x)'],
   ])('rewrites %s', (value, expected) => {
     expect(compileScopedCss(`p{background:${value}}`, '')).toBe(

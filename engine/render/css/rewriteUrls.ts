@@ -15,6 +15,7 @@ export interface UrlOptions {
 }
 
 const IMAGE_SET_PATTERN = /^(-webkit-)?image-set$/i;
+const ESCAPED_PUNCTUATION_PATTERN = /\\(\W)/g;
 
 /** Returns the nodes whose value is a URL. `image-set()` and `@import` also take bare strings. */
 function findUrlNodes(nodes: Node[], acceptsStrings: boolean): Node[] {
@@ -45,7 +46,10 @@ function rewriteValue(
 ): string {
   const parsedValue = parseValue(value);
   for (const node of findUrlNodes(parsedValue.nodes, owner.type === 'atrule')) {
-    const reference = resolveReference(node.value, options.path);
+    const reference = resolveReference(
+      node.value.replace(ESCAPED_PUNCTUATION_PATTERN, '$1'),
+      options.path,
+    );
     if (reference) {
       const path = decodePath(reference.path);
       const url = options.resolveFileUrl(

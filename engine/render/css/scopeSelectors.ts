@@ -1,6 +1,7 @@
 import type { AtRule, Node as CssNode, Root, Rule } from 'postcss';
 import selectorParser from 'postcss-selector-parser';
 import type { Node, Selector } from 'postcss-selector-parser';
+import parseValue from 'postcss-value-parser';
 
 import { EngineError } from '../../protocol/EngineError';
 import { getRootSelector, SCOPE_ATTRIBUTE } from '../scope';
@@ -115,17 +116,17 @@ function isNested({ parent }: CssNode): boolean {
   );
 }
 
-function parseSelectors(rule: Rule): Selector[] {
+function parseSelectors(selectorList: string, rule: AtRule | Rule): Selector[] {
   const error = new EngineError(
     'css_error',
-    `Invalid selector "${rule.selector}".`,
+    `Invalid selector "${selectorList}".`,
     {
       line: rule.source?.start?.line,
     },
   );
   let selectors: Selector[];
   try {
-    selectors = selectorParser().astSync(rule.selector).nodes;
+    selectors = selectorParser().astSync(selectorList).nodes;
   } catch {
     throw error;
   }
@@ -135,14 +136,41 @@ function parseSelectors(rule: Rule): Selector[] {
   return selectors;
 }
 
+function scopeSelectorList(
+  selectorList: string,
+  rule: AtRule | Rule,
+  rootSelector: string,
+): string {
+  return parseSelectors(selectorList, rule)
+    .map(selector => scopeSelector(selector, rootSelector, isNested(rule)))
+    .join(', ');
+}
+
+/** Returns the parameters of the `@scope` rule `rule`, with its start limited to the component. */
+function scopeStartSelectors(rule: AtRule, rootSelector: string): string {
+  const [start, ...limit] = parseValue(rule.params).nodes;
+  if (start?.type !== 'function' || start.value !== '') {
+    return isNested(rule)
+      ? rule.params
+      : `(${rootSelector}) ${rule.params}`.trimEnd();
+  }
+  const selectorList = scopeSelectorList(
+    parseValue.stringify(start.nodes),
+    rule,
+    rootSelector,
+  );
+  return `(${selectorList})${parseValue.stringify(limit)}`;
+}
+
 /** Limits each rule to the root of `scope` and its descendants, up to any nested component's root. */
 export function scopeSelectors(styleSheet: Root, scope: string): void {
   const rootSelector = getRootSelector(scope);
   styleSheet.walkRules(rule => {
     if (!isAtRule(rule.parent, KEYFRAMES_PATTERN)) {
-      rule.selector = parseSelectors(rule)
-        .map(selector => scopeSelector(selector, rootSelector, isNested(rule)))
-        .join(', ');
+      rule.selector = scopeSelectorList(rule.selector, rule, rootSelector);
     }
+  });
+  styleSheet.walkAtRules(/^scope$/i, rule => {
+    rule.params = scopeStartSelectors(rule, rootSelector);
   });
 }

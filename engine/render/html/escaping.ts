@@ -19,12 +19,18 @@ export function escapeJavaScript(text: string): string {
   );
 }
 
+function escapeCssCharacter(character: string): string {
+  return `\\${character.charCodeAt(0).toString(16)} `;
+}
+
 /** The result cannot end a CSS string, declaration or block, or start a comment. */
 export function escapeCss(text: string): string {
-  return text.replace(
-    /["'&*;<>\\{}\n\r\f]/g,
-    character => `\\${character.charCodeAt(0).toString(16)} `,
-  );
+  return text.replace(/["'&*;<>\\{}\n\r\f]/g, escapeCssCharacter);
+}
+
+/** For a value in `url()` without quotes, which white space and parentheses also end. */
+export function escapeCssUrl(text: string): string {
+  return text.replace(/["'&*;<>\\{}\s()]/g, escapeCssCharacter);
 }
 
 /** For a value in a URL's query. `encodeURIComponent` alone throws on a lone surrogate. */

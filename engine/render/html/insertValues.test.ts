@@ -66,6 +66,12 @@ describe('cell text', () => {
       'red;top:0',
       '<p style="color:red\\3b top:0"></p>',
     ],
+    [
+      'parentheses in an unquoted CSS URL',
+      '<p style="background:url({{value}})"></p>',
+      'tea (1).jpg',
+      '<p style="background:url(tea\\20 \\28 1\\29 .jpg)"></p>',
+    ],
   ])('keeps %s as text', (_name, template, value, expected) => {
     expect(renderValue(template, value)).toBe(expected);
   });
@@ -198,6 +204,7 @@ describe("the template's own markup", () => {
     '<a href="javascript:history.back()">Back</a>',
     '<p title="a &amp; b">&copy;&nbsp;2027</p>',
     '<svg viewBox="0 0 1 1"><linearGradient id="g"/><path d="M0 0"/></svg>',
+    '<svg><title/><desc/><path d="M0 0"/></svg>',
     '<script>if (a < b && c) f("</p>");</script>',
     '<style>p > b { color: red }</style>',
   ])('keeps %s', template => {

@@ -5,6 +5,7 @@ import { hasPlaceholder } from '../template/Placeholders';
 import type { Placeholders } from '../template/Placeholders';
 import {
   escapeCss,
+  escapeCssUrl,
   escapeHtml,
   escapeJavaScript,
   escapeUrlComponent,
@@ -24,6 +25,7 @@ const SVG_ANIMATION_ELEMENTS = new Set(['animate', 'set']);
 const SCRIPT_ATTRIBUTE_PATTERN = /^(on|@|:|x-|v-|hx-on)/;
 const SCRIPT_URL_PATTERN = /^(javascript|vbscript):/i;
 const DOCUMENT_DATA_URL_PATTERN = /^data:[^,]*(html|script|xml)/i;
+const UNQUOTED_CSS_URL_PATTERN = /(url\([^"'()]*\))/i;
 
 function isExecutableUrl(element: Element, url: string): boolean {
   // Browsers ignore control characters and spaces around a URL, and line breaks inside it.
@@ -42,11 +44,30 @@ function isExecutableAnimation(element: Element, values: string): boolean {
   );
 }
 
-function getAttributeEscaper(name: string): (text: string) => string {
-  if (SCRIPT_ATTRIBUTE_PATTERN.test(name)) {
-    return escapeJavaScript;
+function fillCss(css: string, placeholders: Placeholders): string {
+  return css
+    .split(UNQUOTED_CSS_URL_PATTERN)
+    .map(part =>
+      placeholders.fill(
+        part,
+        UNQUOTED_CSS_URL_PATTERN.test(part) ? escapeCssUrl : escapeCss,
+      ),
+    )
+    .join('');
+}
+
+function fillAttribute(
+  name: string,
+  value: string,
+  placeholders: Placeholders,
+): string {
+  if (name === 'style') {
+    return fillCss(value, placeholders);
   }
-  return name === 'style' ? escapeCss : escapeHtml;
+  return placeholders.fill(
+    value,
+    SCRIPT_ATTRIBUTE_PATTERN.test(name) ? escapeJavaScript : escapeHtml,
+  );
 }
 
 /** A value after the template's own `?` is one parameter, whatever `&`, `#` or `+` it contains. */
@@ -89,7 +110,7 @@ function insertAttributeValues(
     } else if (hasPlaceholder(value) && name === 'srcdoc') {
       attribs[name] = fillSourceDocument(value, placeholders);
     } else if (hasPlaceholder(value)) {
-      attribs[name] = placeholders.fill(value, getAttributeEscaper(name));
+      attribs[name] = fillAttribute(name, value, placeholders);
       if (isExecutableAnimation(element, attribs[name])) {
         delete attribs[name];
       }
@@ -107,7 +128,7 @@ function fillText(
     return placeholders.fill(text, escapeJavaScript);
   }
   if (parentName === 'style') {
-    return placeholders.fill(text, escapeCss);
+    return fillCss(text, placeholders);
   }
   // In `<{{email}}>`, the template's own `<` would otherwise turn the value into a tag.
   return placeholders.fill(text.replaceAll('<', '&lt;'), escapeHtml, true);

@@ -181,6 +181,11 @@ describe('problems', () => {
   it.each([
     ['\n{{nmae}}', 'Unknown name "nmae". Did you mean "name"?'],
     ['\n{{#allergens}}x{{/allergens}}', 'Unknown name "allergens".'],
+    [
+      '\n{{name.trim()}}',
+      'A template cannot run "name.trim()". Compute it in the bound query and name it with AS.',
+    ],
+    ['\n{{rows.0.allergens}}', 'Unknown name "rows.0.allergens".'],
     ['\n{{{name}}}', 'Values are always inserted as text. Write {{name}}.'],
     [
       '{{#rows}}\n{{#fileUrl}}/a.png{{/fileUrl}}{{/rows}}',
@@ -193,9 +198,9 @@ describe('problems', () => {
   });
 
   it.each([
-    ['<p>\n{{name</p>', 'Unclosed tag.'],
+    ['<p>\n{{name\n</p>', 'Unclosed tag.'],
     ['<p>\n{{/rows}}\n</p>', 'Unopened section "rows".'],
-    ['<p>\n{{#rows}}\n', 'Unclosed section "rows".'],
+    ['<p>\n{{#rows}}\n{{#name}}{{/name}}</p>', 'Unclosed section "rows".'],
   ])('reports the syntax error in %j with its line', (template, message) => {
     expect(renderTemplate(template, dishes).errors).toEqual([
       {

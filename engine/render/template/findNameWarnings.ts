@@ -8,20 +8,29 @@ interface NameWarning {
   line: number;
 }
 
+const ROW_LIST_PATTERN = /^rows(\.length|\.\d+)?$/;
+const ROW_PREFIX_PATTERN = /^rows\.\d+\./;
+
 function isKnownName(name: string, columns: ResultColumn[]): boolean {
-  const [firstName] = name.split('.');
-  return (
+  const path = name.replace(ROW_PREFIX_PATTERN, '');
+  if (
     name === '.' ||
-    firstName === ROWS_NAME ||
-    [name, firstName].some(
-      candidate => findColumnIndex(columns, candidate) !== -1,
-    )
-  );
+    ROW_LIST_PATTERN.test(name) ||
+    findColumnIndex(columns, path) !== -1
+  ) {
+    return true;
+  }
+  // Only a set and the result of a JavaScript call have properties.
+  const ownerType = columns[findColumnIndex(columns, path.split('.')[0])]?.type;
+  return (ownerType === 'set' || ownerType === null) && !path.includes('(');
 }
 
 function describeUnknownName(name: string, columns: ResultColumn[]): string {
   if (columns.length === 0) {
     return `Unknown name "${name}". Only a component with a bound query has columns.`;
+  }
+  if (name.includes('(')) {
+    return `A template cannot run "${name}". Compute it in the bound query and name it with AS.`;
   }
   const suggestion = findNearestName(name, [
     ...columns.map(column => column.name),

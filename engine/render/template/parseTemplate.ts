@@ -63,6 +63,36 @@ function convertSpans(
   });
 }
 
+/** Returns the offset of the innermost section that is open at the end of `source`. */
+function findOpenSectionOffset(source: string): number | undefined {
+  const offsets: number[] = [];
+  for (const match of source.matchAll(/\{\{\s*([#^/])/g)) {
+    if (match[1] === '/') {
+      offsets.pop();
+    } else {
+      offsets.push(match.index);
+    }
+  }
+  return offsets.at(-1);
+}
+
+/** Mustache reports an unclosed tag or section at the end of the template. This returns its start. */
+function findErrorOffset(
+  source: string,
+  reason: string,
+  reportedOffset: number,
+): number {
+  if (reason.startsWith('Unclosed section')) {
+    return (
+      findOpenSectionOffset(source.slice(0, reportedOffset)) ?? reportedOffset
+    );
+  }
+  const tagOffset = source.indexOf('{{', source.lastIndexOf('}}'));
+  return reason === 'Unclosed tag' && tagOffset !== -1
+    ? tagOffset
+    : reportedOffset;
+}
+
 function parseSpans(source: string): TemplateSpans {
   try {
     // A new writer has an empty cache; the default writer would keep every edit of every template.
@@ -72,7 +102,9 @@ function parseSpans(source: string): TemplateSpans {
       (error as Error).message,
     )!;
     const line = offset
-      ? createLineCounter(source.trimEnd())(Number(offset))
+      ? createLineCounter(source.trimEnd())(
+          findErrorOffset(source, reason, Number(offset)),
+        )
       : undefined;
     throw new EngineError('template_error', `${reason}.`, { line });
   }
