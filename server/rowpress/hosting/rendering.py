@@ -81,7 +81,8 @@ def _render_target(
         "components": [component["source"] for component in components],
         "target": target,
         "queryOutcomes": query_outcomes,
-        "fileUrls": file_urls.by_current_path,
+        # A path in a bound query's text reaches the renderer as a cell.
+        "fileUrls": {**file_urls.by_released_path, **file_urls.by_current_path},
         "releasedFileUrls": file_urls.by_released_path,
         "timeZone": release.database.time_zone,
         "locale": release.database.locale,

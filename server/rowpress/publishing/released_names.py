@@ -1,6 +1,7 @@
 """A release refers to tables, columns and files by id, so that a rename does not break it."""
 
-from collections.abc import Mapping
+import re
+from collections.abc import Iterable, Mapping
 from typing import Any
 
 from rowpress.databases.models import Database
@@ -8,8 +9,10 @@ from rowpress.files.models import FileEntry
 from rowpress.files.style_sheets import CSS_MIME_TYPE, rewrite_style_sheet
 from rowpress.publishing.errors import ReleaseRefusedError
 from rowpress.publishing.models import Release
-from rowpress.publishing.protocol import ReleaseContent, ReleasedTable
+from rowpress.publishing.protocol import ReleaseContent, ReleasedComponent, ReleasedTable
 from rowpress.tables.models import Table
+
+SQL_PATH_LITERAL_PATTERN = re.compile(r"'(/(?:[^'\n]|'')+)'")
 
 
 def capture_table_names(catalog: Mapping[str, Any]) -> dict[str, ReleasedTable]:
@@ -19,6 +22,15 @@ def capture_table_names(catalog: Mapping[str, Any]) -> dict[str, ReleasedTable]:
             "columns": [(column["id"], column["name"]) for column in table["columns"]],
         }
         for table in catalog["tables"]
+    }
+
+
+def find_query_file_paths(components: Iterable[ReleasedComponent]) -> set[str]:
+    """Return the literals that may name a file, as in `COALESCE(photo, '/img/none.png')`."""
+    return {
+        literal.replace("''", "'")
+        for component in components
+        for literal in SQL_PATH_LITERAL_PATTERN.findall(component["source"]["sql"] or "")
     }
 
 

@@ -23,7 +23,11 @@ from rowpress.publishing.protocol import (
     ReleasedSite,
     RenderAnalysis,
 )
-from rowpress.publishing.released_names import capture_file_ids, capture_table_names
+from rowpress.publishing.released_names import (
+    capture_file_ids,
+    capture_table_names,
+    find_query_file_paths,
+)
 from rowpress.publishing.signals import site_published
 from rowpress.publishing.sites import HOME_PATH
 from rowpress.queries.catalog import build_catalog
@@ -125,6 +129,7 @@ def _build_release(
 ) -> Release:
     components = _collect_components(drafts, analyses)
     file_paths = {path for analysis in analyses for path in analysis["filePaths"]}
+    file_paths |= find_query_file_paths(components.values())
     content: ReleaseContent = {
         "site": site,
         "components": components,

@@ -136,3 +136,16 @@ def test_file_uploaded_after_publishing_is_listed_as_used(api_client, database):
     usage = api_client.get(f"/files/{new_file.id}/usage").json()
 
     assert usage["dependents"] == [{"kind": "site", "name": "my-cafe"}]
+
+
+def test_release_follows_a_file_that_its_query_names(
+    client, api_client, database, dishes, find_file_urls
+):
+    placeholder = store_test_file(database, "/none.jpg", build_image())
+    sql = "SELECT COALESCE(photo, '/none.jpg') AS photo FROM dishes"
+    create_test_component(database, html='<img src="{{photo}}">', sql=sql)
+    publish_test_site(database, "{{> menu}}")
+
+    api_client.patch(f"/files/{placeholder.id}", {"path": "/img/none.jpg"})
+
+    assert [client.get(url).status_code for url in find_file_urls(HOME_URL)] == [200]
