@@ -30,9 +30,12 @@ def notify_owner(table: Table, values: Mapping[str, CellValue]) -> None:
 
 
 def _format_value(column: Column, value: CellValue, time_zone: ZoneInfo) -> str:
+    if isinstance(value, list):
+        return ", ".join(value)
     text = column.format_text(value, TextFormat())
     if column.type == "datetime":
         # The local time of an instant at the end of the year 9999 is out of range.
         with suppress(OverflowError):
             return f"{datetime.fromisoformat(text).astimezone(time_zone):%Y-%m-%d %H:%M %Z}"
-    return text
+    # The indentation keeps a visitor's line from passing for another column's.
+    return "\n    ".join(text.splitlines())

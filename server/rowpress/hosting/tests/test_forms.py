@@ -3,6 +3,7 @@ from urllib.parse import urlencode
 import pytest
 from django.test import Client
 
+from rowpress.core.models import PendingEmail
 from rowpress.core.tests.concurrency import run_concurrently
 from rowpress.core.throttling import RateLimit
 from rowpress.databases.lifecycle import update_database
@@ -267,3 +268,19 @@ def test_email_gives_a_datetime_in_the_databases_time_zone(
         post_form(component, {"arrival": "2027-06-10T19:30"})
 
     assert mailoutbox[0].body.splitlines()[-1] == "arrival: 2027-06-10 19:30 CEST"
+
+
+@pytest.mark.parametrize(
+    ("column", "texts", "expected_text"),
+    [
+        ("text", ["Hello\npaid: true"], "answer: Hello\n    paid: true"),
+        ({"type": "set", "options": {"values": ["vegan"]}}, [], "answer: "),
+    ],
+)
+def test_notification_shows_a_value_under_its_column(database, column, texts, expected_text):
+    table = create_table(database, "answers", answer=column)
+    form = declare_form(table, "answer", notifyOwner=True)
+
+    post_form(deploy_test_component(database, form=form), {"answer": texts})
+
+    assert PendingEmail.objects.get().body.endswith(expected_text)
