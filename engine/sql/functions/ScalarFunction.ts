@@ -8,7 +8,8 @@ export type ImplementationFactory = (
   environment: RuntimeEnvironment,
 ) => Implementation;
 
-export type ParameterType = 'text' | 'number' | 'int' | 'any';
+export type ParameterType =
+  'text' | 'number' | 'int' | 'formatArgument' | 'any';
 
 export interface Signature {
   /** The last type also applies to any further arguments. */

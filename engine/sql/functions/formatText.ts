@@ -1,10 +1,15 @@
 import { createUnsupportedError } from '../SqlError';
 import { toInteger, toNumber, toText } from '../values/conversions';
-import { roundDecimal } from '../values/decimals';
+import { formatCurrency, roundDecimal } from '../values/decimals';
 import type { Value } from '../values/types';
 
 const SPECIFIER = /%([-+0,]*)(\d{0,4})(?:\.(\d{1,2}))?(.?)/gsu;
 const DEFAULT_PRECISION = 6;
+
+/** An argument of PRINTF that `%s` prints with two decimals, and that `%f` reads unrounded. */
+export class CurrencyArgument {
+  constructor(readonly amount: number) {}
+}
 
 function formatNumber(
   value: number,
@@ -32,7 +37,7 @@ function formatNumber(
 /** Implements PRINTF for `%d`, `%f`, `%s` and `%%`, with flags, width and precision. */
 export function formatText(
   format: string | null,
-  ...values: Value[]
+  ...args: (Value | CurrencyArgument)[]
 ): string | null {
   const formatSpecifier = (
     specifier: string,
@@ -44,7 +49,12 @@ export function formatText(
     if (conversion === '%') {
       return '%';
     }
-    const value = values.shift() ?? '';
+    const argument = args.shift() ?? '';
+    const isCurrency = argument instanceof CurrencyArgument;
+    const value = isCurrency ? argument.amount : argument;
+    const valueText = isCurrency
+      ? formatCurrency(argument.amount)
+      : toText(argument);
     const width = Number(widthText);
     const padText = (text: string) =>
       flags.includes('-') ? text.padEnd(width) : text.padStart(width);
@@ -71,7 +81,7 @@ export function formatText(
         );
       case 's':
         return padText(
-          [...toText(value)].slice(0, Number(precision ?? Infinity)).join(''),
+          [...valueText].slice(0, Number(precision ?? Infinity)).join(''),
         );
       default:
         throw createUnsupportedError(

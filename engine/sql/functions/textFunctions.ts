@@ -77,7 +77,7 @@ const SUBSTRING: ScalarFunction = {
 };
 
 const FORMAT: ScalarFunction = {
-  parameters: ['text', 'any'],
+  parameters: ['text', 'formatArgument'],
   argumentCount: [1, Infinity],
   resultType: 'text',
   acceptsNull: true,

@@ -4,7 +4,7 @@ import type {
   JoinReference,
   TableReference,
 } from '../parser/statementNodes';
-import { createUnknownNameError } from '../SqlError';
+import { createUnknownNameError, createUnsupportedError } from '../SqlError';
 import {
   bindDerivedTable,
   bindStoredTable,
@@ -65,13 +65,20 @@ function bindNamedTable(
   scope: Scope,
 ): BoundTable {
   const { commonTables, planner } = scope;
-  const table =
-    findByName(commonTables, identifier.name) ??
-    getByName(
-      [...planner.catalog.tables, ...commonTables],
-      identifier,
-      'table',
+  const { name, offset } = identifier;
+  const tables = [...planner.catalog.tables, ...commonTables];
+  if (
+    !findByName(tables, name) &&
+    findByName(scope.columns, name)?.expression.type === 'set'
+  ) {
+    throw createUnsupportedError(
+      'A set in place of a table',
+      offset,
+      `Use ${name}.includes(value).`,
     );
+  }
+  const table =
+    findByName(commonTables, name) ?? getByName(tables, identifier, 'table');
   return 'query' in table
     ? bindDerivedTable(table.query, alias, scope)
     : bindStoredTable(table, alias, scope);

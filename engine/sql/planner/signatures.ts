@@ -1,9 +1,10 @@
+import { CurrencyArgument } from '../functions/formatText';
 import type { ParameterType, Signature } from '../functions/ScalarFunction';
 import type { ExpressionOf } from '../parser/expressionNodes';
 import { createUnsupportedError, SqlError } from '../SqlError';
-import { isTemporalType, type ValueType } from '../values/types';
+import { isTemporalType, type Value, type ValueType } from '../values/types';
 import { bindExpressions } from './bindExpression';
-import type { BoundExpression } from './BoundExpression';
+import { type BoundExpression, createCall } from './BoundExpression';
 import { coerceToInteger, coerceToNumber, coerceToText } from './coercions';
 import type { Scope } from './Scope';
 
@@ -29,6 +30,10 @@ export function validateArgumentCount(
   }
 }
 
+function toCurrencyArgument(value: Value): Value | CurrencyArgument {
+  return typeof value === 'number' ? new CurrencyArgument(value) : value;
+}
+
 function coerceArgument(
   argument: BoundExpression,
   type: ParameterType,
@@ -40,6 +45,10 @@ function coerceArgument(
       return coerceToNumber(argument);
     case 'int':
       return coerceToInteger(argument);
+    case 'formatArgument':
+      return argument.type === 'currency' || argument.isCurrencyOrText
+        ? createCall(toCurrencyArgument, [argument], 'unknown')
+        : argument;
     case 'any':
       return argument;
   }

@@ -26,6 +26,7 @@ describe('currency', () => {
     ['1.10', 'price * 3 = 3.3', true],
     ['3.30', "price || ' EUR'", '3.30 EUR'],
     ['3.30', "'Price: ' || COALESCE(price, 'ask staff')", 'Price: 3.30'],
+    ['3.30', "PRINTF('%s, %.3f', price, price / 4)", '3.30, 0.825'],
     ['2.60', 'Math.round(price)', 3],
     ['1', 'CAST(1.005 AS DECIMAL(10, 2))', 1.01],
   ])('for %s evaluates %s to %p', (price, expression, expected) => {

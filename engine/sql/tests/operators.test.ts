@@ -161,11 +161,11 @@ describe('IN with an array', () => {
     expect(rows).toEqual(expected);
   });
 
-  it.each(['tags', "name.split(' ')"])(
+  it.each(['tags', '(tags)', "(name.split(' '))"])(
     'refuses %s as the list and names the alternative',
     list => {
       expect(
-        getStatementError(`DELETE FROM products WHERE 'hot' NOT IN (${list})`)
+        getStatementError(`DELETE FROM products WHERE 'hot' NOT IN ${list}`)
           .message,
       ).toContain('includes(value)');
     },
