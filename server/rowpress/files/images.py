@@ -22,6 +22,8 @@ _INPUT_FORMATS = ["JPEG", "PNG", "GIF", "WEBP", "AVIF", "HEIF", "BMP", "ICO"]
 # Pillow reports a JPEG that embeds a depth or gain map as MPO.
 _OUTPUT_FORMATS = {"HEIF": "JPEG", "MPO": "JPEG"}
 _METADATA_KEY = re.compile("exif|xmp|raw profile", re.IGNORECASE)
+# The chunk's type, its length in 4 bytes, and the signature of a lossless bitstream.
+_LOSSLESS_WEBP_CHUNK = re.compile(rb"VP8L....\x2f", re.DOTALL)
 _DECODING_ERRORS = (
     OSError,
     EOFError,
@@ -86,13 +88,20 @@ def _decode_image(image: Image.Image, content: bytes) -> ProcessedImage:
     # A PNG can have metadata after its pixels, so `info` is complete only after loading.
     image.load()
     has_metadata = any(_METADATA_KEY.search(str(key)) for key in image.info)
-    _apply_orientation(image)
+    is_animated = output_format != "JPEG" and getattr(image, "is_animated", False)
+    frames = _decode_frames(image) if is_animated and has_metadata else [image]
+    for frame in frames:
+        _apply_orientation(frame)
+    image = frames[0]
     thumbnail = _encode_thumbnail(image)
 
-    if is_heic or has_metadata:
-        is_animated = output_format != "JPEG" and getattr(image, "is_animated", False)
-        encode_image = _encode_animation if is_animated else _encode_within_size_limit
-        content = encode_image(image, output_format)
+    if len(frames) > 1:
+        content = _encode_animation(frames, output_format)
+    elif is_heic or has_metadata:
+        is_lossless_webp = (
+            input_format == "WEBP" and _LOSSLESS_WEBP_CHUNK.search(content) is not None
+        )
+        content = _encode_within_size_limit(image, output_format, is_lossless_webp=is_lossless_webp)
     return ProcessedImage(
         content=content,
         mime_type=Image.MIME[output_format],
@@ -117,18 +126,25 @@ def _validate_pixel_count(pixel_count: int) -> None:
 
 
 def _encode_thumbnail(image: Image.Image) -> bytes:
+    if image.mode == "I;16":
+        # Conversion clips 16-bit samples at 255 instead of scaling them.
+        image = image.point(lambda sample: sample / 256)
     thumbnail = image.convert("RGBA" if image.has_transparency_data else "RGB")
     thumbnail.thumbnail(THUMBNAIL_SIZE)
     return _encode_without_metadata(thumbnail, "WEBP", quality=70)
 
 
-def _encode_within_size_limit(image: Image.Image, image_format: str) -> bytes:
+def _encode_within_size_limit(
+    image: Image.Image, image_format: str, *, is_lossless_webp: bool
+) -> bytes:
     """Encode `image`, downscaling it in place while the result exceeds the file size limit."""
     options: dict[str, Any] = {"icc_profile": image.info.get("icc_profile")}
     if isinstance(image, JpegImagePlugin.JpegImageFile):
         # The original quantization tables keep both the quality and the file size.
         options["qtables"] = image.quantization
         options["subsampling"] = JpegImagePlugin.get_sampling(image)
+    elif is_lossless_webp:
+        options["lossless"] = True
     else:
         options["quality"] = 85
 
@@ -139,21 +155,27 @@ def _encode_within_size_limit(image: Image.Image, image_format: str) -> bytes:
     return content
 
 
-def _encode_animation(image: Image.Image, image_format: str) -> bytes:
+def _decode_frames(image: Image.Image) -> list[Image.Image]:
     _validate_pixel_count(image.width * image.height * getattr(image, "n_frames", 1))
-    frames = [frame.convert("RGBA") for frame in ImageSequence.Iterator(image)]
+    return [frame.convert("RGBA") for frame in ImageSequence.Iterator(image)]
+
+
+def _encode_animation(frames: list[Image.Image], image_format: str) -> bytes:
     return _encode_without_metadata(
         frames[0],
         image_format,
         append_images=frames[1:],
         duration=[frame.info.get("duration", 0) for frame in frames],
-        loop=image.info.get("loop", 0),
+        loop=frames[0].info.get("loop", 0),
     )
 
 
 def _encode_without_metadata(image: Image.Image, image_format: str, **options: Any) -> bytes:
     if image_format == "JPEG" and image.mode not in {"L", "RGB", "CMYK"}:
-        image = image.convert("RGB")
+        # JPEG has no transparency, and the colour of a transparent pixel is arbitrary.
+        opaque_image = Image.new("RGB", image.size, "white")
+        opaque_image.paste(image, mask=image if image.has_transparency_data else None)
+        image = opaque_image
     output = BytesIO()
     image.save(output, image_format, exif=b"", xmp=b"", comment=b"", **options)
     return output.getvalue()

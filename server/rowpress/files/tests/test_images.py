@@ -152,3 +152,37 @@ def test_truncated_image_is_refused():
 )
 def test_other_content_is_not_an_image(content):
     assert process_image(content) is None
+
+
+@pytest.mark.parametrize("image_format", ["PNG", "WEBP"])
+def test_animation_with_orientation_6_becomes_upright(image_format):
+    second_frame = Image.new("RGB", (40, 30), "blue")
+    content = build_image(
+        image_format, exif=build_exif(orientation=6), append_images=[second_frame]
+    )
+
+    animation = decode_image(process_image(content).content)
+
+    assert (animation.size, animation.n_frames) == ((30, 40), 2)
+
+
+def test_reencoding_keeps_the_pixels_of_a_lossless_webp():
+    noise = Image.frombytes("RGB", (8, 8), random.Random(1).randbytes(8 * 8 * 3))
+
+    processed_image = process_image(encode_image(noise, "WEBP", lossless=True, exif=build_exif()))
+
+    assert decode_image(processed_image.content).tobytes() == noise.tobytes()
+
+
+def test_thumbnail_of_a_16_bit_image_keeps_its_brightness():
+    content = encode_image(Image.new("I;16", (40, 30), 128 * 256), "PNG")
+
+    thumbnail = decode_image(process_image(content).thumbnail).convert("L")
+
+    assert thumbnail.getpixel((0, 0)) == pytest.approx(128, abs=2)
+
+
+def test_transparent_heic_gets_a_white_background():
+    content = encode_image(Image.new("RGBA", (40, 30)), "HEIF")
+
+    assert decode_image(process_image(content).content).getpixel((0, 0)) == (255, 255, 255)
