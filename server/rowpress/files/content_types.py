@@ -10,9 +10,14 @@ SVG_MIME_TYPE = "image/svg+xml"
 _SVG_ROOT_TAG = "{http://www.w3.org/2000/svg}svg"
 # A new MimeTypes instance ignores the host's tables, so that every server gives the same result.
 _MIME_TYPES_BY_SUFFIX = mimetypes.MimeTypes().types_map[True] | {
+    ".flac": "audio/flac",
+    ".ics": "text/calendar",
     ".js": "text/javascript",
+    ".m4a": "audio/mp4",
+    ".m4v": "video/mp4",
     ".md": "text/markdown",
     ".mjs": "text/javascript",
+    ".ogg": "audio/ogg",
     ".otf": "font/otf",
     ".ttf": "font/ttf",
     ".woff": "font/woff",

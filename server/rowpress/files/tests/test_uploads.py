@@ -75,6 +75,7 @@ def test_invalid_path_is_refused(upload_file, path):
         ("SITE.CSS", b"p {}", "text/css", False),
         ("app.js", b"", "text/javascript", False),
         ("font.woff2", b"wOF2\0", "font/woff2", False),
+        ("memo.m4a", b"\0\0\0\x20ftypM4A ", "audio/mp4", False),
     ],
     ids=lambda value: value if isinstance(value, str) else "",
 )
