@@ -58,7 +58,7 @@ class BackupArchive:
 def open_zip_archive(file: IO[bytes]) -> BackupArchive:
     """The root is the directory of the topmost manifest, so an unpacked backup can be rezipped."""
     try:
-        zip_file = ZipFile(file, metadata_encoding="utf-8")
+        zip_file = _open_zip_file(file)
     except ZIP_ERRORS as error:
         raise InvalidBackupError("This file is not a zip file, or it is incomplete.") from error
     validate_backup_size(sum(entry.file_size for entry in zip_file.infolist()))
@@ -80,6 +80,14 @@ def open_directory_archive(directory: Path) -> BackupArchive:
             for path in directory.rglob("*")
         }
     )
+
+
+def _open_zip_file(file: IO[bytes]) -> ZipFile:
+    """Names without the Unicode flag are UTF-8 from macOS, and in a DOS code page from Windows."""
+    try:
+        return ZipFile(file, metadata_encoding="utf-8")
+    except UnicodeDecodeError:
+        return ZipFile(file, metadata_encoding="cp850")
 
 
 def _normalize_entry_name(name: str) -> str:

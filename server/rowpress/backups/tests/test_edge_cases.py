@@ -68,6 +68,13 @@ def test_entry_names_with_backslashes_restore(api_client):
     assert restore_backup(api_client, backup).files.get().path == "/menu.txt"
 
 
+def test_entry_names_in_a_dos_code_page_restore(api_client):
+    backup = build_backup({"files/caf_.txt": "Tea"}, files=["/café.txt"])
+    backup = backup.replace(b"caf_.txt", "café.txt".encode("cp850"))
+
+    assert restore_backup(api_client, backup).files.get().path == "/café.txt"
+
+
 def test_manifest_with_decomposed_accents_finds_its_entries(api_client):
     backup = build_backup({"files/caf\u00e9.txt": "Tea"}, files=["/cafe\u0301.txt"])
 
