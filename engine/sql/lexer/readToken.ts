@@ -21,7 +21,7 @@ export interface Token {
 const WHITESPACE_OR_COMMENT = /\s+|--[^\r\n]*|\/\*[^]*?\*\//y;
 const WORD = /[\p{L}_][\p{L}\p{M}\p{N}_$]*/uy;
 const NUMBER = /0x[\da-f]+|(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?/iy;
-const PARAMETER = /\?\d*|[:@$]\w+/y;
+const PARAMETER = /\?\d*|[:@$][\p{L}\p{M}\p{N}_]+/uy;
 const SYMBOL =
   /[!=]==?|<>|<=|>=|<<|>>|=>|->|::|&&|\.{3}|\|\||[-+*/%=<>(),.;&|~![\]{]/y;
 const BRACKETED_NAME = /\[[\p{L}_][\p{L}\p{N}_ ]*\]/uy;

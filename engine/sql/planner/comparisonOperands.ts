@@ -191,6 +191,9 @@ export function createComparison(
 }
 
 function toLowerCaseIfText(value: Value): Value {
+  if (Array.isArray(value)) {
+    return value.map(toLowerCaseIfText);
+  }
   return typeof value === 'string' ? value.toLowerCase() : value;
 }
 

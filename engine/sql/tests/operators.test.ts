@@ -152,6 +152,7 @@ describe('IN with an array', () => {
     ['id IN (?)', [1, 3], [['Tea'], ['Soup']]],
     ['id NOT IN (?)', ['1', '3'], [['Bun']]],
     ['id IN (?)', [], []],
+    ['name COLLATE NOCASE IN (?)', ['BUN'], [['Bun']]],
   ])('evaluates %s against the items of %j', (condition, ids, expected) => {
     const { rows } = createMenuDatabase().runQuery(
       `SELECT name FROM dishes WHERE ${condition}`,

@@ -163,3 +163,9 @@ describe('parameters', () => {
     },
   );
 });
+
+it('binds a parameter whose name has non-ASCII letters', () => {
+  expect(
+    createMenuDatabase().runQuery('SELECT :größe', { größe: 2 }).rows,
+  ).toEqual([[2]]);
+});
