@@ -37,7 +37,8 @@ def find_query_file_paths(components: Iterable[ReleasedComponent]) -> set[str]:
 def capture_file_ids(database: Database, paths: set[str]) -> dict[str, str | None]:
     """Return the ids of the files at `paths`, and of the files that their style sheets name."""
     file_ids: dict[str, str | None] = {}
-    while new_paths := paths - file_ids.keys():
+    # A URL in CSS can spell NUL as %00, which no path has and PostgreSQL refuses.
+    while new_paths := {path for path in paths - file_ids.keys() if "\0" not in path}:
         entries = list(database.files.filter(path__in=new_paths))
         file_ids |= dict.fromkeys(new_paths) | {entry.path: str(entry.id) for entry in entries}
         style_sheets = [entry for entry in entries if entry.mime_type == CSS_MIME_TYPE]

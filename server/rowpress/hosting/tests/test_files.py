@@ -149,3 +149,9 @@ def test_release_follows_a_file_that_its_query_names(
     api_client.patch(f"/files/{placeholder.id}", {"path": "/img/none.jpg"})
 
     assert [client.get(url).status_code for url in find_file_urls(HOME_URL)] == [200]
+
+
+def test_css_url_with_an_encoded_nul_does_not_prevent_publishing(client, database):
+    publish_test_site(database, css="p { background: url(/a%00.png) }")
+
+    assert client.get(HOME_URL).status_code == 200
