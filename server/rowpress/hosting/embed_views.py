@@ -4,6 +4,7 @@ from django.conf import settings
 from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase, JsonResponse
 from django.views.decorators.http import require_http_methods, require_safe
 
+from rowpress.core.compiled_lookup import CompiledValuesLookup
 from rowpress.hosting.form_keys import get_released_form, read_form_key
 from rowpress.hosting.form_submission import submit_form
 from rowpress.hosting.output_cache import OutputVersion, get_or_render
@@ -18,6 +19,12 @@ from rowpress.publishing.models import Component, Release
 
 LOADER_SOURCE = Path(__file__).with_name("embed.js").read_bytes()
 
+EMBED_VERSION_LOOKUP = CompiledValuesLookup(
+    Component.objects.filter(release__isnull=False),
+    lookups=["embed_key"],
+    fields=["id", "release_id", "database__revision"],
+)
+
 
 @require_safe
 def serve_embed_loader(request: HttpRequest) -> HttpResponse:
@@ -31,13 +38,10 @@ def serve_embed_loader(request: HttpRequest) -> HttpResponse:
 @require_http_methods(["GET", "HEAD", "POST"])
 @handle_visitor_errors
 def serve_embed(request: HttpRequest, embed_key: str) -> HttpResponseBase:
-    components = Component.objects.filter(embed_key=embed_key, release__isnull=False)
-    try:
-        component_id, release_id, revision = components.values_list(
-            "id", "release_id", "database__revision"
-        ).get()
-    except Component.DoesNotExist as error:
-        raise Http404 from error
+    row = EMBED_VERSION_LOOKUP.find_row(embed_key=embed_key)
+    if row is None:
+        raise Http404
+    component_id, release_id, revision = row
     if request.method == "POST":
         return _submit_embed_form(request, load_release(release_id))
 

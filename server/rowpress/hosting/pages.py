@@ -1,5 +1,6 @@
 from django.http import Http404
 
+from rowpress.core.compiled_lookup import CompiledValuesLookup
 from rowpress.hosting.addresses import get_base_path
 from rowpress.hosting.form_keys import FormKey, get_released_form
 from rowpress.hosting.output_cache import Output, OutputVersion, get_or_render
@@ -8,14 +9,19 @@ from rowpress.publishing.models import Site
 
 REPLAY_NOTE = "It arrived twice and was saved only once. To send another, fill in the form again."
 
+SITE_VERSION_LOOKUP = CompiledValuesLookup(
+    Site.objects.filter(release__isnull=False),
+    lookups=["slug"],
+    fields=["release_id", "database__revision"],
+)
+
 
 def get_site_version(slug: str) -> OutputVersion:
     """Raise Http404 unless the site is published. This is a cached page's only query."""
-    sites = Site.objects.filter(slug=slug, release__isnull=False)
-    try:
-        return OutputVersion(*sites.values_list("release_id", "database__revision").get())
-    except Site.DoesNotExist as error:
-        raise Http404 from error
+    row = SITE_VERSION_LOOKUP.find_row(slug=slug)
+    if row is None:
+        raise Http404
+    return OutputVersion(*row)
 
 
 def get_page_output(

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from django.db import IntegrityError
 from django.http import Http404
-from django.shortcuts import get_object_or_404
 
+from rowpress.core.compiled_lookup import CompiledLookup, CompiledValuesLookup
 from rowpress.databases.events import publish_object_change
 from rowpress.hosting.file_urls import sign_file_urls
 from rowpress.publishing.bound_queries import run_bound_queries
@@ -22,9 +22,17 @@ from rowpress.publishing.released_names import build_release_catalog
 from rowpress.sandbox.errors import JobError
 from rowpress.sandbox.jobs import run_sandbox_job
 
+RELEASE_LOOKUP = CompiledLookup(Release.objects.all(), lookups=["id"], relation="database")
+RECORDED_ERRORS_LOOKUP = CompiledValuesLookup(
+    RenderFailure.objects.all(), lookups=["release_id", "page_path"], fields=["errors"]
+)
+
 
 def load_release(release_id: UUID) -> Release:
-    return get_object_or_404(Release.objects.select_related("database"), id=release_id)
+    release = RELEASE_LOOKUP.find_object(id=release_id)
+    if release is None:
+        raise Http404
+    return release
 
 
 def get_released_page(release: Release, path: str) -> ReleasedPage:
@@ -110,14 +118,16 @@ def _render_target(
 
 def _record_errors(release: Release, page_path: str, errors: list[RenderProblem]) -> bool:
     """Return whether `errors` differ from those that were recorded for `page_path`."""
-    failures = release.render_failures.filter(page_path=page_path)
+    row = RECORDED_ERRORS_LOOKUP.find_row(release_id=release.id, page_path=page_path)
+    recorded_errors = row[0] if row else []
+    if errors == recorded_errors:
+        return False
     if not errors:
         # A rendering of older data that finishes late must not clear a newer failure.
-        current_failures = failures.filter(release__database__revision=release.database.revision)
-        deleted_count, _ = current_failures.delete()
+        deleted_count, _ = release.render_failures.filter(
+            page_path=page_path, release__database__revision=release.database.revision
+        ).delete()
         return deleted_count > 0
-    if failures.filter(errors=errors).exists():
-        return False
     # The release may have been withdrawn while it was rendering.
     with suppress(IntegrityError):
         RenderFailure.objects.update_or_create(
