@@ -5,6 +5,8 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import { useStore } from 'zustand';
+import { selectIsOffline } from '../store/connectionStore';
 import type { Session } from '../store/sessionStore';
 import {
   createSessionServices,
@@ -13,6 +15,7 @@ import {
 import { startSync } from '../sync/startSync';
 import { useAppContext } from './AppContext';
 import { useDeviceServices } from './DeviceServicesContext';
+import { useOverlayStore } from './OverlayContext';
 
 const SessionContext = createContext<SessionServices | null>(null);
 
@@ -32,12 +35,19 @@ export function SessionProvider({
   const [services] = useState(() =>
     createSessionServices(session, sessionStore, storage),
   );
+  const overlayStore = useOverlayStore();
+  const isOffline = useStore(services.connectionStore, selectIsOffline);
 
   // A layout effect, so that the network status is known before the screens' effects send requests.
   useLayoutEffect(
     () => startSync(session, services, network),
     [session, services, network],
   );
+
+  useLayoutEffect(() => {
+    overlayStore.setState({ isOffline });
+    return () => overlayStore.setState({ isOffline: false });
+  }, [overlayStore, isOffline]);
 
   return <SessionContext value={services}>{children}</SessionContext>;
 }

@@ -63,6 +63,7 @@ export function useScriptRun(databaseId: string): ScriptRun {
       message: t('queries.leave.message'),
       confirmLabel: t('queries.leave.stop'),
       cancelLabel: t('queries.leave.keepRunning'),
+      isAllowedOffline: true,
     });
     if (isConfirmed) {
       cancelRun();

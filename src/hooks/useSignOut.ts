@@ -26,6 +26,7 @@ export function useSignOut(): {
         message: t('auth.offlineSignOut.message'),
         confirmLabel: t('auth.offlineSignOut.confirm'),
         isDestructive: true,
+        isAllowedOffline: true,
       });
       if (!isConfirmed) {
         return;

@@ -29,6 +29,7 @@ export function useUnsavedChangesGuard(
       confirmLabel: t('common.unsavedChanges.discard'),
       cancelLabel: t('common.unsavedChanges.keepEditing'),
       isDestructive: true,
+      isAllowedOffline: true,
     });
     if (isConfirmed) {
       onDiscard?.();

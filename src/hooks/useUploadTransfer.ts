@@ -68,6 +68,7 @@ export function useUploadTransfer(databaseId: string): UploadTransfer {
           title: t('files.upload.interrupted', { name: file.name }),
           message: getErrorMessage(error, t),
           confirmLabel: t('common.retry'),
+          isAllowedOffline: true,
         }));
       if (!shouldRetry) {
         throw error;

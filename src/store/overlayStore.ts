@@ -7,6 +7,8 @@ export interface ConfirmOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** By default the dialog confirms a write, so its confirm button is disabled while offline. */
+  isAllowedOffline?: boolean;
 }
 
 export interface PromptOptions extends ConfirmOptions {
@@ -66,6 +68,8 @@ export interface OverlayState {
   /** A queue; only the first entry is displayed. */
   dialogs: (DialogRequest & { id: number })[];
   toast: ToastRequest | null;
+  /** The session's connection status, for the dialogs that render outside its context. */
+  isOffline: boolean;
   /** Returns the function that unregisters the sheet. */
   registerSheet: (sheetId: string) => () => void;
   /** Returns the function to call once the modal has closed. */
@@ -86,6 +90,7 @@ export function createOverlayStore(): OverlayStore {
     modalIds: [],
     dialogs: [],
     toast: null,
+    isOffline: false,
     registerSheet: sheetId => {
       const { sheetIds, toast } = get();
       // An error stays readable above the new sheet; a confirmation has served its purpose.

@@ -41,6 +41,7 @@ export function useEntryDeletion(
         columnName: requiredColumnName,
       }),
       confirmLabel: t('files.deletion.openTable'),
+      isAllowedOffline: true,
     });
     if (opensTable) {
       navigation.navigate('DataGrid', {

@@ -3,6 +3,7 @@ import type { ConfirmOptions } from '../../../store/overlayStore';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { SheetPanel } from './SheetPanel';
+import { useCanConfirm } from './useCanConfirm';
 
 interface ConfirmPanelProps {
   options: ConfirmOptions;
@@ -16,6 +17,7 @@ export function ConfirmPanel({
   onCancel,
 }: ConfirmPanelProps) {
   const { t } = useTranslation();
+  const canConfirm = useCanConfirm(options);
   return (
     <SheetPanel
       title={options.title}
@@ -25,6 +27,7 @@ export function ConfirmPanel({
           <Button
             label={options.confirmLabel}
             variant={options.isDestructive ? 'danger' : 'primary'}
+            disabled={!canConfirm}
             onPress={onConfirm}
           />
           <Button

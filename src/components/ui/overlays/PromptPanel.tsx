@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { FormField } from '../FormField';
 import { Text } from '../Text';
 import { SheetPanel } from './SheetPanel';
+import { useCanConfirm } from './useCanConfirm';
 
 interface PromptPanelProps {
   options: PromptOptions;
@@ -22,6 +23,7 @@ export function PromptPanel({
   onCancel,
 }: PromptPanelProps) {
   const { t } = useTranslation();
+  const canConfirm = useCanConfirm(options);
   const { showError } = useToast();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { text: options.initialValue ?? '' },
@@ -59,6 +61,7 @@ export function PromptPanel({
         <Button
           label={options.confirmLabel}
           variant={options.isDestructive ? 'danger' : 'primary'}
+          disabled={!canConfirm}
           isLoading={formState.isSubmitting}
           onPress={submitText}
         />
@@ -79,7 +82,9 @@ export function PromptPanel({
         autoFocus
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
-        onSubmitEditing={formState.isSubmitting ? undefined : submitText}
+        onSubmitEditing={
+          canConfirm && !formState.isSubmitting ? submitText : undefined
+        }
       />
     </SheetPanel>
   );
