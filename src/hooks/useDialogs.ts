@@ -7,7 +7,8 @@ import type {
 } from '../store/overlayStore';
 
 export interface Dialogs {
-  confirm: (options: ConfirmOptions) => Promise<boolean>;
+  /** Aborting `signal` closes the dialog as cancelled. */
+  confirm: (options: ConfirmOptions, signal?: AbortSignal) => Promise<boolean>;
   /** Resolves to the trimmed text, or to null when the user cancels. */
   prompt: (options: PromptOptions) => Promise<string | null>;
   showActions: (options: ActionSheetOptions) => void;
@@ -18,12 +19,16 @@ export function useDialogs(): Dialogs {
   const store = useOverlayStore();
 
   return useMemo(() => {
-    const { enqueueDialog } = store.getState();
+    const { enqueueDialog, removeDialog } = store.getState();
     return {
-      confirm: options =>
-        new Promise(resolve =>
-          enqueueDialog({ type: 'confirm', options, resolve }),
-        ),
+      confirm: (options, signal) =>
+        new Promise(resolve => {
+          const dialogId = enqueueDialog({ type: 'confirm', options, resolve });
+          signal?.addEventListener('abort', () => {
+            removeDialog(dialogId);
+            resolve(false);
+          });
+        }),
       prompt: options =>
         new Promise(resolve =>
           enqueueDialog({ type: 'prompt', options, resolve }),

@@ -58,13 +58,16 @@ export function useScriptRun(databaseId: string): ScriptRun {
 
   // The screen stays open after Stop, because its report says which rows were saved.
   usePreventRemove(progress?.hasWrites ?? false, async () => {
-    const isConfirmed = await confirm({
-      title: t('queries.leave.title'),
-      message: t('queries.leave.message'),
-      confirmLabel: t('queries.leave.stop'),
-      cancelLabel: t('queries.leave.keepRunning'),
-      isAllowedOffline: true,
-    });
+    const isConfirmed = await confirm(
+      {
+        title: t('queries.leave.title'),
+        message: t('queries.leave.message'),
+        confirmLabel: t('queries.leave.stop'),
+        cancelLabel: t('queries.leave.keepRunning'),
+        isAllowedOffline: true,
+      },
+      abortController.current?.signal,
+    );
     if (isConfirmed) {
       cancelRun();
     }
@@ -107,6 +110,8 @@ export function useScriptRun(databaseId: string): ScriptRun {
       confirmStatements,
       onProgress: setProgress,
     });
+    // Closes the dialog that offers to stop the run.
+    abortController.current.abort();
     abortController.current = null;
     setIsCancelling(false);
     setProgress(null);

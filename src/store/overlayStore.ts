@@ -74,7 +74,8 @@ export interface OverlayState {
   registerSheet: (sheetId: string) => () => void;
   /** Returns the function to call once the modal has closed. */
   registerModal: (modalId: string) => () => void;
-  enqueueDialog: (request: DialogRequest) => void;
+  /** Returns the dialog's id. */
+  enqueueDialog: (request: DialogRequest) => number;
   removeDialog: (dialogId: number) => void;
   setToast: (toast: ToastRequest | null) => void;
   clearOverlays: () => void;
@@ -106,8 +107,11 @@ export function createOverlayStore(): OverlayStore {
       return () =>
         set({ modalIds: get().modalIds.filter(id => id !== modalId) });
     },
-    enqueueDialog: request =>
-      set({ dialogs: [...get().dialogs, { ...request, id: nextDialogId++ }] }),
+    enqueueDialog: request => {
+      const id = nextDialogId++;
+      set({ dialogs: [...get().dialogs, { ...request, id }] });
+      return id;
+    },
     removeDialog: dialogId =>
       set({ dialogs: get().dialogs.filter(({ id }) => id !== dialogId) }),
     setToast: toast => set({ toast }),

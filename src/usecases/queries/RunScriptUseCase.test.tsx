@@ -116,6 +116,22 @@ it('asks before leaving during a SELECT of a script that writes', async () => {
   expect(await screen.findByText('Stop writing?')).toBeVisible();
 });
 
+it('closes "Stop writing?" when the write finishes', async () => {
+  let answerBatch;
+  const batchResponse = new Promise(resolve => (answerBatch = resolve));
+  server.setResponse(BATCH_ROUTE, () => batchResponse);
+  await openEditor(3);
+  await runSql(DECREMENT_SQL);
+  const progressLabel = await screen.findByText('Saved 0 of 3 rows');
+  fireEvent(progressLabel, 'headerBackButtonClicked');
+  await screen.findByText('Stop writing?');
+
+  answerBatch({});
+
+  await screen.findByText('3 rows affected');
+  expect(screen.queryByText('Stop writing?')).toBeNull();
+});
+
 describe('after a conflict', () => {
   function setConcurrentChange(rowCount: number, delta: object) {
     setResponses(BATCH_ROUTE, [{}, ROW_CONFLICT, {}]);
