@@ -6,7 +6,8 @@ import type { ToastRequest } from '../store/overlayStore';
 
 export interface Toasts {
   showToast: (message: string, action?: ToastRequest['action']) => void;
-  /** `error` is a thrown value or a message. `onRetry` adds a Retry action. */
+  showWarning: (message: string) => void;
+  /** `error` is a thrown value or a message. `onRetry` adds a Retry action. The next navigation hides it. */
   showError: (error: unknown, onRetry?: () => void) => void;
   hideToast: () => void;
 }
@@ -20,6 +21,7 @@ export function useToast(): Toasts {
     return {
       showToast: (message, action) =>
         setToast({ message, action, tone: 'success' }),
+      showWarning: message => setToast({ message, tone: 'warning' }),
       showError: (error, onRetry) =>
         setToast({
           message: getErrorMessage(error, t),

@@ -10,6 +10,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOverlayStore } from '../context/OverlayContext';
 import { useTheme } from '../context/ThemeContext';
 import { headerTitleStyle, type Theme } from '../theme/Theme';
 import { stackRoutes } from './routes';
@@ -32,6 +33,7 @@ export interface StackNavigatorProps {
 export function StackNavigator({ initialState }: StackNavigatorProps) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const { hideErrorToast } = useOverlayStore().getState();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const screenOptions: NativeStackNavigationOptions = {
     headerShadowVisible: false,
@@ -43,7 +45,11 @@ export function StackNavigator({ initialState }: StackNavigatorProps) {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme} initialState={initialState}>
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={initialState}
+      onStateChange={hideErrorToast}
+    >
       <Stack.Navigator
         initialRouteName="DatabaseList"
         screenOptions={screenOptions}

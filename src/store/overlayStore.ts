@@ -56,7 +56,7 @@ export type DialogRequest =
 
 export interface ToastRequest {
   message: string;
-  tone: 'success' | 'danger';
+  tone: 'success' | 'warning' | 'danger';
   action?: { label: string; onPress: () => void };
 }
 
@@ -78,6 +78,7 @@ export interface OverlayState {
   enqueueDialog: (request: DialogRequest) => number;
   removeDialog: (dialogId: number) => void;
   setToast: (toast: ToastRequest | null) => void;
+  hideErrorToast: () => void;
   clearOverlays: () => void;
 }
 
@@ -115,6 +116,11 @@ export function createOverlayStore(): OverlayStore {
     removeDialog: dialogId =>
       set({ dialogs: get().dialogs.filter(({ id }) => id !== dialogId) }),
     setToast: toast => set({ toast }),
+    hideErrorToast: () => {
+      if (get().toast?.tone === 'danger') {
+        set({ toast: null });
+      }
+    },
     clearOverlays: () => set({ dialogs: [], toast: null }),
   }));
 }

@@ -12,7 +12,7 @@ export function DatabaseHomeScreen({
 }: ScreenProps<'DatabaseHome'>) {
   const { databaseId, initialTab } = route.params;
   const { t } = useTranslation();
-  const { showError } = useToast();
+  const { showWarning } = useToast();
   const database = useDatabase(databaseId);
   const previousDatabase = useRef(database.data);
 
@@ -25,10 +25,10 @@ export function DatabaseHomeScreen({
     if (removedDatabase) {
       navigation.popTo('DatabaseList');
       if (removedDatabase.role !== 'owner') {
-        showError(t('databases.unavailable', { name: removedDatabase.name }));
+        showWarning(t('databases.unavailable', { name: removedDatabase.name }));
       }
     }
-  }, [database.data, navigation, showError, t]);
+  }, [database.data, navigation, showWarning, t]);
 
   return (
     <>

@@ -29,8 +29,9 @@ export function Toast({ toast, isAboveSheet }: ToastProps) {
   const isKeyboardVisible = useKeyboardVisibility();
   const { setToast } = useOverlayStore().getState();
   const { message, tone, action } = toast;
-  const isError = tone === 'danger';
-  const durationMs = action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  const isSuccess = tone === 'success';
+  const durationMs =
+    isSuccess && !action ? SHORT_DURATION_MS : LONG_DURATION_MS;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -53,7 +54,7 @@ export function Toast({ toast, isAboveSheet }: ToastProps) {
     >
       <View style={styles.content}>
         <Icon
-          name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
+          name={isSuccess ? 'check-circle-outline' : 'alert-circle-outline'}
           color={tone}
         />
         <Text role="alert" variant="cell" style={styles.message}>
