@@ -19,7 +19,13 @@ export function LeaveDatabaseRow({ database }: { database: Database }) {
   const isOffline = useIsOffline();
   const departure = useMutation(api => leaveDatabase(api, id), {
     successMessage: t('settings.leave.done', { name }),
-    onSuccess: (_, resources) => resources.removeItem(databasesResource, id),
+    onSuccess: (_, resources) => {
+      // An open Database home would report the ended membership as a revocation.
+      if (navigation.isFocused()) {
+        navigation.popTo('DatabaseList');
+      }
+      resources.removeItem(databasesResource, id);
+    },
   });
 
   async function confirmDeparture() {
@@ -30,8 +36,6 @@ export function LeaveDatabaseRow({ database }: { database: Database }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      // An open Database home would report the ended membership as a revocation.
-      navigation.popTo('DatabaseList');
       await departure.mutate();
     }
   }
@@ -41,7 +45,7 @@ export function LeaveDatabaseRow({ database }: { database: Database }) {
       icon="exit-to-app"
       title={t('settings.leave.action')}
       isDestructive
-      disabled={isOffline}
+      disabled={isOffline || departure.isPending}
       onPress={confirmDeparture}
     />
   );

@@ -109,6 +109,29 @@ it('lets a collaborator leave', async () => {
   expect(await screen.findByText('You left “Shop”')).toBeVisible();
 });
 
+describe('after a failed attempt to leave', () => {
+  beforeEach(async () => {
+    server.setResponse(
+      `POST ${DATABASE_PATH}/leave`,
+      new StubError(500, 'server_error', 'Try again later.'),
+    );
+    await renderSettings('editor');
+    await pressButton(/Leave database/);
+    await pressButton('Leave');
+    await screen.findByText('Try again later.');
+  });
+
+  it('stays on Settings', () => {
+    expect(screen.getByText('Your role')).toBeVisible();
+  });
+
+  it('hides the error when another tab opens', () => {
+    fireEvent.press(screen.getByRole('tab', { name: 'Tables' }));
+
+    expect(screen.queryByText('Try again later.')).toBeNull();
+  });
+});
+
 it.each(['editor', 'viewer'] as const)(
   "hides the owner's actions from the role %s",
   async role => {
