@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { isConnectionError } from '../../api/ApiError';
+import { hasErrorCode, isConnectionError } from '../../api/ApiError';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
+import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   error: unknown;
   title?: string;
+  /** Not offered for a deleted object, whose action is to go back. */
   onRetry?: () => void;
   isRetrying?: boolean;
   children?: ReactNode;
@@ -21,7 +24,30 @@ export function ErrorState({
   children,
 }: ErrorStateProps) {
   const { t } = useTranslation();
+  const navigation = useContext(NavigationContext);
   const isUnreachable = isConnectionError(error);
+
+  function getAction(): ButtonProps | undefined {
+    if (
+      hasErrorCode(error, 'not_found', 'row_not_found') &&
+      navigation?.canGoBack()
+    ) {
+      return {
+        label: t('common.goBack'),
+        variant: 'secondary',
+        onPress: () => navigation.goBack(),
+      };
+    }
+    return (
+      onRetry && {
+        label: t('common.retry'),
+        variant: 'secondary',
+        onPress: onRetry,
+        isLoading: isRetrying,
+      }
+    );
+  }
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -35,14 +61,7 @@ export function ErrorState({
           title ?? t(isUnreachable ? 'common.notCached' : 'common.loadFailed')
         }
         message={getErrorMessage(error, t)}
-        action={
-          onRetry && {
-            label: t('common.retry'),
-            variant: 'secondary',
-            onPress: onRetry,
-            isLoading: isRetrying,
-          }
-        }
+        action={getAction()}
       >
         {children}
       </EmptyState>

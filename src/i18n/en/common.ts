@@ -10,6 +10,7 @@ export const common = {
   deleteTitle: 'Delete “{{name, abbreviated}}”?',
   dismiss: 'Dismiss',
   done: 'Done',
+  goBack: 'Go back',
   more: 'More',
   moreFor: 'More for {{name}}',
   name: 'Name',

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { buildTable, TABLE_SCOPE } from '../../../test/support/rowFixtures';
+import { pressButton } from '../../../test/support/screenActions';
 import { setUpStubServer } from '../../../test/support/StubServer';
 
 const server = setUpStubServer();
@@ -32,4 +33,17 @@ it('shows who changed which value of the row, and when', async () => {
 
   expect(await screen.findByText('price 2.50 → 3.00')).toBeVisible();
   expect(screen.getByText(/^Editor · SQL · Jan/)).toBeVisible();
+});
+
+it('offers to go back when the table was deleted', async () => {
+  server.setResponse('GET /tables', []);
+  await renderScreen(
+    'RowHistory',
+    { ...TABLE_SCOPE, rowId: 'row-1' },
+    { server },
+  );
+
+  await pressButton('Go back');
+
+  expect(await screen.findByText('Shop')).toBeVisible();
 });
