@@ -1,5 +1,6 @@
 export const components = {
   add: 'Add component',
+  editorTitle: 'Component',
   emptyTitle: 'No components yet',
   emptyMessage:
     'A component turns the rows of a query into HTML. Put it on a site, or embed it in any web page.',

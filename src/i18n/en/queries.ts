@@ -1,5 +1,6 @@
 export const queries = {
   add: 'Add query',
+  editorTitle: 'Query',
   newQuery: 'New query',
   emptyTitle: 'No queries yet',
   emptyMessage:
@@ -94,6 +95,7 @@ export const queries = {
     title: 'Functions',
     summary: 'JavaScript to call from SQL',
     add: 'Add function',
+    editorTitle: 'Function',
     newFunction: 'New function',
     emptyTitle: 'No functions yet',
     emptyMessage:

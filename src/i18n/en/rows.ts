@@ -1,5 +1,6 @@
 export const rows = {
   grid: {
+    title: 'Table',
     add: 'Add row',
     addFirst: 'Add first row',
     search: 'Search rows',

@@ -1,5 +1,6 @@
 export const sites = {
   add: 'Add site',
+  editorTitle: 'Site',
   emptyTitle: 'No sites yet',
   emptyMessage:
     'A site is a set of pages with its own web address. Its components always show current data.',

@@ -144,6 +144,7 @@ export const tables = {
     emptyTitle: 'No datatypes yet',
     emptyMessage:
       'A datatype adds your own rule to a built-in type, such as a postcode of five digits.',
+    editorTitle: 'Datatype',
     newType: 'New datatype',
     namePlaceholder: 'postcode',
     baseType: 'Base type',

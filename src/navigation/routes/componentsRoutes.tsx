@@ -14,5 +14,8 @@ export type ComponentsParamList = {
 };
 
 export const componentsRoutes: StackRoutes<ComponentsParamList> = {
-  ComponentEditor: { component: ComponentEditorScreen },
+  ComponentEditor: {
+    component: ComponentEditorScreen,
+    titleKey: 'components.editorTitle',
+  },
 };

@@ -12,13 +12,16 @@ export type QueriesParamList = {
 };
 
 export const queriesRoutes: StackRoutes<QueriesParamList> = {
-  QueryEditor: { component: QueryEditorScreen, titleKey: 'queries.newQuery' },
+  QueryEditor: {
+    component: QueryEditorScreen,
+    titleKey: 'queries.editorTitle',
+  },
   Functions: {
     component: FunctionListScreen,
     titleKey: 'queries.functions.title',
   },
   FunctionEditor: {
     component: FunctionEditorScreen,
-    titleKey: 'queries.functions.newFunction',
+    titleKey: 'queries.functions.editorTitle',
   },
 };

@@ -18,8 +18,8 @@ export type RowsParamList = {
 };
 
 export const rowsRoutes: StackRoutes<RowsParamList> = {
-  DataGrid: { component: DataGridScreen },
-  RowForm: { component: RowFormScreen },
+  DataGrid: { component: DataGridScreen, titleKey: 'rows.grid.title' },
+  RowForm: { component: RowFormScreen, titleKey: 'rows.form.viewTitle' },
   RowHistory: {
     component: RowHistoryScreen,
     titleKey: 'rows.history.rowTitle',

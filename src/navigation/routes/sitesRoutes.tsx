@@ -17,8 +17,8 @@ export type SitesParamList = {
 };
 
 export const sitesRoutes: StackRoutes<SitesParamList> = {
-  SiteEditor: { component: SiteEditorScreen },
+  SiteEditor: { component: SiteEditorScreen, titleKey: 'sites.editorTitle' },
   LiveSite: { component: LiveSiteScreen, titleKey: 'sites.live.title' },
-  PageEditor: { component: PageEditorScreen },
+  PageEditor: { component: PageEditorScreen, titleKey: 'sites.page.edit' },
   SiteCode: { component: SiteCodeScreen, titleKey: 'sites.code.title' },
 };

@@ -33,6 +33,6 @@ export const tablesRoutes: StackRoutes<TablesParamList> = {
   },
   DatatypeEditor: {
     component: CustomTypeEditorScreen,
-    titleKey: 'tables.customTypes.title',
+    titleKey: 'tables.customTypes.editorTitle',
   },
 };
