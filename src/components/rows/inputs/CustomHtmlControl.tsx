@@ -93,9 +93,14 @@ function InputFrame({
         html={html}
         accessibilityLabel={label}
         onMessage={handleMessage}
+        style={styles.page}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  // The default white would flash in the dark theme until the page has loaded.
+  page: { backgroundColor: 'transparent' },
+});
