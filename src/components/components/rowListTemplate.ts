@@ -21,10 +21,11 @@ article p:has(> span:empty) {
 }
 `;
 
-export const ROW_LIST_CSS = `article {
+const ROW_LIST_CSS = `article {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 1rem;
+  gap: 0.25rem 0.75rem;
   padding: 1rem 0;
 }
 
@@ -33,15 +34,19 @@ article + article {
 }
 
 article > img {
-  width: 4.5rem;
-  height: 4.5rem;
+  width: 4rem;
+  height: 4rem;
   border-radius: 0.5rem;
   object-fit: cover;
 }
 
 article > div {
-  flex: 1;
+  flex: 1 1 9rem;
   overflow-wrap: anywhere;
+}
+
+article > b {
+  margin-left: auto;
 }
 
 h2 {

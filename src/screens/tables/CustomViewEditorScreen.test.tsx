@@ -47,6 +47,7 @@ it('writes a starter template without replacing existing CSS', async () => {
   expect(await saveAndGetUpdate()).toEqual({
     version: 1,
     customHtml: expect.stringContaining('<h2>{{name}}</h2>'),
+    customCss: expect.stringMatching(/^p { color: red }.*span:empty/s),
   });
 });
 

@@ -10,8 +10,8 @@ import { useDraftEdits } from '../../../hooks/useDraftEdits';
 import { useMutation } from '../../../hooks/useMutation';
 import { usePermissions } from '../../../hooks/usePermissions';
 import {
+  buildRowListCss,
   buildRowListHtml,
-  ROW_LIST_CSS,
 } from '../../components/rowListTemplate';
 import { StarterBar } from '../../components/StarterBar';
 import { SaveButton } from '../../editor/SaveButton';
@@ -75,7 +75,7 @@ export function CustomViewEditor({
   function insertStarter(): void {
     draft.setFields({
       customHtml: buildRowListHtml(table.columns),
-      customCss: draft.values.customCss || ROW_LIST_CSS,
+      customCss: buildRowListCss(draft.values.customCss),
     });
   }
 
