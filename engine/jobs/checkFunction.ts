@@ -13,7 +13,7 @@ const IDENTIFIER = /^[\p{L}_][\p{L}\d_]*$/u;
 /** Returns why `name` cannot name a function or a parameter, or null if it can. */
 function describeInvalidName(name: string): string | null {
   if (!IDENTIFIER.test(name)) {
-    return 'Use letters, digits and _, starting with a letter.';
+    return 'Use letters, digits and underscores, starting with a letter.';
   }
   try {
     acorn.parse(`let ${name}`, {
