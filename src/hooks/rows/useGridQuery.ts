@@ -8,6 +8,8 @@ export interface GridFilter {
   column: ColumnSchema;
   operator: FilterOperator;
   value: CellValue;
+  /** The label of the row that `value` references. */
+  valueLabel?: string;
 }
 
 export interface GridSort {

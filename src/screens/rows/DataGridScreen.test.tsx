@@ -96,6 +96,25 @@ it('sends a currency filter in minor units', async () => {
   });
 });
 
+it("names a reference filter by the chosen row's label", async () => {
+  const reference = { tableId: 'table-2', columnId: 'column-id' };
+  server.setResponse('GET /tables/table-1/columns/column-category/choices', [
+    { value: 1, label: 'Drinks' },
+  ]);
+  await renderGrid({
+    table: buildTable({
+      columns: [buildColumn('category', 'int', { reference })],
+    }),
+  });
+
+  await pressButton('Filter');
+  await pressButton('Value');
+  fireEvent.press(await screen.findByRole('radio', { name: /Drinks/ }));
+  await pressButton('Apply filter');
+
+  expect(await screen.findByText('category is Drinks')).toBeVisible();
+});
+
 it('moves to the last page when deletions empty the current one', async () => {
   const { services } = await renderGrid();
   await pressButton('Next page');

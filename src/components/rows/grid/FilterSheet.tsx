@@ -14,6 +14,7 @@ interface FilterForm {
   column: ColumnSchema;
   operator: FilterOperator;
   draft: CellDraft;
+  valueLabel?: string;
   error?: string;
 }
 
@@ -41,7 +42,7 @@ export function FilterSheet({
   const { t } = useTranslation();
   const { parseDraft } = useCellDrafts();
   const [form, setForm] = useState(() => createForm(table.columns[0]));
-  const { column, operator, draft } = form;
+  const { column, operator, draft, valueLabel } = form;
   const needsValue = !NULL_OPERATORS.includes(operator);
 
   function applyFilter(): void {
@@ -51,7 +52,7 @@ export function FilterSheet({
     } else if (needsValue && result.value === null) {
       setForm({ ...form, error: t('rows.filter.missingValue') });
     } else {
-      onApply({ column, operator, value: result.value });
+      onApply({ column, operator, value: result.value, valueLabel });
       onClose();
     }
   }
@@ -103,8 +104,13 @@ export function FilterSheet({
           label={t('rows.filter.value')}
           value={draft}
           error={form.error}
-          onChange={nextDraft =>
-            setForm({ column, operator, draft: nextDraft })
+          onChange={(nextDraft, nextLabel) =>
+            setForm({
+              column,
+              operator,
+              draft: nextDraft,
+              valueLabel: nextLabel,
+            })
           }
         />
       )}

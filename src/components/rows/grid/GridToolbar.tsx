@@ -33,11 +33,16 @@ export function GridToolbar({
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const { filters, setFilters } = query;
 
-  function describeFilter({ column, operator, value }: GridFilter): string {
+  function describeFilter({
+    column,
+    operator,
+    value,
+    valueLabel,
+  }: GridFilter): string {
     return [
       column.name,
       t(`rows.filter.operators.${operator}`),
-      formatCell(column.type, value, formatters),
+      valueLabel || formatCell(column.type, value, formatters),
     ]
       .join(' ')
       .trim();

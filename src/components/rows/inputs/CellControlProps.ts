@@ -8,7 +8,8 @@ export interface CellControlProps {
   /** The accessible name. */
   label: string;
   value: CellDraft;
-  onChange: (value: CellDraft) => void;
+  /** `valueLabel` is the label of the row chosen for a reference column. */
+  onChange: (value: CellDraft, valueLabel?: string) => void;
   /** Displayed while the value is empty. */
   placeholder?: string;
   isInvalid: boolean;

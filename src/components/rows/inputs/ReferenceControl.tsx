@@ -40,7 +40,7 @@ export function ReferenceControl({
   function selectChoice(choice: ReferenceChoice): void {
     setIsOpen(false);
     setValueLabel(choice.label);
-    onChange(toDraft(column, choice.value));
+    onChange(toDraft(column, choice.value), choice.label);
   }
 
   return (
