@@ -34,7 +34,10 @@ export function SandboxProvider({ children }: SandboxProviderProps) {
       }),
   );
 
-  useEffect(() => () => client.cancelAllJobs(), [client]);
+  useEffect(() => {
+    client.setEnabled(true);
+    return () => client.setEnabled(false);
+  }, [client]);
   useEffect(
     () =>
       subscribeToDatabaseIds(resourceStore, databaseIds =>

@@ -175,3 +175,12 @@ it('does not start a queued job of a removed database', async () => {
   await jobs;
   expect(getCommandTypes()).toEqual(['runJob', 'reset']);
 });
+
+it('cancels a job without starting a timer once it is disabled', async () => {
+  client.setEnabled(false);
+
+  const job = runJob();
+
+  expect(jest.getTimerCount()).toBe(0);
+  await expect(job).rejects.toMatchObject({ code: 'cancelled' });
+});
