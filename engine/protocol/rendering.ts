@@ -132,7 +132,9 @@ export interface StyleSheetResult {
 
 export type ConsoleLevel = 'log' | 'info' | 'warn' | 'error';
 
-interface ScriptPosition {
+export interface ScriptPosition {
+  /** `js` is a component's JS. The others are script elements in that source. */
+  source: 'js' | 'html' | 'headHtml';
   /** Both are null when the call or error is outside a component's JS. */
   componentName: string | null;
   line: number | null;

@@ -14,7 +14,11 @@ import { countUtf8Bytes, validateOutputSize } from './outputLimit';
 import { parseTarget } from './parseTarget';
 import { ProblemLog } from './ProblemLog';
 import { buildComponentScript, parseScript } from './js/componentScript';
-import { buildPreviewRuntime, buildPreviewScript } from './js/previewScripts';
+import {
+  buildPreviewRuntime,
+  buildPreviewScript,
+  labelHeadScripts,
+} from './js/previewScripts';
 import { SourceRenderer } from './SourceRenderer';
 
 /** Stands in for the typography that a component inherits from a site or an embedding page. */
@@ -96,13 +100,16 @@ function assembleOutput(
   if (output.type === 'embed') {
     return joinLines([...styleElements, ...body]);
   }
-  const previewRuntime = isPreview
-    ? buildScriptElement(buildPreviewRuntime(scriptedComponents))
-    : '';
+  const headElements = isPreview
+    ? [
+        buildScriptElement(buildPreviewRuntime(scriptedComponents)),
+        labelHeadScripts(headHtml),
+      ]
+    : [headHtml];
   return buildDocument({
     locale,
     title,
-    head: [previewRuntime, headHtml, ...styleElements],
+    head: [...headElements, ...styleElements],
     body,
   });
 }

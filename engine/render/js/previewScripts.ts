@@ -1,6 +1,13 @@
+import { Text, type Element } from 'domhandler';
+import { DomUtils } from 'htmlparser2';
+
 import type { ComponentSource } from '../../protocol/rendering';
+import { parseFragment, serializeFragment } from '../html/fragments';
 import { buildComponentScript } from './componentScript';
 import { guardLoops, LOOP_GUARD_SCRIPT } from './guardLoops';
+
+const HEAD_SCRIPT_URL = 'rowpress-head.js';
+const JAVASCRIPT_TYPES = ['', 'module', 'text/javascript'];
 
 /** Runs in the preview document before any user code, and posts each PreviewMessage. */
 const REPORTER_FUNCTION = String.raw`function (componentNames) {
@@ -18,12 +25,17 @@ const REPORTER_FUNCTION = String.raw`function (componentNames) {
     }
   }
 
+  function isHeadScript(stack) {
+    return String(stack).includes('${HEAD_SCRIPT_URL}') || document.head.contains(document.currentScript);
+  }
+
   function postEntry(entry, values, stack) {
     if (++entryCount > MAX_ENTRY_COUNT) return;
     const frame = /rowpress-component-(\d+)\.js:(\d+)/.exec(stack);
     parent.postMessage({
       ...entry,
       text: values.map(formatValue).join(' ').slice(0, MAX_TEXT_LENGTH),
+      source: frame ? 'js' : isHeadScript(stack) ? 'headHtml' : 'html',
       componentName: frame && componentNames[frame[1]],
       line: frame && Number(frame[2]),
     }, '*');
@@ -55,6 +67,25 @@ const REPORTER_FUNCTION = String.raw`function (componentNames) {
 export function buildPreviewRuntime(components: ComponentSource[]): string {
   const componentNames = JSON.stringify(components.map(({ name }) => name));
   return `(${REPORTER_FUNCTION})(${componentNames});\n${LOOP_GUARD_SCRIPT}`;
+}
+
+function isJavaScriptElement({ name, attribs }: Element): boolean {
+  return name === 'script' && JAVASCRIPT_TYPES.includes(attribs.type ?? '');
+}
+
+/** Gives the scripts in `headHtml` a source URL, by which the reporter recognizes their stack frames. */
+export function labelHeadScripts(headHtml: string): string {
+  const fragment = parseFragment(headHtml);
+  for (const script of DomUtils.findAll(
+    isJavaScriptElement,
+    fragment.children,
+  )) {
+    DomUtils.appendChild(
+      script,
+      new Text(`\n//# sourceURL=${HEAD_SCRIPT_URL}`),
+    );
+  }
+  return serializeFragment(fragment);
 }
 
 /**

@@ -27,6 +27,7 @@ it('reports a script error as a console entry with its line', () => {
   sendMessage({
     type: 'scriptError',
     text: 'x is not defined',
+    source: 'js',
     componentName: 'menu',
     line: 2,
   });

@@ -64,13 +64,18 @@ function RenderedPreview({
   const components = useResource(getComponentsResource(databaseId)).data;
   const [scriptOutput, setScriptOutput] = useState<Problem[]>([]);
 
-  function addConsoleEntry({ level, text, componentName, line }: ConsoleEntry) {
+  function addConsoleEntry({
+    level,
+    text,
+    source,
+    componentName,
+    line,
+  }: ConsoleEntry) {
     const component = components?.find(({ name }) => name === componentName);
     const entry: Problem = {
       level,
       message: text,
-      // A script outside every component's JS is a script element in the HTML.
-      source: component ? 'js' : 'html',
+      source,
       componentId: component?.id ?? null,
       componentName,
       line,

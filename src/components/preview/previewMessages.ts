@@ -2,18 +2,18 @@ import { z } from 'zod';
 import type {
   ConsoleLevel,
   PreviewMessage,
+  ScriptPosition,
 } from '../../../engine/protocol/rendering';
 
 /** A console call or an uncaught error in a preview. */
-export interface ConsoleEntry {
+export interface ConsoleEntry extends ScriptPosition {
   level: ConsoleLevel;
   text: string;
-  componentName: string | null;
-  line: number | null;
 }
 
 const scriptOutput = {
   text: z.string(),
+  source: z.enum(['js', 'html', 'headHtml']),
   componentName: z.string().nullable(),
   line: z.int().nullable(),
 };

@@ -8,6 +8,8 @@ import { typeCode } from '../../../test/support/queryEditor';
 import { pressButton } from '../../../test/support/screenActions';
 import { setUpStubServer, StubError } from '../../../test/support/StubServer';
 
+jest.mock('uuid', () => ({ v4: () => 'channel-id' }));
+
 const UPDATE_ROUTE = 'PATCH /sites/site-1';
 
 const server = setUpStubServer();
@@ -127,4 +129,25 @@ it('deletes the page after a confirmation', async () => {
     expect(screen.queryByLabelText('Path')).not.toBeOnTheScreen(),
   );
   expect(site.pages).toMatchObject([{ path: '/' }]);
+});
+
+it('opens Head HTML from the error of one of its scripts', async () => {
+  const data = {
+    type: 'scriptError',
+    text: 'x is not defined',
+    source: 'headHtml',
+    componentName: null,
+    line: null,
+  };
+  await renderEditor('/menu');
+  fireEvent.press(screen.getByRole('tab', { name: 'Preview' }));
+  fireEvent(
+    await screen.findByTestId('preview-frame'),
+    'message',
+    `channel-id${JSON.stringify({ data })}`,
+  );
+
+  await pressButton(/x is not defined/);
+
+  expect(await screen.findByRole('tab', { name: 'Head HTML' })).toBeSelected();
 });
