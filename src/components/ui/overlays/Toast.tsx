@@ -6,7 +6,7 @@ import { useOverlayStore } from '../../../context/OverlayContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useKeyboardVisibility } from '../../../hooks/useKeyboardVisibility';
 import type { ToastRequest } from '../../../store/overlayStore';
-import { floatingShadow, radius, spacing } from '../../../theme/Theme';
+import { floatingShadow, radius, sizes, spacing } from '../../../theme/Theme';
 import { ADD_BUTTON_CLEARANCE } from '../AddButton';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -49,6 +49,7 @@ export function Toast({ toast, isAboveSheet }: ToastProps) {
       style={[
         styles.toast,
         position,
+        isAboveSheet && styles.besideCloseButton,
         { backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
@@ -93,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     boxShadow: floatingShadow,
   },
+  besideCloseButton: { right: sizes.touchTarget + spacing.sm },
   content: {
     flex: 1,
     flexDirection: 'row',
