@@ -7,6 +7,7 @@ import type { GridFilter, GridQuery } from '../../../hooks/rows/useGridQuery';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { formatCell } from '../../../i18n/formatCell';
 import { spacing } from '../../../theme/Theme';
+import { abbreviateName } from '../../../utils/abbreviateName';
 import { Chip, IconButton, SearchField } from '../../ui';
 import { FilterSheet } from './FilterSheet';
 
@@ -42,7 +43,9 @@ export function GridToolbar({
     return [
       column.name,
       t(`rows.filter.operators.${operator}`),
-      valueLabel || formatCell(column.type, value, formatters),
+      valueLabel
+        ? abbreviateName(valueLabel)
+        : formatCell(column.type, value, formatters),
     ]
       .join(' ')
       .trim();
