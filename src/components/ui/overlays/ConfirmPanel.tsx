@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ConfirmOptions } from '../../../store/overlayStore';
 import { Button } from '../Button';
 import { Text } from '../Text';
+import { OfflineNotice } from './OfflineNotice';
 import { SheetPanel } from './SheetPanel';
 import { useCanConfirm } from './useCanConfirm';
 
@@ -41,6 +42,7 @@ export function ConfirmPanel({
       {options.message ? (
         <Text color="textMuted">{options.message}</Text>
       ) : null}
+      {!canConfirm && <OfflineNotice />}
     </SheetPanel>
   );
 }

@@ -8,6 +8,7 @@ import type { PromptOptions } from '../../../store/overlayStore';
 import { Button } from '../Button';
 import { FormField } from '../FormField';
 import { Text } from '../Text';
+import { OfflineNotice } from './OfflineNotice';
 import { SheetPanel } from './SheetPanel';
 import { useCanConfirm } from './useCanConfirm';
 
@@ -86,6 +87,7 @@ export function PromptPanel({
           canConfirm && !formState.isSubmitting ? submitText : undefined
         }
       />
+      {!canConfirm && <OfflineNotice />}
     </SheetPanel>
   );
 }
