@@ -66,10 +66,13 @@ def _parse_field(column: Column, texts: list[str], database: Database) -> CellVa
 
 
 def _merge_texts(column: Column, texts: list[str]) -> str:
-    """Of several fields with one name, free text keeps every value and other types the last."""
+    """Return the value of the fields that share a name. Only free text can hold several."""
     filled_texts = [text.replace("\r\n", "\n").strip() for text in texts if text.strip()]
     if column.type in FREE_TEXT_TYPE_NAMES:
         return ", ".join(filled_texts)
+    # A checked checkbox overrides the hidden field that precedes it with the value "false".
+    if column.type != "bool" and len(set(filled_texts)) > 1:
+        raise InvalidValueError("must have only one value")
     return filled_texts[-1] if filled_texts else ""
 
 

@@ -89,7 +89,9 @@ def test_malformed_input_returns_400(component, fields):
         ("text", ["a\r\nb"], "a\nb"),
         ("varchar", ["hot", "vegan"], "hot, vegan"),
         ("int", ["4", ""], 4),
+        ("int", ["4", "4"], 4),
         ("bool", ["on"], True),
+        ("bool", ["false", "true"], True),
         ({"type": "bool", "defaultValue": True}, [], False),
         ({"type": "int", "required": True, "defaultValue": 0}, [""], 0),
         ({"type": "set", "options": {"values": ["a, b", "c", "d"]}}, ["a, b", "c"], ["a, b", "c"]),
@@ -129,6 +131,18 @@ def test_required_set_needs_a_choice(database):
 
     assert post_form(component, {}).json()["details"]["fields"] == {
         "answer": ['"answer" is required.']
+    }
+
+
+def test_several_choices_are_refused_after_a_set_becomes_an_enum(database):
+    column = {"type": "set", "options": {"values": ["a", "b"]}}
+    table, component = deploy_answer_form(database, column)
+    change_column(table, "answer", type="enum")
+
+    response = post_form(component, {"answer": ["a", "b"]})
+
+    assert response.json()["details"]["fields"] == {
+        "answer": ['"answer" must have only one value.']
     }
 
 
