@@ -71,6 +71,9 @@ def read_document(content: bytes, options: ImportOptions) -> CsvDocument:
     header_cells: list[str | None] = (
         header.cells if header else [None] * max(len(row.cells) for row in records)
     )
+    warnings = _find_footer(rows[-1], len(header_cells)) if rows else []
+    if header and options.header_line is None:
+        warnings += _find_alternative_header(records, header, skipped_lines)
     return CsvDocument(
         encoding=encoding,
         header_line=header_line,
@@ -78,7 +81,7 @@ def read_document(content: bytes, options: ImportOptions) -> CsvDocument:
         lines=[row.line for row in rows],
         columns=_build_columns(header_cells, rows),
         errors=_find_overlong_rows(rows, len(header_cells)),
-        warnings=_find_footer(rows[-1], len(header_cells)) if rows else [],
+        warnings=warnings,
     )
 
 
@@ -160,6 +163,19 @@ def _find_overlong_rows(rows: list[Record], header_width: int) -> list[LineProbl
         for row in rows
         if any(row.cells[header_width:])
     ]
+
+
+def _find_alternative_header(
+    records: list[Record], header: Record, skipped_lines: set[int]
+) -> list[LineProblem]:
+    """Labels directly above the detected `header` may be a header with unnamed columns."""
+    if header is records[0] or header.follows_empty_row:
+        return []
+    record = records[records.index(header) - 1]
+    if record.value_count < 2 or record.line in skipped_lines:
+        return []
+    message = 'This is read as a title. If it is the header, choose it under "Column names".'
+    return [LineProblem(record.line, message)]
 
 
 def _find_footer(last_row: Record, header_width: int) -> list[LineProblem]:

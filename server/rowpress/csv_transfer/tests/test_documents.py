@@ -85,6 +85,25 @@ def test_header_with_an_unnamed_first_column_is_detected():
     assert plan_csv(",dish\n0,Tea\n").rows == [{"column_1": 0, "dish": "Tea"}]
 
 
+@pytest.mark.parametrize(
+    "content",
+    [
+        "dish,,note\nTea,hot,new\nBun,cold,2 left\nSoup,hot,new\n",
+        "dish,,,size,stock\nTea,hot,green,large,\nBun,cold,plain,small,4\n",
+        "dish,,,stock\nTea,hot,green,12\nBun,cold,plain,4\n",
+        "dish,stock,\nTea,12,\n\nBun,4,new\nSoup,7,\n",
+    ],
+)
+def test_header_with_unnamed_columns_is_not_skipped(content):
+    assert plan_csv(content).document.header_line == 1
+
+
+def test_skipped_line_that_could_be_the_header_gives_a_warning():
+    plan = plan_csv("dish,,stock\nTea,hot,none\nBun,cold,4\n")
+
+    assert [warning.line for warning in plan.warnings] == [1]
+
+
 def test_header_line_option_overrides_detection():
     assert plan_csv("a,b\nc,d\nx,y\n", header_line=2).rows == [{"c": "x", "d": "y"}]
 
