@@ -7,7 +7,7 @@ from rowpress.accounts.models import User
 from rowpress.core.errors import ConflictError, NotFoundError
 from rowpress.databases.models import Database
 from rowpress.tables.history.logged_values import LoggedValueReader
-from rowpress.tables.models import ChangeSource, RowChange, Table
+from rowpress.tables.models import ChangeSource, RowChange, RowOperation, Table
 from rowpress.tables.rows import RowData, serialize_row
 from rowpress.tables.values import Cells
 from rowpress.tables.writes import Change, WriteResult, find_batch_result, write_rows
@@ -119,13 +119,14 @@ def _load_reversals(table: Table, operation_id: UUID, row_id: UUID | None) -> It
     current_rows = {row.id: serialize_row(row, columns) for row in rows}
     reader = LoggedValueReader(table)
     defaults = {column.name: column.default_value for column in columns}
+    updated_row_ids = _find_updated_row_ids(table, list(current_rows))
     for changed_row_id, changes in changes_by_row_id.items():
         before = _merge_states(
             reader.read_cells(change, change.previous_values) for change in reversed(changes)
         )
         after = _merge_states(reader.read_cells(change, change.values) for change in changes)
         # Deleting an inserted row also loses what was entered in the columns added since.
-        if before is None and after is not None:
+        if before is None and after is not None and changed_row_id in updated_row_ids:
             after = defaults | after
         yield RowReversal(
             table_id=table.id,
@@ -135,6 +136,14 @@ def _load_reversals(table: Table, operation_id: UUID, row_id: UUID | None) -> It
             after=after,
             current=current_rows.get(changed_row_id),
         )
+
+
+def _find_updated_row_ids(table: Table, row_ids: list[UUID]) -> set[UUID]:
+    """Return those of `row_ids` that have a logged update. A migration logs none."""
+    updates = RowChange.objects.filter(
+        change_set__table=table, row_id__in=row_ids, operation=RowOperation.UPDATE
+    )
+    return set(updates.values_list("row_id", flat=True).distinct())
 
 
 def _merge_states(states: Iterable[Cells | None]) -> Cells | None:

@@ -122,6 +122,16 @@ def test_undo_of_an_insert_conflicts_with_any_later_edit(post_undo, dishes, colu
     assert post_undo(result.operation_id).json()["code"] == "undo_conflict"
 
 
+def test_undo_of_an_insert_ignores_the_generated_value_of_a_new_column(post_undo, dishes):
+    result = write_changes(dishes, [Change("insert", dishes.id, values={"name": "Tea"})])
+    id_column = Column("id", "int", default_generator="autoIncrement")
+    set_columns(dishes, [*dishes.get_columns(), id_column])
+
+    post_undo(result.operation_id)
+
+    assert read_values(dishes) == []
+
+
 def test_second_undo_reports_that_nothing_is_left(post_undo, dishes, tea):
     result = delete_row(dishes, tea)
     post_undo(result.operation_id)
