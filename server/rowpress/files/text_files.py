@@ -16,7 +16,8 @@ def save_text(entry: FileEntry, text: str, expected_storage_id: UUID | None) -> 
     """Raise FileChangedError if `expected_storage_id` is given and is not the current one."""
     content = text.encode()
     _validate_editable(entry, len(content))
-    return replace_content(entry.database, expected_storage_id or entry.storage_id, content)
+    storage_id = expected_storage_id or entry.storage_id
+    return replace_content(entry.database, entry.id, storage_id, content)
 
 
 def _validate_editable(entry: FileEntry, size_bytes: int) -> None:

@@ -56,12 +56,14 @@ def store_file(
         return _create_entry(locked_database, path, content, image)
 
 
-def replace_content(database: Database, storage_id: uuid.UUID, content: bytes) -> FileEntry:
-    """Replace the content identified by `storage_id`, unless it is no longer current."""
+def replace_content(
+    database: Database, file_id: uuid.UUID, storage_id: uuid.UUID, content: bytes
+) -> FileEntry:
+    """Replace the content of the file, unless `storage_id` is not its current content."""
     image = process_image(content)
     with discard_content_on_error(), transaction.atomic():
         locked_database = lock_database(database.id)
-        entry = locked_database.files.filter(storage_id=storage_id).first()
+        entry = locked_database.files.filter(id=file_id, storage_id=storage_id).first()
         if entry is None:
             raise FileChangedError
         return _update_entry(locked_database, entry, content, image)

@@ -34,6 +34,14 @@ def test_save_with_a_stale_storage_id_returns_409(api_client, text_url):
     assert api_client.get(text_url).json()["text"] == "first"
 
 
+def test_save_with_the_storage_id_of_another_file_returns_409(api_client, database, text_url):
+    other_entry = store_test_file(database, "/notes.txt")
+
+    response = api_client.put(text_url, {"text": "", "expectedStorageId": other_entry.storage_id})
+
+    assert response.status_code == 409
+
+
 def test_binary_file_cannot_be_read_as_text(api_client, photo):
     assert api_client.get(f"/files/{photo.id}/text").json()["code"] == "not_a_text_file"
 
