@@ -3,6 +3,7 @@
 Only field names are converted, never the keys inside a JSONField or DictField value.
 """
 
+import unicodedata
 from functools import cache
 from typing import Any, TypeVar
 
@@ -46,7 +47,11 @@ class LowercaseEmailField(serializers.EmailField):
         super().__init__(max_length=254)
 
     def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).lower()
+        """Fold full-width letters, and remove the invisible characters of a pasted address."""
+        address = unicodedata.normalize("NFKC", super().to_internal_value(data)).lower()
+        return "".join(
+            character for character in address if unicodedata.category(character) != "Cf"
+        )
 
 
 def validate_data(serializer_class: type[serializers.Serializer[Any]], data: Any) -> dict[str, Any]:

@@ -40,6 +40,13 @@ def test_invitation_is_sent_by_email(post_invitation, mailoutbox):
     ]
 
 
+@pytest.mark.parametrize("email", [f"{INVITEE_EMAIL}\u200b", "invitee@\uff45xample.com"])
+def test_invitation_to_a_pasted_address_reaches_the_account(post_invitation, invitee_client, email):
+    post_invitation(email)
+
+    assert len(invitee_client.get("/invitations").json()) == 1
+
+
 def test_invitation_in_any_letter_case_reaches_an_account_created_later(post_invitation):
     post_invitation("Invitee@EXAMPLE.com")
 
