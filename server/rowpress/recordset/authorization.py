@@ -7,7 +7,7 @@ from rowpress.core.compiled_lookup import CompiledLookup
 from rowpress.core.errors import ForbiddenError, ReadOnlyError
 from rowpress.queries.catalog import build_catalog
 from rowpress.recordset.models import ApiKey, KeyScope
-from rowpress.tables.errors import TableNotFoundError
+from rowpress.tables.errors import CellError, TableNotFoundError
 from rowpress.tables.models import Table
 
 TABLE_LOOKUP = CompiledLookup(Table.objects.all(), lookups=["database_id", "name__iexact"])
@@ -44,3 +44,11 @@ def build_authorized_catalog(api_key: ApiKey) -> dict[str, Any]:
         table for table in catalog["tables"] if is_table_authorized(api_key, UUID(table["id"]))
     ]
     return {**catalog, "tables": tables}
+
+
+def redact_cell_error(api_key: ApiKey, error: CellError) -> CellError:
+    """Replace the message of `error` if it names a table that `api_key` does not authorize."""
+    if error.related_table_id is None or is_table_authorized(api_key, error.related_table_id):
+        return error
+    message = f'The change to column "{error.column_name}" would break a reference between tables.'
+    return CellError(error.change_index, error.column_name, message)

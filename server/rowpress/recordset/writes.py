@@ -13,10 +13,11 @@ from rowpress.core.errors import ConflictError
 from rowpress.recordset.authorization import (
     TableNotAuthorizedError,
     is_table_authorized,
+    redact_cell_error,
     validate_write_scope,
 )
 from rowpress.recordset.models import ApiKey
-from rowpress.tables.errors import RowConflictError, StaleVersionError
+from rowpress.tables.errors import InvalidRowsError, RowConflictError, StaleVersionError
 from rowpress.tables.models import ChangeSource
 from rowpress.tables.writes import Change, WriteResult, find_batch_result, write_rows
 
@@ -73,12 +74,17 @@ def _write_with_retries(
 def _apply_changes(call: RecordsetCall, changes: list[Change]) -> WriteResult:
     if not all(is_table_authorized(call.api_key, change.table_id) for change in changes):
         raise TableNotAuthorizedError
-    return write_rows(
-        call.api_key.database,
-        changes,
-        author=None,
-        source=ChangeSource.RECORDSET,
-        batch_id=call.batch_id,
-        operation_id=call.operation_id,
-        return_rows=call.body["operation"] == "insert",
-    )
+    try:
+        return write_rows(
+            call.api_key.database,
+            changes,
+            author=None,
+            source=ChangeSource.RECORDSET,
+            batch_id=call.batch_id,
+            operation_id=call.operation_id,
+            return_rows=call.body["operation"] == "insert",
+        )
+    except InvalidRowsError as error:
+        raise InvalidRowsError(
+            [redact_cell_error(call.api_key, cell_error) for cell_error in error.cell_errors]
+        ) from error

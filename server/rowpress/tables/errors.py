@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from uuid import UUID
 
 from rowpress.core.errors import ConflictError, InvalidRequestError, NotFoundError
 
@@ -11,6 +12,8 @@ class CellError:
     change_index: int
     column_name: str
     message: str
+    # For a broken reference, the table at its other end, which `message` names.
+    related_table_id: UUID | None = None
 
 
 class InvalidRowsError(InvalidRequestError):

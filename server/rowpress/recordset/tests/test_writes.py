@@ -3,7 +3,14 @@ import pytest
 from rowpress.databases.limits import MAX_ROW_COUNT
 from rowpress.recordset.tests.factories import create_recordset_client
 from rowpress.tables.custom_types import create_custom_type
-from rowpress.tables.tests.factories import change_column, create_table, read_column, read_values
+from rowpress.tables.tests.factories import (
+    build_reference,
+    change_column,
+    create_table,
+    insert_rows,
+    read_column,
+    read_values,
+)
 
 pytestmark = pytest.mark.django_db
 
@@ -158,3 +165,28 @@ def test_record_that_was_read_can_be_written_back_with_its_id(database, bookings
     client.send_request("update", table="bookings", where={"id": record["id"]}, values=values)
 
     assert read_column(bookings, "email") == ["other@example.com"]
+
+
+@pytest.fixture
+def orders(database, dishes):
+    change_column(dishes, "id", unique=True)
+    item = {"type": "int", "reference": build_reference(dishes, "id")}
+    table = create_table(database, "orders", item=item)
+    insert_rows(table, [{"item": 1}])
+    return table
+
+
+def test_refused_delete_does_not_name_an_unauthorized_table(write_client, orders):
+    response = write_client.send_request("delete", table="dishes", where={"id": 1})
+
+    assert (response.status_code, "orders" in response.text) == (400, False)
+
+
+@pytest.mark.parametrize("is_authorized", [True, False])
+def test_refused_insert_names_only_an_authorized_table(database, orders, is_authorized):
+    table_ids = None if is_authorized else [orders.id]
+    client = create_recordset_client(database, scope="readwrite", table_ids=table_ids)
+
+    response = client.send_request("insert", table="orders", values={"item": 9})
+
+    assert (response.status_code, "dishes" in response.text) == (400, is_authorized)

@@ -53,7 +53,9 @@ def _check_written_values(
     if reference := column.reference:
         target = schema.get_table(reference.table_id)
         key_counts = count_values(target.id, reference.column_id, values)
-        rules |= find_reference_errors(column, values, target, key_counts)
+        for value, rule in find_reference_errors(column, values, target, key_counts).items():
+            if value not in rules:
+                yield CellError(values[value], column.name, column.describe_error(rule), target.id)
     for value, rule in rules.items():
         yield CellError(values[value], column.name, column.describe_error(rule))
 
@@ -72,4 +74,4 @@ def _check_removed_keys(
                     f'The row with {key_column.name} "{key_column.summarize_value(key)}" is '
                     f'still referenced by column "{source_column.name}" of "{source_table.name}".'
                 )
-                yield CellError(change_index, key_column.name, message)
+                yield CellError(change_index, key_column.name, message, source_table.id)
