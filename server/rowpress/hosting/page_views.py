@@ -1,7 +1,8 @@
+from contextlib import suppress
 from http import HTTPStatus
 
 from django.conf import settings
-from django.http import HttpRequest, HttpResponseBase, HttpResponseRedirect
+from django.http import Http404, HttpRequest, HttpResponseBase, HttpResponseRedirect
 from django.utils.encoding import escape_uri_path
 from django.views.decorators.http import require_http_methods
 
@@ -10,7 +11,7 @@ from rowpress.hosting.addresses import build_site_origin, find_subdomain_slug, g
 from rowpress.hosting.form_keys import FormKey, get_released_form, read_form_key
 from rowpress.hosting.form_submission import submit_form
 from rowpress.hosting.form_values import SubmissionRefusedError
-from rowpress.hosting.output_cache import OutputVersion
+from rowpress.hosting.output_cache import Output, OutputVersion
 from rowpress.hosting.pages import get_page_output, get_site_version
 from rowpress.hosting.rendering import get_released_page, load_release, render_page
 from rowpress.hosting.responses import (
@@ -47,12 +48,21 @@ def _serve_page(
     path = "/" + url_path.strip("/")
     if request.method == "POST":
         return _submit_page_form(request, version, slug, path)
-    accepted_form = FormKey.parse(request.GET.get(ACCEPTED_FORM_PARAMETER, ""))
-    is_replay = REPLAY_PARAMETER in request.GET
-    output = get_page_output(version, slug, path, accepted_form, is_replay=is_replay)
+    output = _get_requested_output(request, version, slug, path)
     if not output.body:
         raise UnavailableError
     return build_output_response(request, output, is_sandboxed=not settings.SITES_DOMAIN)
+
+
+def _get_requested_output(
+    request: HttpRequest, version: OutputVersion, slug: str, path: str
+) -> Output:
+    if accepted_form := FormKey.parse(request.GET.get(ACCEPTED_FORM_PARAMETER, "")):
+        is_replay = REPLAY_PARAMETER in request.GET
+        # A bookmarked URL can name a form that the page no longer has.
+        with suppress(Http404):
+            return get_page_output(version, slug, path, accepted_form, is_replay=is_replay)
+    return get_page_output(version, slug, path)
 
 
 def _submit_page_form(

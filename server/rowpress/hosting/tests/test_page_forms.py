@@ -1,4 +1,5 @@
 import re
+from uuid import uuid4
 
 import pytest
 
@@ -62,6 +63,12 @@ def test_submitted_template_syntax_is_printed_as_text(submit_form):
 
 def test_page_without_the_form_returns_404(submit_form):
     assert submit_form({"name": "Customer A"}, url="/s/my-cafe").status_code == 404
+
+
+def test_success_url_of_a_removed_form_shows_the_page(client, database):
+    publish_test_site(database, "Fully booked")
+
+    assert "Fully booked" in client.get(f"/s/my-cafe?sent={uuid4()}.0").text
 
 
 def get_hidden_fields(response):
