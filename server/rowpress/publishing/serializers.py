@@ -155,7 +155,11 @@ class PageSerializer(CamelCaseModelSerializer[Page]):
         normalized_path = "/" + unicodedata.normalize("NFC", path).strip("/")
         if len(normalized_path.removeprefix("/")) > MAX_PAGE_PATH_LENGTH:
             raise serializers.ValidationError(f"Use at most {MAX_PAGE_PATH_LENGTH} characters.")
-        if not PAGE_PATH_PATTERN.fullmatch(normalized_path):
+        # `\w` excludes combining marks, with which Thai and Indic scripts write their vowels.
+        path_without_marks = "".join(
+            character for character in normalized_path if unicodedata.category(character)[0] != "M"
+        )
+        if not PAGE_PATH_PATTERN.fullmatch(path_without_marks):
             raise serializers.ValidationError(
                 "Use letters, digits, hyphens and slashes, as in /menu/drinks."
             )

@@ -55,6 +55,10 @@ def test_page_paths_are_normalized(post_site):
     assert list_paths(response) == ["/", "/menu", "/über/uns.html"]
 
 
+def test_page_path_can_have_combining_vowels(post_site):
+    assert list_paths(post_site(pages=[{"path": "/เมนู"}])) == ["/เมนู"]
+
+
 @pytest.mark.parametrize("path", ["/a b", "/a?b", "/a#b", "/a//b", "/../a", "/a/.", "/%41"])
 def test_invalid_page_path_is_refused(post_site, path):
     assert list(post_site(pages=[{"path": path}]).json()["details"]["fields"]) == ["pages.0.path"]
