@@ -40,7 +40,7 @@ def build_page_source(site: Site, page: Page) -> PageSource:
 
 
 def hash_site(site: Site) -> str:
-    pages = sorted((page.path, page.title, page.html) for page in site.pages.all())
+    pages = sorted((page.path, page.title or site.slug, page.html) for page in site.pages.all())
     return _hash_json([site.css, site.head_html, pages])
 
 

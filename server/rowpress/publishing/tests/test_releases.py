@@ -192,3 +192,14 @@ def test_query_that_fails_when_run_refuses_publishing(api_client, database, dish
         "query",
         "/menu",
     )
+
+
+@pytest.mark.parametrize(("title", "expected"), [("", True), ("Menu", False)])
+def test_new_slug_outdates_only_a_site_with_an_untitled_page(
+    api_client, database, has_changes, title, expected
+):
+    site = publish_test_site(database, other_pages=[{"path": "/menu", "title": title}])
+
+    api_client.patch(f"/sites/{site.id}", {"slug": "new-cafe"})
+
+    assert has_changes(site) is expected
