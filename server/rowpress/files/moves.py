@@ -13,6 +13,7 @@ from rowpress.files.content_types import get_mime_type
 from rowpress.files.directories import reserve_path, validate_entry_limit
 from rowpress.files.models import Directory, FileEntry
 from rowpress.files.paths import InvalidPathError, normalize_path
+from rowpress.files.signals import directory_moved
 from rowpress.tables.file_cells import rewrite_file_paths
 
 
@@ -50,6 +51,7 @@ def move_directory(database: Database, directory_id: UUID, new_path: str) -> Dir
     _move_descendants(locked_database, directory, new_path)
     directory.path = new_path
     directory.save()
+    directory_moved.send(sender=Directory, directory=directory)
     record_object_change(locked_database, "file", None, "updated")
     return directory
 

@@ -12,3 +12,6 @@ class FileDependent:
 
 # Arguments: `database` and `entries`, a list of FileEntry. A receiver returns list[FileDependent].
 file_dependents_requested = Signal()
+
+# Argument: `directory`, at its new path. Its files have moved without a `post_save`.
+directory_moved = Signal()

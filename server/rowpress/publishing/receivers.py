@@ -7,21 +7,26 @@ from django.dispatch import receiver
 
 from rowpress.core.errors import ConflictError
 from rowpress.databases.models import Database
-from rowpress.files.models import FileEntry
-from rowpress.files.signals import FileDependent, file_dependents_requested
+from rowpress.files.models import Directory, FileEntry
+from rowpress.files.signals import FileDependent, directory_moved, file_dependents_requested
 from rowpress.publishing.dependents import (
     find_blocking_releases,
     find_broken_drafts,
     find_broken_live_forms,
     find_releases_with_removed_values,
 )
-from rowpress.publishing.released_names import link_file_to_releases
+from rowpress.publishing.released_names import link_files_to_releases
 from rowpress.tables.signals import Dependent, SchemaChange, dependents_requested, schema_changing
 
 
 @receiver(post_save, sender=FileEntry)
 def link_saved_file(instance: FileEntry, **kwargs: Any) -> None:
-    link_file_to_releases(instance)
+    link_files_to_releases(instance.database, [instance])
+
+
+@receiver(directory_moved)
+def link_moved_files(directory: Directory, **kwargs: Any) -> None:
+    link_files_to_releases(directory.database, directory.get_descendant_files())
 
 
 @receiver(file_dependents_requested)

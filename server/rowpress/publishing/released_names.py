@@ -46,13 +46,18 @@ def capture_file_ids(database: Database, paths: set[str]) -> dict[str, str | Non
     return file_ids
 
 
-def link_file_to_releases(entry: FileEntry) -> None:
-    """Record `entry` in each live release that names its path and has no file for that path."""
-    database = entry.database
-    for release in database.releases.filter(content__fileIds__has_key=entry.path):
+def link_files_to_releases(database: Database, entries: Iterable[FileEntry]) -> None:
+    """Record each entry in the live releases that name its path and have no file for that path."""
+    ids_by_path = {entry.path: str(entry.id) for entry in entries}
+    for release in database.releases.filter(content__fileIds__has_any_keys=list(ids_by_path)):
         file_ids = release.content["fileIds"]
-        if not database.files.filter(id=file_ids[entry.path]).exists():
-            file_ids[entry.path] = str(entry.id)
+        new_file_ids = {
+            path: ids_by_path[path]
+            for path in file_ids.keys() & ids_by_path.keys()
+            if not database.files.filter(id=file_ids[path]).exists()
+        }
+        if new_file_ids:
+            file_ids.update(new_file_ids)
             release.save(update_fields=["content"])
 
 

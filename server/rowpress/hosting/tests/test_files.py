@@ -155,3 +155,15 @@ def test_css_url_with_an_encoded_nul_does_not_prevent_publishing(client, databas
     publish_test_site(database, css="p { background: url(/a%00.png) }")
 
     assert client.get(HOME_URL).status_code == 200
+
+
+def test_release_follows_a_file_that_reached_its_path_by_a_directory_move(
+    client, api_client, database, find_file_urls
+):
+    publish_test_site(database, '<a href="{{#fileUrl}}/menus/tea.txt{{/fileUrl}}">Menu</a>')
+    store_test_file(database, "/drafts/tea.txt", b"Tea")
+
+    for path in ["/menus", "/archive"]:
+        api_client.patch(f"/directories/{database.directories.get().id}", {"path": path})
+
+    assert [client.get(url).text for url in find_file_urls(HOME_URL)] == ["Tea"]
