@@ -164,6 +164,14 @@ def test_write_increments_the_database_revision(database, dishes):
     assert database.revision == revision + 1
 
 
+def test_write_that_changes_nothing_keeps_the_database_revision(database, dishes, tea):
+    revision = database.revision
+
+    update_row(dishes, tea, stock=tea["values"]["stock"])
+
+    assert database.revision == revision
+
+
 def test_write_publishes_row_changed(dishes, tea, capture_events):
     with capture_events() as events:
         [row] = update_row(dishes, tea, stock=1).rows

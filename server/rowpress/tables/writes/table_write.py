@@ -65,9 +65,12 @@ class TableWrite:
     def get_remaining_rows(self) -> Iterator[Row]:
         return (edit.row for edit in self.edits.values() if edit.cells is not None)
 
+    def get_changed_edits(self) -> list[RowEdit]:
+        return [edit for edit in self.edits.values() if edit.cells != edit.previous_cells]
+
     def save(self) -> None:
         """Store the rows that differ, log them, and publish them on commit."""
-        edits = [edit for edit in self.edits.values() if edit.cells != edit.previous_cells]
+        edits = self.get_changed_edits()
         if not edits:
             return
         self._save_table()

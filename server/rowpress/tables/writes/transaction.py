@@ -57,7 +57,9 @@ def write_rows(
             write.apply_changes()
 
         schema.database.row_count += added_row_count
-        increment_revision(schema.database)
+        # A revision without an event would make every open app refetch the database.
+        if any(write.get_changed_edits() for write in writes):
+            increment_revision(schema.database)
         for write in writes:
             write.save()
         if errors := [error for write in writes for error in find_integrity_errors(schema, write)]:
