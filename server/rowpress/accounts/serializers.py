@@ -1,20 +1,20 @@
 from rest_framework import serializers
 
 from rowpress.accounts.codes import CODE_LENGTH
+from rowpress.accounts.fields import AccountEmailField
 from rowpress.accounts.models import MAX_DEVICE_NAME_LENGTH, Device, User
 from rowpress.core.serializers import (
     CamelCaseModelSerializer,
     CamelCaseSerializer,
-    LowercaseEmailField,
 )
 
 
 class SignInCodeSerializer(CamelCaseSerializer):
-    email = LowercaseEmailField()
+    email = AccountEmailField()
 
 
 class SignInSerializer(CamelCaseSerializer):
-    email = LowercaseEmailField()
+    email = AccountEmailField()
     code = serializers.RegexField(
         rf"^[0-9]{{{CODE_LENGTH}}}$",
         error_messages={"invalid": f"Enter the {CODE_LENGTH} digits from the e-mail."},

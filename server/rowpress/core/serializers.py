@@ -3,7 +3,6 @@
 Only field names are converted, never the keys inside a JSONField or DictField value.
 """
 
-import unicodedata
 from functools import cache
 from typing import Any, TypeVar
 
@@ -40,18 +39,6 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
 
 class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer[ModelT]):
     pass
-
-
-class LowercaseEmailField(serializers.EmailField):
-    def __init__(self) -> None:
-        super().__init__(max_length=254)
-
-    def to_internal_value(self, data: Any) -> str:
-        """Fold full-width letters, and remove the invisible characters of a pasted address."""
-        address = unicodedata.normalize("NFKC", super().to_internal_value(data)).lower()
-        return "".join(
-            character for character in address if unicodedata.category(character) != "Cf"
-        )
 
 
 def validate_data(serializer_class: type[serializers.Serializer[Any]], data: Any) -> dict[str, Any]:

@@ -1,10 +1,10 @@
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from rowpress.accounts.fields import AccountEmailField
 from rowpress.core.serializers import (
     CamelCaseModelSerializer,
     CamelCaseSerializer,
-    LowercaseEmailField,
 )
 from rowpress.databases import limits
 from rowpress.databases.models import Database, Membership, Role
@@ -87,7 +87,7 @@ class MemberRoleSerializer(CamelCaseSerializer):
 
 class NewMemberSerializer(MemberRoleSerializer):
     database_id = serializers.UUIDField()
-    invited_email = LowercaseEmailField()
+    invited_email = AccountEmailField()
 
 
 class MembershipSerializer(CamelCaseModelSerializer[Membership]):

@@ -8,6 +8,7 @@ from rest_framework.test import APIClient
 
 from rowpress.accounts.models import SignInCode, User
 from rowpress.accounts.tasks import delete_expired_credentials
+from rowpress.accounts.tests.factories import UserFactory
 from rowpress.core.tests.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db
@@ -153,3 +154,12 @@ def test_cleanup_deletes_expired_codes(code, time_machine):
     delete_expired_credentials()
 
     assert not SignInCode.objects.exists()
+
+
+def test_account_with_a_full_width_letter_in_its_address_can_sign_in(post_code_request):
+    user = UserFactory(email="learner@\uff45xample.com")
+    post_code_request(user.email)
+
+    response = post_session(read_latest_code(), user.email)
+
+    assert response.json()["user"]["id"] == str(user.id)
