@@ -5,8 +5,16 @@ import { serializeKey, type Resource } from '../api/Resource';
 import type { BoundedRepository } from '../repositories/BoundedRepository';
 import type { ResourceStore } from '../store/resourceStore';
 
-/** Statuses after which the user may no longer see the cached data. */
 const ACCESS_LOST_STATUSES = [403, 404];
+
+/** Returns true if the user may no longer see the cached data. A proxy's status says nothing about that. */
+function isAccessLost(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    error.code !== 'unexpected_response' &&
+    ACCESS_LOST_STATUSES.includes(error.status)
+  );
+}
 
 export interface CacheDependencies {
   api: ApiClient;
@@ -33,6 +41,33 @@ export class CachedResource<Data> {
   getData(): Data | undefined {
     return this.dependencies.store.getState().entries[this.key]?.data as
       Data | undefined;
+  }
+
+  getError(): unknown {
+    return this.dependencies.store.getState().entries[this.key]?.error;
+  }
+
+  /** Loads the data for the first observer, and for a later one if the load has failed. */
+  addObserver(): void {
+    this.observerCount++;
+    const hasLoadFailed = this.getData() === undefined && this.getError();
+    if (this.observerCount === 1 || hasLoadFailed) {
+      this.storeError(undefined);
+      this.restoreData();
+      this.revalidateData();
+    }
+  }
+
+  removeObserver(): void {
+    this.observerCount--;
+    if (this.observerCount > 0) {
+      return;
+    }
+    if (this.resource.isTransient) {
+      this.discardData();
+    } else {
+      this.storeError(undefined);
+    }
   }
 
   isInUse(): boolean {
@@ -85,9 +120,10 @@ export class CachedResource<Data> {
 
   discardData(error?: unknown): void {
     this.generation++;
+    this.storeError(error);
     this.dependencies.store
       .getState()
-      .updateEntry(this.key, { data: undefined, error });
+      .updateEntry(this.key, { data: undefined });
     this.dependencies.repository.removeValues(key => key === this.key);
   }
 
@@ -100,21 +136,29 @@ export class CachedResource<Data> {
       }
       return data;
     } catch (error) {
-      if (
-        error instanceof ApiError &&
-        ACCESS_LOST_STATUSES.includes(error.status)
-      ) {
+      if (isAccessLost(error)) {
         this.discardData(error);
       } else {
         // Stored data comes first, so that a screen does not flash its error state while offline.
         await this.restoreData();
-        this.dependencies.store.getState().updateEntry(this.key, { error });
+        this.storeError(error);
       }
       throw error;
     }
   }
 
+  /** An error is kept only while it is observed, so that the next screen opens in its loading state. */
+  private storeError(failure: unknown): void {
+    const error = this.observerCount > 0 ? failure : undefined;
+    if (error !== this.getError()) {
+      this.dependencies.store.getState().updateEntry(this.key, { error });
+    }
+  }
+
   private storeData(data: Data): void {
+    if (this.resource.isTransient && this.observerCount === 0) {
+      return;
+    }
     const { store, repository } = this.dependencies;
     const hasChanged = !isEqual(data, this.getData());
     store

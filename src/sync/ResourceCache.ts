@@ -18,16 +18,9 @@ export class ResourceCache {
   /** Keeps `resource` current until the returned function is called. */
   observe(resource: Resource<unknown>): () => void {
     const cached = this.getCachedResource(resource);
-    cached.observerCount++;
-    if (cached.observerCount === 1) {
-      cached.restoreData();
-      cached.revalidateData();
-    }
+    cached.addObserver();
     return () => {
-      cached.observerCount--;
-      if (resource.isTransient && cached.observerCount === 0) {
-        cached.discardData();
-      }
+      cached.removeObserver();
       this.evictUnusedResources();
     };
   }
@@ -46,9 +39,8 @@ export class ResourceCache {
 
   /** Refetches the observed resources whose last fetch failed. */
   retryFailedFetches(): void {
-    const { entries } = this.dependencies.store.getState();
-    this.resources.forEach((cached, key) => {
-      if (cached.observerCount > 0 && entries[key]?.error) {
+    this.resources.forEach(cached => {
+      if (cached.observerCount > 0 && cached.getError()) {
         cached.revalidateData();
       }
     });
