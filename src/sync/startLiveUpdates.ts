@@ -1,7 +1,7 @@
 import { isConnectionError } from '../api/ApiError';
 import { databasesResource } from '../api/databasesApi';
 import type { Network } from '../services/DeviceServices';
-import { LiveSocket } from '../services/LiveSocket';
+import { LiveSocket, type ServerEvent } from '../services/LiveSocket';
 import { selectIsOffline, selectShouldConnect } from '../store/connectionStore';
 import type { Session } from '../store/sessionStore';
 import { ChangeTracker } from './ChangeTracker';
@@ -34,11 +34,19 @@ export function startLiveUpdates(
     }
   }
 
+  function handleEvent(event: ServerEvent): void {
+    tracker.handleEvent(event);
+    // The tracker reports each revision once, even if its refetch then times out.
+    if (event.type === 'ready' || event.type === 'pong') {
+      resources.retryFailedFetches();
+    }
+  }
+
   const socket = new LiveSocket({
     network,
     serverUrl: session.serverUrl,
     token: session.token,
-    onEvent: event => tracker.handleEvent(event),
+    onEvent: handleEvent,
     onDisconnect: probeServer,
     onUnauthorized: () => endSession({ hasExpired: true }),
   });

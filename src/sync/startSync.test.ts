@@ -11,6 +11,8 @@ import {
 } from '../../test/support/StubServer';
 import { getTablesResource } from '../api/tablesApi';
 
+const DAY_MS = 24 * 60 * 60_000;
+
 const server = setUpStubServer();
 const tablesResource = getTablesResource(DATABASE_ID);
 
@@ -58,6 +60,38 @@ it('refetches a failed resource once the server answers again', async () => {
   await waitFor(async () =>
     expect(await resources.readCachedData(tablesResource)).toEqual([]),
   );
+});
+
+it('repeats a failed refetch when the socket answers a ping', async () => {
+  const { resources, network } = await startSessionWithStoredData();
+  server.setResponse('GET /tables', new StubError(500, 'error'));
+  resources.observe(tablesResource);
+  await resources.invalidate(tablesResource.key);
+  server.setResponse('GET /tables', []);
+
+  network.sockets[0].listeners.onMessage(
+    JSON.stringify({ type: 'pong', revisions: {} }),
+  );
+
+  await waitFor(async () =>
+    expect(await resources.readCachedData(tablesResource)).toEqual([]),
+  );
+});
+
+it('refetches the signed URLs on screen after a day in the background', async () => {
+  const { resources } = startTestSession(server);
+  const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  const resource = { key: [DATABASE_ID, 'files'], fetch: jest.fn() };
+  resources.observe(resource);
+  await resources.invalidate(resource.key);
+  resource.fetch.mockClear();
+
+  emitAppState('background');
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY_MS);
+  emitAppState('active');
+  clock.mockRestore();
+
+  expect(resource.fetch).toHaveBeenCalledTimes(1);
 });
 
 it('closes the socket while the app is in the background', () => {
