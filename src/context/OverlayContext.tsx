@@ -1,24 +1,19 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type ReactNode,
-} from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { createOverlayStore, type OverlayStore } from '../store/overlayStore';
 import { useSessionStore } from './AppContext';
 
 const OverlayContext = createContext<OverlayStore | null>(null);
 
 export function OverlayProvider({ children }: { children: ReactNode }) {
-  const [store] = useState(createOverlayStore);
   const token = useSessionStore(state => state.session?.token);
+  const [store, setStore] = useState(createOverlayStore);
+  const [storeToken, setStoreToken] = useState(token);
 
-  // Dialogs and toasts can name a session's data, so they end with it.
-  useEffect(
-    () => (token ? store.getState().clearOverlays : undefined),
-    [store, token],
-  );
+  // Dialogs and toasts can name a session's data. A request that outlives its session keeps the previous store.
+  if (storeToken !== token) {
+    setStoreToken(token);
+    setStore(createOverlayStore());
+  }
 
   return <OverlayContext value={store}>{children}</OverlayContext>;
 }

@@ -79,7 +79,6 @@ export interface OverlayState {
   removeDialog: (dialogId: number) => void;
   setToast: (toast: ToastRequest | null) => void;
   hideErrorToast: () => void;
-  clearOverlays: () => void;
 }
 
 export type OverlayStore = StoreApi<OverlayState>;
@@ -121,6 +120,5 @@ export function createOverlayStore(): OverlayStore {
         set({ toast: null });
       }
     },
-    clearOverlays: () => set({ dialogs: [], toast: null }),
   }));
 }
