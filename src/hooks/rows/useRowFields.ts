@@ -27,6 +27,8 @@ export interface RowFields {
   showErrors: (errors: [string, string][]) => boolean;
   /** Returns the values to write, or null after showing conversion errors. */
   submitFields: (operation: 'insert' | 'update') => RowValues | null;
+  /** Makes the next update write the edited columns, even those that are changed back. */
+  markEditsUnconfirmed: () => void;
   reloadFields: () => void;
 }
 
@@ -96,6 +98,13 @@ export function useRowFields(
     setDraft,
     showErrors,
     submitFields,
+    markEditsUnconfirmed: () =>
+      setFields(previousFields =>
+        previousFields.map(field => ({
+          ...field,
+          isUnconfirmed: isEdited(field),
+        })),
+      ),
     reloadFields: () => {
       setFields(
         keepEdits(fields, createFieldEdits(columns, currentValues, converter)),

@@ -22,6 +22,7 @@ let rowWrite;
 function RowWriter() {
   rowWrite = useRowWrite(buildTable(), {
     onSuccess: jest.fn(),
+    onUnconfirmed: jest.fn(),
     onFieldErrors: () => false,
   });
   return null;

@@ -22,6 +22,8 @@ const SUCCESS_MESSAGE_KEYS = {
 
 interface RowWriteCallbacks {
   onSuccess: () => void;
+  /** Called when the write got no response, so it may have been applied. */
+  onUnconfirmed: () => void;
   /** Returns true if it displayed the `[columnName, message]` pairs. */
   onFieldErrors: (errors: [string, string][]) => boolean;
 }
@@ -29,7 +31,7 @@ interface RowWriteCallbacks {
 /** Writes one row of `table`, updates the grid and offers Undo. */
 export function useRowWrite(
   table: Table,
-  { onSuccess, onFieldErrors }: RowWriteCallbacks,
+  { onSuccess, onUnconfirmed, onFieldErrors }: RowWriteCallbacks,
 ): Mutation<[RowWrite]> {
   const { databaseId } = table;
   const { t } = useTranslation();
@@ -53,6 +55,7 @@ export function useRowWrite(
     } catch (error) {
       if (hasErrorCode(error, 'unconfirmed_row_write')) {
         unconfirmedAttempt.current = attempt;
+        onUnconfirmed();
       }
       const isDisplayed =
         error instanceof ApiError &&

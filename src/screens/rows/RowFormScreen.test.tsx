@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/support/renderScreen';
 import {
   BATCH_ROUTE,
@@ -13,7 +13,16 @@ import {
   pressButton,
   sendRowChangedEvent,
 } from '../../../test/support/screenActions';
-import { setUpStubServer, StubError } from '../../../test/support/StubServer';
+import {
+  LOST_RESPONSE,
+  setUpStubServer,
+  StubError,
+} from '../../../test/support/StubServer';
+
+jest.mock('../../utils/backoff', () => ({
+  ...jest.requireActual('../../utils/backoff'),
+  waitForDelay: async () => {},
+}));
 
 const ROW_ROUTE = `${ROWS_ROUTE}/row-1`;
 
@@ -113,6 +122,22 @@ it('updates the row when an unanswered insert had already added it', async () =>
 
   const [insert, update] = await getSavedChanges();
   expect(update).toEqual({ ...insert, operation: 'update' });
+});
+
+it('writes a value that is changed back after an unanswered save', async () => {
+  server.setResponse(BATCH_ROUTE, LOST_RESPONSE);
+  await renderFormWithTypedPrice('3');
+  await pressButton('Save');
+  await screen.findByText(/may already be saved/);
+  server.setResponse(BATCH_ROUTE, buildWriteResult());
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled(),
+  );
+
+  fireEvent.changeText(screen.getByLabelText('price'), '2.50');
+  await pressButton('Save');
+
+  expect((await getSavedChanges()).at(-1).values).toEqual({ price: 250 });
 });
 
 it('asks before discarding edits', async () => {

@@ -10,6 +10,8 @@ export interface FieldEdit {
   initialDraft: CellDraft;
   draft: CellDraft;
   error?: string;
+  /** True if a write of this column got no response, so the server may no longer hold `initialDraft`. */
+  isUnconfirmed?: boolean;
 }
 
 /** Returns undefined when `values` predates the column. Own properties only, since a column can be named `constructor`. */
@@ -40,7 +42,7 @@ export function createFieldEdits(
 }
 
 export function isEdited(field: FieldEdit): boolean {
-  return !isEqual(field.draft, field.initialDraft);
+  return field.isUnconfirmed || !isEqual(field.draft, field.initialDraft);
 }
 
 /** Carries each edit over to `newFields`, unless its column was retyped or its stored value changed. */

@@ -52,6 +52,7 @@ export function RowForm({
   const { allowRemoval } = useUnsavedChangesGuard(form.hasEdits);
   const write = useRowWrite(table, {
     onSuccess: closeForm,
+    onUnconfirmed: form.markEditsUnconfirmed,
     onFieldErrors: form.showErrors,
   });
 
