@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { ApiClient } from '../../api/apiClient';
-import { ApiError } from '../../api/ApiError';
+import { ApiError, isConnectionError } from '../../api/ApiError';
 import {
   getSitesResource,
   HOME_PAGE_PATH,
@@ -68,6 +68,7 @@ export function usePageEditor(
   const [lastSavedPage, setLastSavedPage] = useState(
     site.pages.find(({ id }) => id === initialPageId),
   );
+  const unconfirmedSaves = useRef<PageFields[]>([]).current;
   const pageId = lastSavedPage?.id;
   const { path, title, html } =
     site.pages.find(({ id }) => id === pageId) ??
@@ -86,13 +87,23 @@ export function usePageEditor(
   }
 
   async function sendPage(api: ApiClient, fields: PageFields | null) {
-    const result = await changePage(api, site.id, pageId, fields);
-    resources.upsertItem(getSitesResource(site.databaseId), result.site);
-    return result;
+    const identity = { pageId, unconfirmedSaves };
+    try {
+      const result = await changePage(api, site.id, identity, fields);
+      resources.upsertItem(getSitesResource(site.databaseId), result.site);
+      return result;
+    } catch (error) {
+      if (fields && isConnectionError(error)) {
+        unconfirmedSaves.push(fields);
+      }
+      throw error;
+    }
   }
 
   async function savePage(api: ApiClient): Promise<void> {
     setFieldErrors({});
+    // A new page's suggested path would change once the site lists that page.
+    draft.setFields({ path: draft.values.path });
     const fields = { ...draft.values, ...(await tabs.getSources()) };
     const result = await sendPage(api, fields);
     setLastSavedPage(result.site.pages[result.pageIndex]);

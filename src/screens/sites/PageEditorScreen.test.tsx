@@ -6,7 +6,11 @@ import {
 } from '../../../test/support/publishingFixtures';
 import { typeCode } from '../../../test/support/queryEditor';
 import { pressButton } from '../../../test/support/screenActions';
-import { setUpStubServer, StubError } from '../../../test/support/StubServer';
+import {
+  LOST_RESPONSE,
+  setUpStubServer,
+  StubError,
+} from '../../../test/support/StubServer';
 
 jest.mock('uuid', () => ({ v4: () => 'channel-id' }));
 
@@ -50,6 +54,25 @@ it('appends a new page', async () => {
   await savePage();
 
   expect(site.pages.map(page => page.path)).toEqual(['/', '/menu', '/hours']);
+});
+
+it('adds a page once when its save is repeated after a lost response', async () => {
+  server.setResponse(UPDATE_ROUTE, ({ body }) => {
+    storePages(body.pages);
+    return server.getRequests(UPDATE_ROUTE).length === 1 ? LOST_RESPONSE : site;
+  });
+  await renderEditor(undefined);
+  await pressButton('Save');
+  await waitFor(() => expect(site.pages).toHaveLength(3));
+  await screen.findByRole('button', {
+    name: 'Save',
+    disabled: false,
+    busy: false,
+  });
+
+  await savePage();
+
+  expect(site.pages.map(page => page.path)).toEqual(['/', '/menu', '/page-3']);
 });
 
 it('suggests an unused path for a new page', async () => {
