@@ -57,6 +57,8 @@ describe('selectors', () => {
       'ul { @media print { > li {} } }',
       'ROOT ul§ { @media print { > li§ {} } }',
     ],
+    ['html { body {} }', 'ROOT§ { divROOT&§ {} }'],
+    ['p { body.dark & {} }', 'ROOT p§ { divROOT.dark &§ {} }'],
     ['@scope (.card) { img {} }', '@scope (ROOT .card§) { img§ {} }'],
   ])(
     'bounds the nested rules of %s without a second prefix',
@@ -100,11 +102,22 @@ describe('keyframes', () => {
       '--name: enter; --area: enter; animation: var(--name)',
       '--name: enter-a1; --area: enter;',
     ],
+    ['--a: enter; --b: var(--a); animation: var(--b)', '--a: enter-a1;'],
+    ['animation: var(--name, enter)', 'var(--name, enter-a1)'],
     ['grid-area: enter', 'grid-area: enter }'],
   ])('renames only the animation in "%s"', (declarations, expected) => {
     expect(
       compileScopedCss(`p { ${declarations} } @keyframes enter {}`),
     ).toContain(expected);
+  });
+
+  it.each([
+    ['reverse', 'animation: spin 1s reverse'],
+    ['end', 'animation: spin 1s steps(4, end)'],
+  ])('keeps the keyword %s when keyframes have that name', (name, expected) => {
+    expect(
+      compileScopedCss(`p { ${expected} } @keyframes ${name} {}`),
+    ).toContain(`{ ${expected} }`);
   });
 });
 

@@ -1,9 +1,38 @@
-import type { Root } from 'postcss';
+import type { Declaration, Root } from 'postcss';
 import parseValue from 'postcss-value-parser';
 
 export const KEYFRAMES_PATTERN = /^(-\w+-)?keyframes$/i;
 const ANIMATION_PROPERTY_PATTERN = /^(-\w+-)?animation(-name)?$/i;
 const CUSTOM_PROPERTY_PATTERN = /--[\w-]+/g;
+
+/** Other values of the `animation` shorthand, which must not be renamed. */
+const ANIMATION_KEYWORDS = new Set(
+  `alternate alternate-reverse auto backwards both ease ease-in ease-in-out ease-out forwards
+  infinite linear none normal paused reverse running step-end step-start`.split(
+    /\s+/,
+  ),
+);
+
+/** Returns the animation declarations, and those of the custom properties that they read, directly or not. */
+function findAnimationDeclarations(styleSheet: Root): Set<Declaration> {
+  const declarations = new Set<Declaration>();
+  styleSheet.walkDecls(ANIMATION_PROPERTY_PATTERN, declaration => {
+    declarations.add(declaration);
+  });
+  const visitedProperties = new Set<string>();
+  // The loop also visits the declarations that it adds.
+  for (const { value } of declarations) {
+    for (const property of value.match(CUSTOM_PROPERTY_PATTERN) ?? []) {
+      if (!visitedProperties.has(property)) {
+        visitedProperties.add(property);
+        styleSheet.walkDecls(property, declaration => {
+          declarations.add(declaration);
+        });
+      }
+    }
+  }
+  return declarations;
+}
 
 /**
  * Appends `scope` to the name of each `@keyframes` rule and to its uses. A name that the style
@@ -16,10 +45,13 @@ export function scopeKeyframes(styleSheet: Root, scope: string): void {
       .walk(node => {
         if (
           (node.type === 'word' || node.type === 'string') &&
-          names.has(node.value)
+          names.has(node.value) &&
+          !ANIMATION_KEYWORDS.has(node.value)
         ) {
           node.value += `-${scope}`;
         }
+        // Only var() can hold a name. The `end` in `steps(4, end)` is not one.
+        return node.value.toLowerCase() === 'var';
       })
       .toString();
 
@@ -27,17 +59,7 @@ export function scopeKeyframes(styleSheet: Root, scope: string): void {
     parseValue(rule.params).nodes.forEach(node => names.add(node.value));
     rule.params = renameKeyframes(rule.params);
   });
-
-  const animationVariables = new Set<string>();
-  styleSheet.walkDecls(ANIMATION_PROPERTY_PATTERN, declaration => {
-    declaration.value
-      .match(CUSTOM_PROPERTY_PATTERN)
-      ?.forEach(name => animationVariables.add(name));
+  for (const declaration of findAnimationDeclarations(styleSheet)) {
     declaration.value = renameKeyframes(declaration.value);
-  });
-  styleSheet.walkDecls(declaration => {
-    if (animationVariables.has(declaration.prop)) {
-      declaration.value = renameKeyframes(declaration.value);
-    }
-  });
+  }
 }

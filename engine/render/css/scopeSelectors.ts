@@ -74,6 +74,14 @@ function replaceScopeReferences(selector: Selector): void {
   });
 }
 
+function hasNestingSelector(selector: Selector): boolean {
+  let isFound = false;
+  selector.walkNesting(() => {
+    isFound = true;
+  });
+  return isFound;
+}
+
 function scopeSelector(
   selector: Selector,
   rootSelector: string,
@@ -84,6 +92,14 @@ function scopeSelector(
   }
   selector.first.spaces.before = '';
   selector.last.spaces.after = '';
+  if (
+    isRelative &&
+    selector.some(isRootNode) &&
+    !hasNestingSelector(selector)
+  ) {
+    // In `html { body {} }`, both are the root, so the implied `&` must not be an ancestor.
+    selector.prepend(selectorParser.nesting());
+  }
   const { nodes } = selector;
   const pseudoElementIndex = nodes.findIndex(selectorParser.isPseudoElement);
   const subjectEnd =
