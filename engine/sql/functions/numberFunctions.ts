@@ -2,8 +2,6 @@ import { checkNumber } from '../values/arithmetic';
 import { DECIMAL_OPERATIONS, roundDecimal } from '../values/decimals';
 import type { ScalarFunction } from './ScalarFunction';
 
-const MAX_DECIMAL_COUNT = 30;
-
 /** Maps results outside a function's domain, such as the square root of -1, to NULL. */
 function toFiniteOrNull(value: number): number | null {
   return Number.isFinite(value) ? checkNumber(value) : null;
@@ -51,11 +49,7 @@ export const NUMBER_FUNCTIONS: Record<string, ScalarFunction> = {
     parameters: ['number', 'int'],
     argumentCount: [1, 2],
     resultType: 'currencyOrNumber',
-    apply: (value: number, decimalCount: number = 0) =>
-      roundDecimal(
-        value,
-        Math.min(Math.max(decimalCount, 0), MAX_DECIMAL_COUNT),
-      ),
+    apply: roundDecimal,
   },
   RANDOM: {
     parameters: [],

@@ -66,7 +66,7 @@ export type Expression =
         fallback: Expression | null;
       }
     >
-  | Node<'cast', { operand: Expression; type: ColumnType }>
+  | Node<'cast', { operand: Expression; type: ColumnType; scale?: number }>
   | Node<'noCase', { operand: Expression }>;
 
 export interface CaseBranch {

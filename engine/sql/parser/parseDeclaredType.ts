@@ -99,9 +99,13 @@ export function parseDeclaredType(tokens: TokenStream): DeclaredType {
     const [min, max, step = 1] = numbers;
     return { type, options: { min, max, step } };
   }
-  const [size, scale] = numbers;
-  if (isFixedPoint && scale === CURRENCY_SCALE) {
-    return { type: 'currency', options: {} };
+  const [size, scale = 0] = numbers.map(Math.trunc);
+  if (isFixedPoint) {
+    return {
+      type: scale === CURRENCY_SCALE ? 'currency' : type,
+      options: {},
+      scale,
+    };
   }
   return {
     type: type === 'varchar' && size > MAX_VARCHAR_LENGTH ? 'text' : type,

@@ -222,11 +222,7 @@ function parseCast(tokens: TokenStream): Expression {
   return tokens.parseParenthesized(() => {
     const operand = parseExpression(tokens);
     tokens.expect('AS');
-    return {
-      kind: 'cast',
-      operand,
-      type: parseDeclaredType(tokens).type,
-      offset,
-    };
+    const { type, scale } = parseDeclaredType(tokens);
+    return { kind: 'cast', operand, type, scale, offset };
   });
 }

@@ -114,6 +114,8 @@ export interface DeleteStatement extends RowSelection {
 export interface DeclaredType {
   type: ColumnType;
   options: ColumnOptions;
+  /** The number of decimals of a `DECIMAL` or `NUMERIC` that has a precision. */
+  scale?: number;
 }
 
 export interface ReferenceAttribute {

@@ -1,7 +1,6 @@
 import type { ExpressionOf } from '../parser/expressionNodes';
 import {
   isNumericType,
-  isTemporalType,
   isTextType,
   unifyTypes,
   type ValueType,
@@ -17,9 +16,10 @@ import { createComparison } from './comparisonOperands';
 import { canBeInteger, fromTagged, toTagged } from './mixedNumbers';
 import type { Scope } from './Scope';
 
+/** A datetime that falls back to a date or to text is still printed as a datetime. */
 function getCommonType(expressions: BoundExpression[]): ValueType {
   const types = expressions.map(expression => expression.type);
-  return types.includes('datetime') && types.every(isTemporalType)
+  return types.includes('datetime') && types.every(isTextType)
     ? 'datetime'
     : types.reduce(unifyTypes, 'null');
 }

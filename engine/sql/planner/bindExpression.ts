@@ -123,7 +123,11 @@ function bindNode(node: Expression, scope: Scope): BoundExpression {
       return bindCase(node, scope);
     case 'cast':
       return {
-        ...castToType(bindExpression(node.operand, scope), node.type),
+        ...castToType(
+          bindExpression(node.operand, scope),
+          node.type,
+          node.scale,
+        ),
         hasAffinity: true,
       };
     case 'noCase':

@@ -1,5 +1,5 @@
 import type { ColumnType } from '../../protocol/schema';
-import { toSet } from '../values/cells';
+import { toCellValue, toSet } from '../values/cells';
 import {
   parseBoolean,
   toBoolean,
@@ -8,9 +8,17 @@ import {
   toText,
 } from '../values/conversions';
 import { toDate, toDateTime } from '../values/dates';
-import { formatCurrency, roundCurrency } from '../values/decimals';
+import {
+  formatCurrency,
+  roundCurrency,
+  roundDecimal,
+} from '../values/decimals';
 import { isNumericType, isTextType, type Value } from '../values/types';
-import { type BoundExpression, createCall } from './BoundExpression';
+import {
+  type BoundExpression,
+  createCall,
+  createConstant,
+} from './BoundExpression';
 
 function formatCurrencyOrText(value: Value): string {
   return typeof value === 'number' ? formatCurrency(value) : toText(value);
@@ -62,16 +70,39 @@ export function coerceToBoolean(expression: BoundExpression): BoundExpression {
   );
 }
 
+/** Applies the conversions of a write that depend on the value's type: datetime to date, and currency to text. */
+export function coerceToColumn(
+  expression: BoundExpression,
+  columnType: ColumnType,
+): BoundExpression {
+  if (columnType === 'date') {
+    const toDateCell = (value: Value) =>
+      toCellValue(value, expression.type, columnType);
+    return createCall(toDateCell, [expression], columnType);
+  }
+  return isTextType(columnType) ? coerceToText(expression) : expression;
+}
+
+/** `scale` is the number of decimals in `DECIMAL(precision, scale)`. */
 export function castToType(
   operand: BoundExpression,
   type: ColumnType,
+  scale?: number,
 ): BoundExpression {
   switch (type) {
     case 'int':
       return coerceToInteger(operand);
     case 'number':
-    case 'range':
-      return createCall(toNumber, [operand], type);
+    case 'range': {
+      const number = createCall(toNumber, [operand], type);
+      return scale === undefined
+        ? number
+        : createCall(
+            roundDecimal,
+            [number, createConstant(scale, 'int')],
+            type,
+          );
+    }
     case 'currency':
       return createCall(roundCurrency, [coerceToNumber(operand)], type);
     case 'bool':

@@ -119,8 +119,13 @@ function convertTemporalOperand(
   if (formatType === 'datetime' || (isDate(operand) && isDate(other))) {
     return operand;
   }
+  // In `COALESCE(sold, note) <> ''`, the note is not compared with a time, so it can have any format.
+  const convertText =
+    isTemporalType(other.type) || isTimeConstant(other)
+      ? toDateTimeOrSelf
+      : normalizeTime;
   return createCall(
-    formatType === 'date' ? toMidnight : toDateTimeOrSelf,
+    formatType === 'date' ? toMidnight : convertText,
     [operand],
     operand.type,
   );

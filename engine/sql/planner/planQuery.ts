@@ -20,7 +20,7 @@ import { bindCommonTables } from './bindCommonTables';
 import { isCurrencyOrText } from './bindConditional';
 import { bindExpression, bindExpressions } from './bindExpression';
 import { bindDerivedTable } from './bindTable';
-import { createTuple, getSlots } from './BoundExpression';
+import { type BoundExpression, createTuple, getSlots } from './BoundExpression';
 import type { PlannerState } from './PlannerState';
 import type { QueryColumn, QueryPlan, Relation } from './planNodes';
 import { type Ordering, planProjection, planSelect } from './planSelect';
@@ -251,9 +251,14 @@ export function combineRelations(
   };
 }
 
-function planValues(
+/** `convertValue` receives each value while it has its own type, and not yet that of its column. */
+export function planValues(
   { rows: rowNodes, offset }: Values,
   scope: Scope,
+  convertValue: (
+    value: BoundExpression,
+    columnIndex: number,
+  ) => BoundExpression = value => value,
 ): Relation {
   const columnCount = rowNodes[0].length;
   validateColumnCount(columnCount, offset);
@@ -266,7 +271,7 @@ function planValues(
         nodes[0].offset,
       );
     }
-    return bindExpressions(nodes, rowScope);
+    return bindExpressions(nodes, rowScope).map(convertValue);
   });
   const columns = rows[0].map((_, index): QueryColumn => ({
     name: `column${index + 1}`,

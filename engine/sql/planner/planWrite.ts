@@ -3,6 +3,7 @@ import type {
   DeleteStatement,
   Identifier,
   InsertStatement,
+  Query,
   RowSelection,
   UpdateStatement,
 } from '../parser/statementNodes';
@@ -12,10 +13,16 @@ import { bindCommonTables } from './bindCommonTables';
 import { bindExpression } from './bindExpression';
 import { bindStoredTable } from './bindTable';
 import { createTuple } from './BoundExpression';
+import { coerceToColumn } from './coercions';
 import { addFilter, bindConditions } from './conditions';
 import { getByName, validateUniqueNames } from './identifiers';
-import type { QueryColumn, StatementNode, TargetRows } from './planNodes';
-import { planQuery } from './planQuery';
+import type {
+  QueryColumn,
+  QueryPlan,
+  StatementNode,
+  TargetRows,
+} from './planNodes';
+import { planQuery, planValues } from './planQuery';
 import { createChildScope, type Scope } from './Scope';
 
 function getTargetColumn(
@@ -55,14 +62,40 @@ function getInsertedColumns(
   );
 }
 
+/** Converts each value of a multi-row VALUES by its own type, as if its row were inserted alone. */
+function planInsertSource(
+  source: Query,
+  columns: ColumnSchema[],
+  scope: Scope,
+): QueryPlan {
+  const { body } = source;
+  const hasClauses =
+    source.commonTables.length > 0 ||
+    source.orderBy.length > 0 ||
+    source.rowLimit !== null ||
+    source.rowOffset !== null;
+  if (
+    body.kind !== 'values' ||
+    hasClauses ||
+    body.rows[0].length !== columns.length
+  ) {
+    return planQuery(source, scope);
+  }
+  const relation = planValues(body, scope, (value, index) =>
+    coerceToColumn(value, columns[index].type),
+  );
+  return { ...relation, outerValues: [] };
+}
+
 export function planInsert(
   statement: InsertStatement,
   scope: Scope,
 ): StatementNode {
   const table = scope.planner.getTable(statement.table);
   const columns = getInsertedColumns(table, statement.columns, scope);
-  const query = planQuery(
+  const query = planInsertSource(
     statement.source,
+    columns,
     bindCommonTables(statement.commonTables, scope),
   );
   if (query.columns.length !== columns.length) {

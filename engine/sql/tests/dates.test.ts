@@ -59,6 +59,7 @@ describe('dates and datetimes', () => {
     "added <> 'all'",
     "COALESCE(sold, added) < '2027-06-10 18:00'",
     "COALESCE(NULLIF(sold, sold), '2027-03-01') = added",
+    "COALESCE('1.3.2027 ' || name, sold) <> ''",
     "COALESCE(NULLIF(added, added), 'none') = 'none'",
   ])('finds %s true', condition => {
     expect(selectValue(`${condition} FROM products`)).toBe(true);
@@ -86,6 +87,14 @@ describe('dates and datetimes', () => {
     ["GREATEST(sold, '2027-06-10 18:00')", '2027-06-10T18:00:00Z'],
   ])('evaluates %s to %p', (expression, expected) => {
     expect(selectValue(`${expression} FROM products`)).toBe(expected);
+  });
+
+  it('keeps the type of a datetime that falls back to a text column', () => {
+    const { columns } = createMenuDatabase().runQuery(
+      'SELECT COALESCE(sold, name) FROM products',
+    );
+
+    expect(columns[0].type).toBe('datetime');
   });
 
   it.each(['CURRENT_DATE - 7', '-CURRENT_DATE'])(

@@ -9,6 +9,7 @@ describe('scalar functions', () => {
     ['ABS(-3)', 3],
     ['ROUND(-2.5)', -3],
     ['ROUND(1.005, 2)', 1.01],
+    ['ROUND(1250, -2)', 1300],
     ['CEIL(-0.5)', 0],
     ['FLOOR(1.9)', 1],
     ['SIGN(-4)', -1],

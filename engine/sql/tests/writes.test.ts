@@ -37,6 +37,20 @@ describe('INSERT', () => {
     ]);
   });
 
+  it.each([
+    ['added', "(NOW()), ('2027-01-01')", ['2027-06-10', '2027-01-01']],
+    ['name', '(7), (CAST(1 AS CURRENCY))', ['7', '1.00']],
+  ])(
+    'converts each value for %s in %s by its own type',
+    (column, rows, expected) => {
+      const values = computeValues(
+        `INSERT INTO products (${column}) VALUES ${rows}`,
+      );
+
+      expect(values.map(row => row[column])).toEqual(expected);
+    },
+  );
+
   it('gives no values for DEFAULT VALUES', () => {
     expect(computeValues('INSERT INTO dishes DEFAULT VALUES')).toEqual([{}]);
   });
@@ -46,6 +60,7 @@ describe('INSERT', () => {
     ['INT', 'TRUE', 1],
     ['BOOL', '0', false],
     ['BOOL', "'true'", true],
+    ['BOOL', "'f'", false],
     ['TEXT', '12', '12'],
     ['TEL', "'007'", '007'],
     ['DATE', 'CURRENT_TIMESTAMP', '2027-06-10'],

@@ -2,6 +2,8 @@ import { checkNumber } from './arithmetic';
 import type { Value } from './types';
 
 const NUMBER_PREFIX = /^\s*[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?\s*/i;
+const TRUE_SPELLINGS = ['1', 'true', 't', 'yes', 'y', 'on'];
+const FALSE_SPELLINGS = ['0', 'false', 'f', 'no', 'n', 'off'];
 
 /** Converts a non-NULL value to text. A set is its values joined by commas. */
 export function toText(value: Value): string {
@@ -46,11 +48,11 @@ export function parseNumericText(value: Value): Value {
     : value;
 }
 
-/** Converts 0, 1, 'true' and 'false', and returns any other value unchanged. */
+/** Converts a spelling of true or false, and returns any other value unchanged. */
 export function parseBoolean(value: Value): Value {
   const text = toText(value).toLowerCase();
-  if (text === '1' || text === 'true') {
+  if (TRUE_SPELLINGS.includes(text)) {
     return true;
   }
-  return text === '0' || text === 'false' ? false : value;
+  return FALSE_SPELLINGS.includes(text) ? false : value;
 }

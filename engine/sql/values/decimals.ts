@@ -7,6 +7,7 @@ const MAX_SCALED_OPERAND = Number.MAX_SAFE_INTEGER / 2;
 const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 /** A double holds 15 decimal digits exactly. Later digits are binary rounding error. */
 const SIGNIFICANT_DIGITS = 15;
+const MAX_DECIMAL_COUNT = 30;
 
 /** Returns `value * SCALE` if that is an exact integer, and NaN otherwise. */
 function toScaledInteger(value: number): number {
@@ -52,8 +53,12 @@ export const DECIMAL_OPERATIONS: ArithmeticOperations = {
     right === 0 ? null : checkNumber(new Big(left).mod(right).toNumber()),
 };
 
-/** Rounds `value` to `decimalCount` decimals, half away from zero. */
-export function roundDecimal(value: number, decimalCount: number): number {
+/** Rounds `value` to `scale` decimals, half away from zero. A `scale` of -2 rounds to hundreds. */
+export function roundDecimal(value: number, scale = 0): number {
+  const decimalCount = Math.max(
+    -MAX_DECIMAL_COUNT,
+    Math.min(scale, MAX_DECIMAL_COUNT),
+  );
   const factor = 10 ** decimalCount;
   if (Math.round(value * factor) / factor === value) {
     return value;
