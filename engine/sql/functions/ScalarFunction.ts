@@ -20,6 +20,8 @@ export interface Signature {
   resultType: ValueType | 'firstArgument' | 'currencyOrNumber';
   /** Unless this is set, a NULL argument gives NULL without a call. */
   acceptsNull?: boolean;
+  /** If set, a comparison converts its other operand to the result's type, as it does for a column. */
+  hasAffinity?: boolean;
 }
 
 /** A pure function has `apply`. One that depends on the run has `link`, and is volatile if it varies within the run. */

@@ -95,6 +95,14 @@ function defineTimeFunction(
   };
 }
 
+/** Defines one of MySQL's date parts, for which `MONTH(added) = '03'` can be true. */
+function defineDatePart(getPart: (date: Date) => number): ScalarFunction {
+  return {
+    ...defineTimeFunction('int', time => getPart(new Date(time))),
+    hasAffinity: true,
+  };
+}
+
 /** Defines a function of the current time in the database's time zone. */
 function defineLocalTimeFunction(
   resultType: ValueType,
@@ -127,9 +135,9 @@ export const DATE_FUNCTIONS: Record<string, ScalarFunction> = {
   DATE: defineTimeFunction('date', formatDate),
   DATETIME: defineTimeFunction('datetime', formatDateTime),
   TIME: defineTimeFunction('text', formatTimeOfDay),
-  YEAR: defineTimeFunction('int', time => new Date(time).getUTCFullYear()),
-  MONTH: defineTimeFunction('int', time => new Date(time).getUTCMonth() + 1),
-  DAY: defineTimeFunction('int', time => new Date(time).getUTCDate()),
+  YEAR: defineDatePart(date => date.getUTCFullYear()),
+  MONTH: defineDatePart(date => date.getUTCMonth() + 1),
+  DAY: defineDatePart(date => date.getUTCDate()),
   UNIXEPOCH: defineTimeFunction('int', time => Math.floor(time / 1000)),
   JULIANDAY: defineTimeFunction(
     'number',

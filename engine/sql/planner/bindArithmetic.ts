@@ -9,7 +9,7 @@ import {
   startsWithNumber,
   toNumber,
 } from '../values/conversions';
-import { DECIMAL_OPERATIONS } from '../values/decimals';
+import { DECIMAL_OPERATIONS, removeRoundingError } from '../values/decimals';
 import { isTemporalType, type Value } from '../values/types';
 import { createUnsupportedError, type SqlError } from '../SqlError';
 import {
@@ -98,6 +98,13 @@ function createTextAddition(
   return createCall(addValues, operands, 'number');
 }
 
+/** The factor in `price * (1 - discount)` is computed in binary, because it involves no currency. */
+function toDecimalOperand(operand: BoundExpression): BoundExpression {
+  return operand.type === 'number'
+    ? createCall(removeRoundingError, [operand], 'number')
+    : operand;
+}
+
 export function bindArithmetic(
   node: ExpressionOf<'arithmetic'>,
   scope: Scope,
@@ -105,7 +112,10 @@ export function bindArithmetic(
   const { operator } = node;
   const values = bindExpressions([node.left, node.right], scope);
   rejectDates(operator, values, node.offset);
-  if (operator === '+' && values.every(canBeText)) {
+  if (
+    operator === '+' &&
+    values.every(value => canBeText(value) && !value.isCurrencyOrText)
+  ) {
     return createTextAddition(values, node.offset);
   }
   if (
@@ -121,7 +131,7 @@ export function bindArithmetic(
     const isRatio = operator === '/' && operands[1].type === 'currency';
     return createCall(
       DECIMAL_OPERATIONS[operator],
-      operands,
+      operands.map(toDecimalOperand),
       isRatio ? 'number' : 'currency',
     );
   }

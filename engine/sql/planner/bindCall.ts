@@ -100,7 +100,7 @@ function bindBuiltInCall(
   // Templates and the app show a UTC datetime in a time zone, which would convert it twice.
   return call.type === 'datetime' && isLocalTime(getConstantTexts(args))
     ? createCall(removeTimeZone, [call], 'datetime')
-    : call;
+    : { ...call, hasAffinity: definition.hasAffinity };
 }
 
 function getConstantTexts(args: BoundExpression[]): string[] {

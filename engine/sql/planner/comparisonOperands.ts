@@ -83,6 +83,11 @@ function isNumberOrBoolean({ type }: BoundExpression): boolean {
   return isNumericType(type) || type === 'bool';
 }
 
+/** A computed amount compares with text as a currency column does. */
+function hasTypeAffinity({ hasAffinity, type }: BoundExpression): boolean {
+  return hasAffinity || type === 'currency';
+}
+
 /** Refuses a bound such as `added < 'March 1'`, which every date would satisfy as text. */
 function validateDateBound(
   bound: BoundExpression,
@@ -157,14 +162,22 @@ export function convertOperand(
   ) {
     return createCall(normalizeTime, [operand], operand.type);
   }
-  if (other.hasAffinity && isNumberOrBoolean(other) && canBeText(operand)) {
+  if (
+    hasTypeAffinity(other) &&
+    isNumberOrBoolean(other) &&
+    canBeText(operand)
+  ) {
     return createCall(
       other.type === 'bool' ? parseBoolean : parseNumericText,
       [operand],
       'unknown',
     );
   }
-  if (other.hasAffinity && isTextType(other.type) && !operand.hasAffinity) {
+  if (
+    other.hasAffinity &&
+    isTextType(other.type) &&
+    !hasTypeAffinity(operand)
+  ) {
     return coerceToText(operand);
   }
   return operand;

@@ -27,6 +27,10 @@ describe('currency', () => {
     ['3.30', "price || ' EUR'", '3.30 EUR'],
     ['3.30', "'Price: ' || COALESCE(price, 'ask staff')", 'Price: 3.30'],
     ['3.30', "PRINTF('%s, %.3f', price, price / 4)", '3.30, 0.825'],
+    ['10.00', 'CEIL(price * (1 - 0.7))', 3],
+    ['50.00', 'CEIL(price / 12 * 12)', 50],
+    ['3.30', "price * 2 > '5'", true],
+    ['0.10', "COALESCE(price, 'Free') + Math.abs(0.2)", 0.3],
     ['2.60', 'Math.round(price)', 3],
     ['1', 'CAST(1.005 AS DECIMAL(10, 2))', 1.01],
   ])('for %s evaluates %s to %p', (price, expression, expected) => {

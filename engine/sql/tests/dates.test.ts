@@ -55,6 +55,7 @@ describe('dates and datetimes', () => {
     "new Date(sold) < '2027-06-10 18:00'",
     "[0].map(() => new Date(sold))[0] < '2027-06-10 18:00'",
     "sold.slice(0, 10) = '2027-06-10'",
+    "MONTH(added) = '03'",
     "added > ''",
     "added <> 'all'",
     "COALESCE(sold, added) < '2027-06-10 18:00'",

@@ -7,6 +7,7 @@ const MAX_SCALED_OPERAND = Number.MAX_SAFE_INTEGER / 2;
 const MINOR_UNITS_PER_MAJOR_UNIT = 100;
 /** A double holds 15 decimal digits exactly. Later digits are binary rounding error. */
 const SIGNIFICANT_DIGITS = 15;
+const SHORT_DECIMAL_COUNT = 8;
 const MAX_DECIMAL_COUNT = 30;
 
 /** Returns `value * SCALE` if that is an exact integer, and NaN otherwise. */
@@ -15,6 +16,16 @@ function toScaledInteger(value: number): number {
   return scaled / SCALE === value && Math.abs(scaled) < MAX_SCALED_OPERAND
     ? scaled
     : NaN;
+}
+
+/** Returns the short decimal that `value` misses only by binary rounding, as `1 - 0.7` misses 0.3, or else `value`. */
+export function removeRoundingError(value: number): number {
+  if (!Number.isNaN(toScaledInteger(value))) {
+    return value;
+  }
+  const decimal = Number(value.toFixed(SHORT_DECIMAL_COUNT));
+  const tolerance = Math.max(1, Math.abs(value)) / 10 ** SIGNIFICANT_DIGITS;
+  return Math.abs(decimal - value) < tolerance ? decimal : value;
 }
 
 export function addDecimals(left: number, right: number): number {
@@ -29,7 +40,7 @@ function multiplyDecimals(left: number, right: number): number {
   return checkNumber(
     Number.isSafeInteger(product)
       ? product / SCALE ** 2
-      : new Big(left).times(right).toNumber(),
+      : removeRoundingError(new Big(left).times(right).toNumber()),
   );
 }
 
