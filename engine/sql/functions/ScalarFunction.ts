@@ -9,7 +9,7 @@ export type ImplementationFactory = (
 ) => Implementation;
 
 export type ParameterType =
-  'text' | 'number' | 'int' | 'formatArgument' | 'any';
+  'text' | 'number' | 'int' | 'format' | 'formatArgument' | 'any';
 
 export interface Signature {
   /** The last type also applies to any further arguments. */

@@ -144,7 +144,7 @@ export const DATE_FUNCTIONS: Record<string, ScalarFunction> = {
     time => time / MILLISECONDS_PER_DAY + UNIX_EPOCH_JULIAN_DAY,
   ),
   STRFTIME: {
-    parameters: ['text', 'any', 'text'],
+    parameters: ['format', 'any', 'text'],
     argumentCount: [1, Infinity],
     resultType: 'text',
     link:

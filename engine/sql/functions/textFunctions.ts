@@ -77,7 +77,7 @@ const SUBSTRING: ScalarFunction = {
 };
 
 const FORMAT: ScalarFunction = {
-  parameters: ['text', 'formatArgument'],
+  parameters: ['format', 'formatArgument'],
   argumentCount: [1, Infinity],
   resultType: 'text',
   acceptsNull: true,

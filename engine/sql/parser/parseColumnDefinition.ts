@@ -8,7 +8,27 @@ import type {
 } from './statementNodes';
 import type { TokenStream } from './TokenStream';
 
+/** Distinguishes MySQL's `KEY name (column)` and `INDEX (column)` from the column `key VARCHAR(20)`. */
+function isAtIndexDefinition(tokens: TokenStream): boolean {
+  if (!tokens.isAt('KEY') && !tokens.isAt('INDEX')) {
+    return false;
+  }
+  const next = tokens.peekAfter();
+  const parenthesis = next.terminal === '(' ? next : tokens.peekAfter(next);
+  return (
+    parenthesis.terminal === '(' &&
+    ['word', 'quotedName'].includes(tokens.peekAfter(parenthesis).kind)
+  );
+}
+
 export function parseColumnDefinition(tokens: TokenStream): ColumnAttributes {
+  if (isAtIndexDefinition(tokens)) {
+    throw createUnsupportedError(
+      'An index',
+      tokens.current.start,
+      'Joins and subqueries build the indexes that they need.',
+    );
+  }
   const column = tokens.parseIdentifier('a column name');
   const isSerial = tokens.isAt('SERIAL');
   const attributes: ColumnAttribute[] = [

@@ -9,6 +9,7 @@ import { createTableQuery, isAtQuery, parseQuery } from './parseQuery';
 import type { TokenStream } from './TokenStream';
 
 const EQUALITY_PRECEDENCE = 1;
+const ORDER_PRECEDENCE = 2;
 
 /** SQLite's binary operators that bind more tightly than NOT, from lowest precedence to highest. */
 const PRECEDENCE_BY_OPERATOR = new Map(
@@ -83,6 +84,42 @@ function parseBinary(
       return left;
     }
     left = parseOperator(tokens, left, precedence);
+    rejectChainedComparison(tokens, left, precedence, minPrecedence);
+  }
+}
+
+/**
+ * Refuses `1 < a < 5` and `a > 5 || b < 2`, which compare the result of a comparison and so hold for
+ * every row. `left` is the operation of `precedence` that has just been parsed.
+ */
+function rejectChainedComparison(
+  { current }: TokenStream,
+  left: Expression,
+  precedence: number,
+  minPrecedence: number,
+): void {
+  const nextPrecedence =
+    PRECEDENCE_BY_OPERATOR.get(current.terminal) ?? Infinity;
+  if (precedence === ORDER_PRECEDENCE && nextPrecedence === ORDER_PRECEDENCE) {
+    throw createUnsupportedError(
+      'A chain such as a < b < c',
+      current.start,
+      'Use AND or BETWEEN.',
+    );
+  }
+  const followsComparison =
+    minPrecedence === EQUALITY_PRECEDENCE + 1 ||
+    minPrecedence === ORDER_PRECEDENCE + 1;
+  if (
+    left.kind === 'concatenation' &&
+    followsComparison &&
+    nextPrecedence <= ORDER_PRECEDENCE
+  ) {
+    throw createUnsupportedError(
+      'The operator || between conditions',
+      left.offset,
+      'Use OR.',
+    );
   }
 }
 

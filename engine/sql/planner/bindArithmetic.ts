@@ -1,4 +1,4 @@
-import type { ExpressionOf } from '../parser/expressionNodes';
+import type { Expression, ExpressionOf } from '../parser/expressionNodes';
 import {
   INTEGER_OPERATIONS,
   negateNumber,
@@ -98,6 +98,18 @@ function createTextAddition(
   return createCall(addValues, operands, 'number');
 }
 
+/** Returns whether `node` joins a literal that cannot be part of a number, as `'Total: ' || price` does. */
+function concatenatesLabel(node: Expression): boolean {
+  return (
+    node.kind === 'concatenation' &&
+    [node.left, node.right].some(operand =>
+      operand.kind === 'literal' && typeof operand.value === 'string'
+        ? /[^\d.+-]/.test(operand.value)
+        : concatenatesLabel(operand),
+    )
+  );
+}
+
 /** The factor in `price * (1 - discount)` is computed in binary, because it involves no currency. */
 function toDecimalOperand(operand: BoundExpression): BoundExpression {
   return operand.type === 'number'
@@ -111,6 +123,13 @@ export function bindArithmetic(
 ): BoundExpression {
   const { operator } = node;
   const values = bindExpressions([node.left, node.right], scope);
+  if ([node.left, node.right].some(concatenatesLabel)) {
+    throw createUnsupportedError(
+      `The operator ${operator} on joined text`,
+      node.offset,
+      `|| applies first, so use parentheses: 'Total: ' || (a ${operator} b).`,
+    );
+  }
   rejectDates(operator, values, node.offset);
   if (
     operator === '+' &&

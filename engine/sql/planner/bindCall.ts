@@ -35,6 +35,16 @@ import {
 
 type CallNode = ExpressionOf<'call'>;
 
+/** Functions of MySQL and PostgreSQL for which the most similar name is not the equivalent. */
+const ALTERNATIVES_BY_FUNCTION = new Map([
+  ['CURDATE', 'CURRENT_DATE'],
+  ['DATEDIFF', 'JULIANDAY(a) - JULIANDAY(b)'],
+  ['DATE_FORMAT', "STRFTIME('%d.%m.%Y', value)"],
+  ['TO_CHAR', 'STRFTIME or PRINTF'],
+  ['CONVERT', 'CAST(value AS type)'],
+  ['RAND', 'Math.random()'],
+]);
+
 /** MIN and MAX with several arguments compare those arguments, and are not aggregates. */
 function getBuiltInName({ name, args }: CallNode): string {
   const upperCaseName = name.toUpperCase();
@@ -82,6 +92,14 @@ function bindScalarCall(
   }
   if (isStandardGlobal(node.name)) {
     return bindGlobalFunctionCall(node, scope);
+  }
+  const alternative = ALTERNATIVES_BY_FUNCTION.get(builtInName);
+  if (alternative !== undefined) {
+    throw new SqlError(
+      'unknown_name',
+      `Unknown function "${node.name}". Use ${alternative}.`,
+      node.offset,
+    );
   }
   throw createUnknownNameError('function', node, [
     ...scope.planner.catalog.functions.map(definition => definition.name),

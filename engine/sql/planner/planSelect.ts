@@ -1,3 +1,4 @@
+import { findByName } from '../names';
 import type { Expression } from '../parser/expressionNodes';
 import type { OrderingTerm, Select } from '../parser/statementNodes';
 import { SqlError } from '../SqlError';
@@ -90,6 +91,25 @@ export function planSelect(
   return planProjection({ source, outputs, isDistinct }, ordering, groupScope);
 }
 
+/** A name in single quotes is text, by which all rows are equal. */
+function rejectQuotedName(
+  term: Expression,
+  outputs: OutputColumn[],
+  scope: Scope,
+): void {
+  if (
+    term.kind === 'literal' &&
+    typeof term.value === 'string' &&
+    findByName([...outputs, ...scope.columns], term.value)
+  ) {
+    throw new SqlError(
+      'invalid_statement',
+      `'${term.value}' is text. Write the column's name as "${term.value}".`,
+      term.offset,
+    );
+  }
+}
+
 function bindGroupKey(
   term: Expression,
   outputs: OutputColumn[],
@@ -99,6 +119,7 @@ function bindGroupKey(
   if (term.kind === 'noCase') {
     return foldCase(bindGroupKey(term.operand, outputs, aggregation, scope));
   }
+  rejectQuotedName(term, outputs, scope);
   const index = findOrdinalIndex(term, outputs.length);
   const key =
     index === -1 ? bindExpression(term, scope) : outputs[index].expression;
@@ -120,6 +141,7 @@ function bindSortValue(
   if (term.kind === 'noCase') {
     return foldCase(bindSortValue(term.operand, outputs, scope));
   }
+  rejectQuotedName(term, outputs, scope);
   const index = findOutputIndex(term, outputs);
   if (index === -1) {
     return bindExpression(term, scope);

@@ -1,4 +1,5 @@
 import type { ColumnSchema, TableSchema } from '../../protocol/schema';
+import type { Expression } from '../parser/expressionNodes';
 import type {
   DeleteStatement,
   Identifier,
@@ -142,6 +143,32 @@ function planTargetRows(
   };
 }
 
+/** SQLite reads `SET a = 1 AND b = 2` as one assignment, and stores the result of the condition in `a`. */
+function rejectJoinedAssignments(
+  value: Expression,
+  column: ColumnSchema,
+): void {
+  if (value.kind !== 'logical' || value.operator !== 'AND') {
+    return;
+  }
+  const [first, second] = value.operands;
+  const canBeCondition =
+    ['comparison', 'between', 'like', 'inList'].includes(first.kind) ||
+    ((column.type === 'bool' || column.type === 'int') &&
+      !['literal', 'parameter', 'arithmetic'].includes(first.kind));
+  const isAssignment =
+    second.kind === 'comparison' &&
+    second.operator === '=' &&
+    second.left.kind === 'name';
+  if (isAssignment && !canBeCondition) {
+    throw new SqlError(
+      'invalid_statement',
+      'Separate the assignments of SET with commas, not AND.',
+      second.offset,
+    );
+  }
+}
+
 export function planUpdate(
   statement: UpdateStatement,
   parent: Scope,
@@ -150,9 +177,10 @@ export function planUpdate(
   const columns = statement.assignments.map(({ column }) =>
     getTargetColumn(target.table, column, scope),
   );
-  const values = statement.assignments.map(({ value }) =>
-    bindExpression(value, scope),
-  );
+  const values = statement.assignments.map(({ value }, index) => {
+    rejectJoinedAssignments(value, columns[index]);
+    return bindExpression(value, scope);
+  });
   const writes = columns.map((column, index) => ({
     column,
     valueType: getWrittenType(values[index]),

@@ -2,7 +2,12 @@ import { CurrencyArgument } from '../functions/formatText';
 import type { ParameterType, Signature } from '../functions/ScalarFunction';
 import type { ExpressionOf } from '../parser/expressionNodes';
 import { createUnsupportedError, SqlError } from '../SqlError';
-import { isTemporalType, type Value, type ValueType } from '../values/types';
+import {
+  isNumericType,
+  isTemporalType,
+  type Value,
+  type ValueType,
+} from '../values/types';
 import { bindExpressions } from './bindExpression';
 import { type BoundExpression, createCall } from './BoundExpression';
 import { coerceToInteger, coerceToNumber, coerceToText } from './coercions';
@@ -40,6 +45,7 @@ function coerceArgument(
 ): BoundExpression {
   switch (type) {
     case 'text':
+    case 'format':
       return coerceToText(argument);
     case 'number':
       return coerceToNumber(argument);
@@ -73,6 +79,16 @@ export function bindArguments(
         `${node.name.toUpperCase()}() of a date`,
         node.offset,
         'Use JULIANDAY(value) to get a number.',
+      );
+    }
+    if (
+      type === 'format' &&
+      (isNumericType(argument.type) || isTemporalType(argument.type))
+    ) {
+      throw new SqlError(
+        'invalid_statement',
+        `${node.name.toUpperCase()}() takes its format first, as in FORMAT('%.2f', number) or STRFTIME('%Y', date).`,
+        node.offset,
       );
     }
     return coerceArgument(argument, type);

@@ -74,6 +74,21 @@ describe('errors', () => {
     },
   );
 
+  it.each([
+    ['UPDATE dishes SET stock = 5 AND id = 2', 'commas, not AND'],
+    ['UPDATE dishes SET name = UPPER(name) AND id = 2', 'commas, not AND'],
+    ['DELETE FROM dishes WHERE stock > 5 || id < 2', 'Use OR'],
+    ['DELETE FROM dishes WHERE 1 < stock < 5', 'BETWEEN'],
+    ["SELECT 'Total: ' || price * 2 FROM products", 'use parentheses'],
+    ["SELECT name AS 'Dish' FROM dishes ORDER BY 'Dish'", '"Dish"'],
+    ["SELECT COUNT(*) FROM dishes GROUP BY 'name'", '"name"'],
+    ['SELECT FORMAT(1234.5, 2)', 'format first'],
+    ["SELECT STRFTIME(added, '%Y') FROM products", 'format first'],
+    ["SELECT DATE_FORMAT(added, '%Y') FROM products", 'Use STRFTIME'],
+  ])('refuses %s and names the correction', (sql, expected) => {
+    expect(getStatementError(sql).message).toContain(expected);
+  });
+
   it('reports an ambiguous column', () => {
     expect(
       getStatementError('SELECT id FROM dishes, categories').message,
@@ -132,6 +147,8 @@ describe('errors', () => {
     ['DELETE FROM dishes RETURNING id', 'RETURNING'],
     ['DELETE FROM dishes LIMIT 1', 'DELETE ... LIMIT'],
     ['CREATE INDEX i ON dishes (id)', 'CREATE INDEX'],
+    ['CREATE TABLE t (a INT, KEY by_a (a))', 'An index'],
+    ['RENAME TABLE dishes TO menu', 'RENAME'],
     ['CREATE VIEW v AS SELECT 1', 'CREATE VIEW'],
     ['CREATE TABLE t (a INT CHECK (a > 0))', 'CHECK'],
     ['CREATE TABLE t (a INT, b INT, PRIMARY KEY (a, b))', 'several columns'],

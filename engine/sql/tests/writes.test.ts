@@ -153,6 +153,12 @@ describe('UPDATE', () => {
     ).toEqual([{ id: 4, stock: 1 }]);
   });
 
+  it('assigns a condition that contains AND', () => {
+    expect(
+      computeValues('UPDATE products SET active = active AND price = 1.10'),
+    ).toEqual([{ active: true }, { active: false }]);
+  });
+
   it('assigns the result of a correlated subquery', () => {
     expect(
       computeValues(
