@@ -23,6 +23,10 @@ const ISO_DATE_PREFIX = /^(?:\d{4}(?:-\d\d){0,2})?$/;
 /** Matches text that is meant as a date, unlike the `'all'` in `:day = 'all' OR added = :day`. */
 const DATE_LIKE_TEXT = /\d|^(?:now|today)$/i;
 
+/** Matches `3,50` and `$3`, which are meant as numbers but compare as text. */
+const FORMATTED_NUMBER =
+  /^(?:\p{Sc} ?[\d.,]+|[\d.,]+ ?\p{Sc}|[\d.]+,[\d.,]+)$/u;
+
 function createDateFormatError(text: string): SqlError {
   return new SqlError(
     'invalid_value',
@@ -101,6 +105,24 @@ function validateDateBound(
     !ISO_DATE_PREFIX.test(bound.value)
   ) {
     throw createDateFormatError(bound.value);
+  }
+}
+
+/** Refuses a bound such as `price < '3,50'`, which every number would satisfy. */
+function validateNumberBound(
+  bound: BoundExpression,
+  other: BoundExpression,
+): void {
+  if (
+    isNumericType(other.type) &&
+    bound.kind === 'constant' &&
+    typeof bound.value === 'string' &&
+    FORMATTED_NUMBER.test(bound.value)
+  ) {
+    throw new SqlError(
+      'invalid_value',
+      `Write the number '${bound.value}' with digits and a decimal point only, as in 3.50.`,
+    );
   }
 }
 
@@ -198,6 +220,8 @@ export function createComparison(
   if (operator !== '===' && operator !== '!==') {
     validateDateBound(left, right);
     validateDateBound(right, left);
+    validateNumberBound(left, right);
+    validateNumberBound(right, left);
   }
   const args = convertOperands(left, right);
   const types = args.map(argument => argument.type);

@@ -82,6 +82,7 @@ describe('errors', () => {
     ["SELECT 'Total: ' || price * 2 FROM products", 'use parentheses'],
     ["SELECT name AS 'Dish' FROM dishes ORDER BY 'Dish'", '"Dish"'],
     ["SELECT COUNT(*) FROM dishes GROUP BY 'name'", '"name"'],
+    ["DELETE FROM products WHERE price < '3,50'", 'decimal point'],
     ['SELECT FORMAT(1234.5, 2)', 'format first'],
     ["SELECT STRFTIME(added, '%Y') FROM products", 'format first'],
     ["SELECT DATE_FORMAT(added, '%Y') FROM products", 'Use STRFTIME'],
