@@ -11,7 +11,7 @@ import {
   evaluateOnce,
   NULL_CONSTANT,
 } from './BoundExpression';
-import { coerceToNumber } from './coercions';
+import { coerceToNumber, coerceToText } from './coercions';
 import { createComparison } from './comparisonOperands';
 import { canBeInteger, fromTagged, toTagged } from './mixedNumbers';
 import type { Scope } from './Scope';
@@ -57,9 +57,15 @@ export function createChoice(
   ) => BoundExpression,
 ): BoundExpression {
   const hasNumber = results.some(result => isNumericType(result.type));
-  const values = results.map(result =>
-    hasNumber && result.type === 'bool' ? coerceToNumber(result) : result,
-  );
+  const hasDateTime = results.some(result => result.type === 'datetime');
+  const values = results.map(result => {
+    if (hasDateTime && result.type === 'unknown') {
+      return coerceToText(result);
+    }
+    return hasNumber && result.type === 'bool'
+      ? coerceToNumber(result)
+      : result;
+  });
   const type = getResultType(values);
   return type === 'number' && values.some(canBeInteger)
     ? fromTagged(createExpression(values.map(toTagged), 'unknown'))

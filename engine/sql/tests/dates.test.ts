@@ -90,13 +90,16 @@ describe('dates and datetimes', () => {
     expect(selectValue(`${expression} FROM products`)).toBe(expected);
   });
 
-  it('keeps the type of a datetime that falls back to a text column', () => {
-    const { columns } = createMenuDatabase().runQuery(
-      'SELECT COALESCE(sold, name) FROM products',
-    );
+  it.each(['name', 'name.trim()'])(
+    'keeps the type of a datetime that falls back to %s',
+    fallback => {
+      const { columns } = createMenuDatabase().runQuery(
+        `SELECT COALESCE(sold, ${fallback}) FROM products`,
+      );
 
-    expect(columns[0].type).toBe('datetime');
-  });
+      expect(columns[0].type).toBe('datetime');
+    },
+  );
 
   it.each(['CURRENT_DATE - 7', '-CURRENT_DATE'])(
     'refuses %s and names the alternative',
