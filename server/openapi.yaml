@@ -4319,11 +4319,16 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FileUse'
+        columnDefaults:
+          type: array
+          items:
+            type: string
         dependents:
           type: array
           items:
             $ref: '#/components/schemas/FileDependent'
       required:
+      - columnDefaults
       - dependents
       - tables
     FileUse:

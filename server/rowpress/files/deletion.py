@@ -15,12 +15,13 @@ from rowpress.databases.models import Database
 from rowpress.databases.revisions import lock_database, record_object_change
 from rowpress.files.models import FileEntry
 from rowpress.files.signals import FileDependent, file_dependents_requested
-from rowpress.tables.file_cells import FileUse, clear_file_paths, count_file_uses
+from rowpress.tables.file_cells import FileUse, clear_file_paths, count_file_uses, find_default_uses
 
 
 @dataclass(frozen=True)
 class FileUsage:
     tables: list[FileUse]
+    column_defaults: list[str]
     dependents: list[FileDependent]
 
 
@@ -38,8 +39,10 @@ def find_usage(database: Database, entries: list[FileEntry]) -> FileUsage:
     responses: Sequence[tuple[object, Any]] = file_dependents_requested.send(
         FileEntry, database=database, entries=entries
     )
+    paths = [entry.path for entry in entries]
     return FileUsage(
-        tables=count_file_uses(database, [entry.path for entry in entries]),
+        tables=count_file_uses(database, paths),
+        column_defaults=find_default_uses(database, paths),
         dependents=[dependent for _, dependents in responses for dependent in dependents],
     )
 

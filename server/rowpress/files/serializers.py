@@ -95,4 +95,5 @@ class FileDependentSerializer(CamelCaseSerializer):
 
 class FileUsageSerializer(CamelCaseSerializer):
     tables = FileUseSerializer(many=True)
+    column_defaults = serializers.ListField(child=serializers.CharField())
     dependents = FileDependentSerializer(many=True)

@@ -41,6 +41,16 @@ def count_file_uses(database: Database, paths: Collection[str]) -> list[FileUse]
     return [use for use in uses if use.row_count]
 
 
+def find_default_uses(database: Database, paths: Collection[str]) -> list[str]:
+    """Return, as "table.column", each file column whose default is one of `paths`."""
+    return [
+        f"{table.name}.{column.name}"
+        for table in Table.objects.filter(database=database)
+        for column in _get_file_columns(table)
+        if column.default_value in paths
+    ]
+
+
 def clear_file_paths(locked_database: Database, paths: Collection[str]) -> None:
     """Replace `paths` with NULL, or raise ConflictError if a required column holds one."""
     for table in Table.objects.filter(database=locked_database):

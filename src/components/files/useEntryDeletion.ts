@@ -17,7 +17,7 @@ import type { RootNavigation } from '../../navigation/types';
 import { invalidateFiles } from '../../sync/invalidateFiles';
 import { getBaseName } from '../../utils/filePaths';
 
-/** Deletes `entry` after a confirmation that lists the rows and pages that use it. */
+/** Deletes `entry` after a confirmation that lists the rows, columns and pages that use it. */
 export function useEntryDeletion(
   entry: FileSystemEntry,
   onDeleted?: () => void,
@@ -76,7 +76,7 @@ export function useEntryDeletion(
 
 function buildWarning(
   entry: FileSystemEntry,
-  { tables, dependents }: FileUsage,
+  { tables, columnDefaults, dependents }: FileUsage,
   t: TFunction,
 ): string {
   const tableLines = tables.map(({ tableName, rowCount }) =>
@@ -88,6 +88,7 @@ function buildWarning(
   const paragraphs = [
     tables.length > 0 &&
       [t('files.deletion.usedByCells'), ...tableLines].join('\n'),
+    ...columnDefaults.map(name => t('files.deletion.usedAsDefault', { name })),
     dependents.length > 0 &&
       [t('files.deletion.usedByPages'), ...dependentLines].join('\n'),
     t(

@@ -59,6 +59,7 @@ export const files = {
     usedByCells: 'These rows use it, and their cells will be emptied:',
     tableUse_one: '• {{name}}: {{count, number}} row',
     tableUse_other: '• {{name}}: {{count, number}} rows',
+    usedAsDefault: 'The column {{name}} will lose its default.',
     usedByPages: 'It will be missing from:',
     dependents: {
       component: '• the component {{name}}',

@@ -22,6 +22,7 @@ beforeEach(() => {
   );
   server.setResponse('GET /files/photo-1/usage', {
     tables: [{ tableId: 'table-1', tableName: 'dishes', rowCount: 2 }],
+    columnDefaults: ['slides.photo'],
     dependents: [{ kind: 'site', name: 'my-cafe' }],
   });
 });
@@ -139,6 +140,16 @@ it('disables the add button while offline', async () => {
   act(() => services.network.setConnected(false));
 
   expect(screen.getByRole('button', { name: 'Add file' })).toBeDisabled();
+});
+
+it('warns before deleting the default of a column', async () => {
+  await renderFiles();
+
+  await chooseAction('tea.jpg', 'Delete');
+
+  expect(
+    await screen.findByText(/slides.photo will lose its default/),
+  ).toBeVisible();
 });
 
 it('refuses to delete a file in a required column without asking first', async () => {

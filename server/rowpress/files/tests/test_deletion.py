@@ -91,6 +91,14 @@ def test_usage_names_a_required_column(api_client, database, photo):
     assert usage["tables"][0]["requiredColumnName"] == "photo"
 
 
+def test_usage_names_a_column_whose_default_is_the_file(api_client, database, photo):
+    create_table(database, "slides", photo={"type": "fsimage", "defaultValue": photo.path})
+
+    usage = api_client.get(f"/files/{photo.id}/usage").json()
+
+    assert usage["columnDefaults"] == ["slides.photo"]
+
+
 def test_file_in_a_required_column_is_not_deleted(api_client, database, photo, list_paths):
     table = create_table(database, "slides", photo={"type": "fsimage", "required": True})
     insert_rows(table, [{"photo": photo.path}])
