@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/ApiError';
 import { getRowResource, type Row } from '../../api/rowsApi';
 import { getTablesResource, type Table } from '../../api/tablesApi';
 import { RowForm } from '../../components/rows/form/RowForm';
-import { ResourceView, ScreenHeader } from '../../components/ui';
+import { ResourceView } from '../../components/ui';
 import { useResource } from '../../hooks/useResource';
 import { useResourceItem } from '../../hooks/useResourceItem';
 import type { ScreenProps } from '../../navigation/types';
@@ -34,7 +33,6 @@ interface ExistingRowFormProps {
 
 /** Follows the row on the server, and keeps its last values when someone else deletes it. */
 function ExistingRowForm({ table, rowId, cachedRow }: ExistingRowFormProps) {
-  const { t } = useTranslation();
   const scope = { databaseId: table.databaseId, tableId: table.id };
   const rowResource = useResource(getRowResource(scope, rowId));
   const [row, setRow] = useState(cachedRow);
@@ -44,18 +42,15 @@ function ExistingRowForm({ table, rowId, cachedRow }: ExistingRowFormProps) {
   }
 
   return (
-    <>
-      {!row && <ScreenHeader title={t('rows.form.viewTitle')} />}
-      <ResourceView resource={{ ...rowResource, data: row }}>
-        {knownRow => (
-          <RowForm
-            table={table}
-            row={knownRow}
-            isRowFetched={knownRow !== cachedRow}
-            isRowDeleted={hasErrorCode(rowResource.error, 'row_not_found')}
-          />
-        )}
-      </ResourceView>
-    </>
+    <ResourceView resource={{ ...rowResource, data: row }}>
+      {knownRow => (
+        <RowForm
+          table={table}
+          row={knownRow}
+          isRowFetched={knownRow !== cachedRow}
+          isRowDeleted={hasErrorCode(rowResource.error, 'row_not_found')}
+        />
+      )}
+    </ResourceView>
   );
 }
